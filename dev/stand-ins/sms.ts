@@ -1,0 +1,26 @@
+import type { SmsSender } from '@movietv/server/features/auth/sms-sender';
+
+const KEPT = 200;
+
+export interface Text {
+  to: string;
+  text: string;
+}
+
+export interface SmsStandIn extends SmsSender {
+  /** Newest first. */
+  readonly texts: Text[];
+}
+
+export function smsStandIn(onText?: (text: Text) => void): SmsStandIn {
+  const texts: Text[] = [];
+  return {
+    texts,
+    send(text) {
+      texts.unshift(text);
+      texts.splice(KEPT);
+      onText?.(text);
+      return Promise.resolve();
+    },
+  };
+}

@@ -1,0 +1,11 @@
+export const MEMBERSHIP_DISCOUNT_PERCENT = 40;
+
+/** What a viewer pays for a film, in won: less any membership discount, rounded down to 10. */
+export function filmPrice(
+  film: { price: number; discountEligible: boolean },
+  hasMembership: boolean,
+): number {
+  const percentPaid = film.discountEligible && hasMembership ? 100 - MEMBERSHIP_DISCOUNT_PERCENT : 100;
+  const hundredths = film.price * percentPaid;
+  return (hundredths - (hundredths % 1000)) / 100;
+}

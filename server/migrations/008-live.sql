@@ -1,0 +1,10 @@
+create table channels (
+  id uuid primary key default gen_random_uuid(),
+  name text not null,
+  stream_url text not null,
+  chat_room text not null,
+  is_live boolean not null,
+  image_key text,
+  created_at timestamptz not null
+);
+create index on channels (chat_room);

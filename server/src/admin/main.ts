@@ -1,0 +1,14 @@
+import { program } from 'commander';
+import { grantEditorCommand, revokeEditorCommand } from './editor-commands';
+
+program
+  .name('npm run admin --')
+  .description('Commands for the operator. They need DATABASE_URL and MEDIA_DIR.')
+  .addCommand(grantEditorCommand)
+  .addCommand(revokeEditorCommand);
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  program.error(error instanceof Error ? error.message : String(error));
+}

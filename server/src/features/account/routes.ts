@@ -1,0 +1,5 @@
+import type { Feature } from '../../services';
+
+export const account: Feature = {
+  routes() {},
+};

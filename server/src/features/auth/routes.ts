@@ -1,0 +1,32 @@
+import { authApi } from '@movietv/domain/auth/api';
+import { RESEND_WAIT_SEC } from '@movietv/domain/auth/rules';
+import { serve } from '../../infra/http/serve';
+import type { Feature } from '../../services';
+import { forgetOldCodes, requirePhone } from './codes';
+import { sendCode } from './send-code';
+import { endSessions } from './sessions';
+import { loadAccount } from './users';
+import { verifyCode } from './verify-code';
+
+export const auth: Feature = {
+  jobs: [forgetOldCodes],
+  routes(http, services) {
+    const { db, settings } = services;
+
+    serve(http, authApi.sendCode, async ({ body, request }) => {
+      const phone = requirePhone(body.phone, settings.SIGN_IN_COUNTRIES);
+      await sendCode(services, { phone, language: body.language, clientAddress: request.ip });
+      return { resendAfterSec: RESEND_WAIT_SEC };
+    });
+
+    serve(http, authApi.verifyCode, ({ body }) =>
+      verifyCode(services, { ...body, phone: requirePhone(body.phone, settings.SIGN_IN_COUNTRIES) }),
+    );
+
+    serve(http, authApi.me, ({ viewer }) => loadAccount(db, viewer.id));
+
+    serve(http, authApi.signOut, async ({ viewer }) => {
+      await db.transaction().execute((transaction) => endSessions(transaction, viewer.id, viewer.sessionId));
+    });
+  },
+};

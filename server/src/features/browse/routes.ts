@@ -1,0 +1,5 @@
+import type { Feature } from '../../services';
+
+export const browse: Feature = {
+  routes() {},
+};

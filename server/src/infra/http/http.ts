@@ -1,0 +1,68 @@
+import cors from '@fastify/cors';
+import swagger from '@fastify/swagger';
+import type { Endpoint } from '@movietv/domain/endpoint';
+import fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import type { Settings } from '../../settings';
+import { refuse } from './refusals';
+import type { Viewer } from './viewer';
+import { serveWebApp } from './web-app';
+
+const MAX_JSON_BYTES = 256 * 1024;
+
+type FindViewer = (token: string | undefined) => Promise<Viewer | undefined>;
+
+declare module 'fastify' {
+  interface FastifyInstance {
+    /** Every declared endpoint that is served. */
+    endpoints: Endpoint[];
+    findViewer: FindViewer;
+  }
+  interface FastifyRequest {
+    viewer: Viewer | null;
+  }
+}
+
+export type Http = FastifyInstance;
+
+export async function createHttp(
+  settings: Settings,
+  log: FastifyBaseLogger,
+  findViewer: FindViewer,
+): Promise<Http> {
+  const http = fastify({
+    loggerInstance: log,
+    // Fastify's own lines hold whole addresses, and those of playbacks are credentials.
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: MAX_JSON_BYTES,
+    frameworkErrors: refuse,
+  });
+  http.decorate('endpoints', []);
+  http.decorate('findViewer', findViewer);
+  http.decorateRequest('viewer', null);
+  http.setValidatorCompiler(validatorCompiler);
+  http.setSerializerCompiler(serializerCompiler);
+  http.setErrorHandler(refuse);
+  http.removeContentTypeParser('text/plain');
+  http.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, bytes, done) => done(null, bytes));
+
+  if (settings.APP_ORIGINS.length > 0) {
+    const methods = ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'];
+    await http.register(cors, { origin: settings.APP_ORIGINS, methods, maxAge: 7200 });
+  }
+  await http.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'MovieTV', version: '1' },
+      components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform: jsonSchemaTransform,
+  });
+  await serveWebApp(http, settings.WEB_DIR);
+
+  http.get('/openapi.json', { schema: { summary: 'This document', security: [] } }, () => http.swagger());
+  http.get('/health', { schema: { summary: 'Answers while the process runs', security: [] } }, () => ({
+    ok: true,
+  }));
+  return http;
+}

@@ -1,0 +1,34 @@
+import { readdir, readFile } from 'node:fs/promises';
+import { createRequire } from 'node:module';
+import { basename, dirname, join } from 'node:path';
+import { runMigrations } from 'graphile-worker';
+import { Migrator, sql, type Migration } from 'kysely';
+import type { Core } from './core';
+import { takeTurn } from './database';
+import { workerLogger } from './worker';
+
+const serverFolder = dirname(createRequire(import.meta.url).resolve('@movietv/server/package.json'));
+
+export const MIGRATIONS_DIR = join(serverFolder, 'migrations');
+
+/** Brings the job queue's schema and ours up to date. Processes that start together take turns. */
+export async function migrate({ db, pool, log }: Core): Promise<void> {
+  await db.transaction().execute(async (turn) => {
+    await takeTurn(turn, 'migrate');
+    await runMigrations({ pgPool: pool, logger: workerLogger(log) });
+    const { error } = await new Migrator({ db, provider: { getMigrations } }).migrateToLatest();
+    if (error) throw new Error('The database could not be migrated.', { cause: error });
+  });
+}
+
+async function getMigrations(): Promise<Record<string, Migration>> {
+  const migrations: Record<string, Migration> = {};
+  for (const file of await readdir(MIGRATIONS_DIR)) {
+    migrations[basename(file, '.sql')] = {
+      async up(db) {
+        await sql.raw(await readFile(join(MIGRATIONS_DIR, file), 'utf8')).execute(db);
+      },
+    };
+  }
+  return migrations;
+}

@@ -1,0 +1,34 @@
+import { randomUUID } from 'node:crypto';
+import { mkdir, open, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import { isStorageKey, type Storage } from './storage';
+
+export function diskStorage(root: string): Storage {
+  function pathOf(key: string): string {
+    if (!isStorageKey(key)) throw new Error(`Not a storage key: ${key}`);
+    return join(root, key);
+  }
+
+  return {
+    async put(key, content) {
+      const path = pathOf(key);
+      const partial = join(dirname(path), `.${randomUUID()}`);
+      await mkdir(dirname(path), { recursive: true });
+      try {
+        await writeFile(partial, content);
+        await rename(partial, path);
+      } catch (error) {
+        await rm(partial, { force: true });
+        throw error;
+      }
+    },
+    read: async (key) => readFile(pathOf(key)).catch(undefinedIfMissing),
+    stream: async (key, range) =>
+      (await open(pathOf(key)).catch(undefinedIfMissing))?.createReadStream(range),
+    remove: async (prefix) => rm(pathOf(prefix), { recursive: true, force: true }),
+  };
+}
+
+function undefinedIfMissing(error: NodeJS.ErrnoException): undefined {
+  if (!['ENOENT', 'ENOTDIR', 'EISDIR'].includes(error.code ?? '')) throw error;
+}

@@ -1,0 +1,82 @@
+import { account } from './features/account/routes';
+import { ads } from './features/ads/routes';
+import { auth } from './features/auth/routes';
+import { findViewer } from './features/auth/sessions';
+import { billing } from './features/billing/routes';
+import { browse } from './features/browse/routes';
+import { catalog } from './features/catalog/routes';
+import { chat } from './features/chat/routes';
+import { clips } from './features/clips/routes';
+import { library } from './features/library/routes';
+import { live } from './features/live/routes';
+import { media } from './features/media/routes';
+import { playback } from './features/playback/routes';
+import { search } from './features/search/routes';
+import { openBus } from './infra/bus';
+import type { Clock } from './infra/clock';
+import { openCore } from './infra/core';
+import { createHttp, type Http } from './infra/http/http';
+import type { Log } from './infra/log';
+import { removeFiles } from './infra/storage/remove-files';
+import { startWorker, type Worker } from './infra/worker';
+import type { Providers, Services } from './services';
+import type { Settings } from './settings';
+
+const features = [
+  auth,
+  media,
+  catalog,
+  ads,
+  billing,
+  library,
+  clips,
+  live,
+  chat,
+  playback,
+  browse,
+  search,
+  account,
+];
+
+export const jobs = [removeFiles, ...features.flatMap((feature) => feature.jobs ?? [])];
+
+export interface ServerOptions extends Providers {
+  settings: Settings;
+  clock?: Clock;
+  log?: Log;
+}
+
+export interface Server {
+  http: Http;
+  services: Services;
+  /** Starts answering requests. */
+  listen(): Promise<void>;
+  /** Starts running jobs. */
+  work(): Promise<void>;
+  close(): Promise<void>;
+}
+
+export async function createServer({ settings, clock, log, ...providers }: ServerOptions): Promise<Server> {
+  const core = await openCore(settings, { clock, log });
+  const bus = await openBus(settings.DATABASE_URL, core.log);
+  const services: Services = { ...providers, ...core, settings, bus };
+
+  const http = await createHttp(settings, core.log, (token) => findViewer(core, token));
+  for (const feature of features) await feature.routes(http, services);
+
+  let worker: Worker | undefined;
+  return {
+    http,
+    services,
+    async listen() {
+      await http.listen({ host: settings.HOST, port: settings.PORT });
+    },
+    async work() {
+      worker = await startWorker(services, jobs);
+    },
+    async close() {
+      await Promise.all([http.close(), worker?.stop()]);
+      await Promise.all([bus.close(), core.db.destroy()]);
+    },
+  };
+}

@@ -1,0 +1,13 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  resolve: { alias: { '@': `${import.meta.dirname}/app/src` } },
+  test: {
+    include: ['{domain,server,app}/src/**/*.test.ts', '{dev,test}/**/*.test.ts'],
+    setupFiles: ['test/support/seeded-properties.ts'],
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+    // Each file runs servers of its own, and PostgreSQL allows 100 connections by default.
+    maxWorkers: 3,
+  },
+});
