@@ -9,6 +9,7 @@ const layer = (name, above) =>
 module.exports = {
   forbidden: [
     wall('no-cycles', {}, { circular: true, viaOnly: { dependencyTypesNot: ['type-only'] } }),
+    wall('all-imports-resolve', {}, { couldNotResolve: true, path: '^(@/|@movietv/|\\.)' }),
     wall('domain-does-no-io', { path: '^domain/' }, { dependencyTypes: ['core'] }),
     wall('domain-stands-alone', { path: '^domain/' }, { path: '^(app|server|dev|test|bench)/' }),
     wall('server-stands-alone', { path: '^server/' }, { path: '^(app|dev|test|bench)/' }),
@@ -31,7 +32,7 @@ module.exports = {
   options: {
     doNotFollow: { path: 'node_modules' },
     tsPreCompilationDeps: true,
-    tsConfig: { fileName: 'app/tsconfig.json' },
+    tsConfig: { fileName: 'tsconfig.json' },
     enhancedResolveOptions: { exportsFields: ['exports'], conditionNames: ['import', 'default'] },
   },
 };
@@ -39,16 +40,14 @@ module.exports = {
 /** A server feature imports only those listed before it, so features form no cycle. */
 function serverFeatureWalls() {
   const order = 'auth media catalog ads billing library clips live chat playback browse search account';
-  return order
-    .split(' ')
-    .map((name, index, names) =>
-      wall(
-        `server-${name}`,
-        { path: `^server/src/features/${name}/` },
-        {
-          path: '^server/src/features/',
-          pathNot: `^server/src/features/(${names.slice(0, index + 1).join('|')})/`,
-        },
-      ),
-    );
+  return order.split(' ').map((name, index, names) =>
+    wall(
+      `server-${name}`,
+      { path: `^server/src/features/${name}/` },
+      {
+        path: '^server/src/features/',
+        pathNot: `^server/src/features/(${names.slice(0, index + 1).join('|')})/`,
+      },
+    ),
+  );
 }

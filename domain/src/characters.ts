@@ -1,4 +1,4 @@
-import { countGraphemes } from 'unicode-segmenter/grapheme';
+import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
 import { z } from 'zod';
 
 /** The longest emoji sequence takes 35 bytes; a letter under a pile of combining marks takes any number. */
@@ -19,6 +19,8 @@ export function cleanText(typed: string, { multiline = false } = {}): string {
 
 /** Characters as a reader sees them. */
 export const countCharacters = (typed: string): number => countGraphemes(cleanText(typed));
+
+export const firstCharacter = (text: string): string => [...splitGraphemes(text)][0] ?? '';
 
 /** The schema of all text that people type: cleaned, and `min` to `max` characters long. */
 export function characters(min: number, max: number, options?: { multiline: boolean }): z.ZodString {

@@ -8,7 +8,7 @@ export interface Connection {
 
 export type FileBody = NonNullable<RequestInit['body']>;
 
-type Request<E extends Endpoint> = Input<E> &
+export type Request<E extends Endpoint> = Input<E> &
   (E extends { file: object } ? { file: FileBody } : unknown) & { signal?: AbortSignal };
 
 export type Call = <E extends Endpoint>(

@@ -25,10 +25,10 @@ export const endpoint = <const E extends Endpoint>(declaration: E): E => declara
 type InputPart = 'params' | 'query' | 'body';
 
 /** What a caller sends. */
-export type Input<E extends Endpoint> = { [Part in keyof E & InputPart]: z.input<E[Part]> };
+export type Input<E extends Endpoint> = { [Part in keyof E as Part & InputPart]: z.input<E[Part]> };
 
 /** What a handler receives, after validation. */
-export type ValidInput<E extends Endpoint> = { [Part in keyof E & InputPart]: z.output<E[Part]> };
+export type ValidInput<E extends Endpoint> = { [Part in keyof E as Part & InputPart]: z.output<E[Part]> };
 
 /** What a handler returns. */
 export type Result<E extends Endpoint> = E extends { output: z.ZodType } ? z.output<E['output']> : void;

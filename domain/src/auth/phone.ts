@@ -2,7 +2,7 @@ import { parsePhoneNumberFromString, type CountryCode } from 'libphonenumber-js/
 
 export type PhoneReading = { phone: string } | { problem: 'phone_invalid' | 'country_not_served' };
 
-/** libphonenumber still accepts the retired 011 to 019 prefixes, and seven digits after 010. */
+/** libphonenumber accepts retired prefixes and seven digits after 010, and refuses some blocks of 010. */
 const KOREAN_MOBILE = /^\+8210\d{8}$/;
 
 /**
@@ -15,8 +15,8 @@ export function readPhone(typed: string, countries: readonly string[]): PhoneRea
     defaultCountry: countries[0] as CountryCode,
     extract: false,
   });
-  if (!number?.country || !number.isValid() || number.ext) return { problem: 'phone_invalid' };
-  if (number.country === 'KR' && !KOREAN_MOBILE.test(number.number)) return { problem: 'phone_invalid' };
+  const isMobile = number?.country === 'KR' ? KOREAN_MOBILE.test(number.number) : number?.isValid();
+  if (!isMobile || !number?.country || number.ext) return { problem: 'phone_invalid' };
   return countries.includes(number.country) ? { phone: number.number } : { problem: 'country_not_served' };
 }
 

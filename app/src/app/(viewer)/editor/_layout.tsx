@@ -1,0 +1,8 @@
+import { Redirect } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useMe } from '@/data/auth';
+import { EditorShell } from '@/features/editor-shell/editor-shell';
+
+export default function EditorGuard(): ReactNode {
+  return useMe().role === 'editor' ? <EditorShell /> : <Redirect href="/" />;
+}

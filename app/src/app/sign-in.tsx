@@ -1,0 +1,21 @@
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { MeContext } from '@/data/auth';
+import { isSettled, useSession } from '@/data/session';
+import { SetupScreen } from '@/features/profile/setup-screen';
+import { SignInScreen } from '@/features/sign-in/sign-in-screen';
+
+const OWN_PATH = /^(\/[\w-]+)+$/;
+
+/** Every step between opening the app and using it, and then on to where the viewer was going. */
+export default function Entrance(): ReactNode {
+  const user = useSession((session) => session?.user);
+  const { next = '/' } = useLocalSearchParams<{ next?: string }>();
+  if (!user) return <SignInScreen />;
+  if (isSettled(user)) return <Redirect withAnchor href={OWN_PATH.test(next) ? next : '/'} />;
+  return (
+    <MeContext value={user}>
+      <SetupScreen />
+    </MeContext>
+  );
+}

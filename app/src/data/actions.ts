@@ -1,0 +1,21 @@
+import type { Request } from '@movietv/domain/client';
+import type { Answer, Endpoint } from '@movietv/domain/endpoint';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { call } from './call';
+import { queryClient } from './query-client';
+
+export type Action<E extends Endpoint> = UseMutationResult<Answer<E>, Error, Request<E>>;
+
+/** Calls an endpoint that changes something. Whatever is on screen is then fetched again. */
+export function useAction<E extends Endpoint>(
+  endpoint: E,
+  onDone?: (answer: Answer<E>) => unknown,
+): Action<E> {
+  return useMutation({
+    mutationFn: (request: Request<E>) => call<Endpoint>(endpoint, request) as Promise<Answer<E>>,
+    async onSuccess(answer) {
+      await onDone?.(answer);
+      void queryClient.invalidateQueries();
+    },
+  });
+}

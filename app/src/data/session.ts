@@ -1,0 +1,58 @@
+import { me, type Me } from '@movietv/domain/auth/api';
+import type { z } from 'zod';
+import { create } from 'zustand';
+import { removeStored, stored, type Stored } from '@/platform/device-storage';
+import { tokenStore } from '@/platform/token-store';
+import { queryClient } from './query-client';
+
+export interface Session {
+  token: string;
+  user: Me;
+}
+
+const ACCOUNT_KEYS = 'account/';
+const storedUser = stored(`${ACCOUNT_KEYS}user`, me);
+
+export const useSession = create<Session | null>(() => null);
+
+/** Opens signed in without the network. A token alone is not enough: iOS keeps it after an uninstall. */
+export async function restoreSession(): Promise<void> {
+  const [token, user] = await Promise.all([tokenStore.load(), storedUser.load()]);
+  useSession.setState(token && user ? { token, user } : null, true);
+}
+
+export async function beginSession(session: Session): Promise<void> {
+  await Promise.all([tokenStore.save(session.token), storedUser.save(session.user)]);
+  useSession.setState(session, true);
+}
+
+export function updateSessionUser(user: Me): void {
+  if (useSession.getState()?.user.id !== user.id) return;
+  useSession.setState({ user });
+  void storedUser.save(user);
+}
+
+/** Leaves nothing of the account on this device. */
+export async function forgetSession(): Promise<void> {
+  useSession.setState(null, true);
+  queryClient.clear();
+  await Promise.all([tokenStore.remove(), removeStored(ACCOUNT_KEYS)]);
+}
+
+/** A value that goes when its account signs out. A save that comes later than that is dropped. */
+export function storedForAccount<Schema extends z.ZodType>(
+  userId: string,
+  name: string,
+  schema: Schema,
+): Stored<z.input<Schema>> {
+  const value = stored(`${ACCOUNT_KEYS}${userId}/${name}`, schema);
+  return {
+    ...value,
+    async save(next) {
+      if (useSession.getState()?.user.id === userId) await value.save(next);
+    },
+  };
+}
+
+/** Set up, and not waiting to be deleted. */
+export const isSettled = (user: Me): boolean => user.nickname !== null && user.deletionRequestedAt === null;

@@ -1,0 +1,61 @@
+import { accountApi } from '@movietv/domain/account/api';
+import { router, usePathname } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useEndpoint } from '@/data/queries';
+import { Badge } from '@/ui/badge';
+import { Icon } from '@/ui/icon';
+import { Text } from '@/ui/text';
+import { colors, radius, space } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
+import { SECTIONS, type Section } from './sections';
+
+const RECOUNT_MS = 15_000;
+
+export function SectionLinks({ horizontal }: { horizontal?: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const pathname = usePathname();
+  const current = SECTIONS.findLast(({ path }) => pathname.startsWith(path));
+  const waiting: Partial<Record<Section['name'], number>> =
+    useEndpoint(accountApi.waitingWork, {}, { refetchInterval: RECOUNT_MS }).data ?? {};
+
+  return (
+    <ScrollView
+      role="navigation"
+      aria-label={t('editor.sections')}
+      horizontal={horizontal}
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.links}
+    >
+      {SECTIONS.map((section) => {
+        const { name, path, icon } = section;
+        const color = section === current ? 'text' : 'muted';
+        return (
+          <Touchable
+            key={name}
+            role="link"
+            style={[styles.link, section === current && styles.current]}
+            onPress={() => router.dismissTo(path)}
+          >
+            <Icon icon={icon} size={18} color={color} />
+            <Text color={color}>{t(`editor.${name}`)}</Text>
+            {!!waiting[name] && <Badge label={String(waiting[name])} />}
+          </Touchable>
+        );
+      })}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  links: { gap: space.xs },
+  link: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    borderRadius: radius.md,
+  },
+  current: { backgroundColor: colors.raised },
+});

@@ -1,0 +1,12 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Header, Screen } from '@/ui/screen';
+
+export function MyScreen(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <Header back={false} title={t('tabs.my')} />
+    </Screen>
+  );
+}

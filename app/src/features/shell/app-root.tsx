@@ -1,0 +1,39 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { DarkTheme, SplashScreen, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState, type ReactNode } from 'react';
+import { queryClient } from '@/data/query-client';
+import { restoreSession } from '@/data/session';
+import { watchNetwork } from '@/platform/network';
+import { restoreLanguage } from '@/strings/language';
+import { ToastHost } from '@/ui/toast';
+import { colors } from '@/ui/tokens';
+
+void SplashScreen.preventAutoHideAsync();
+
+const theme = {
+  ...DarkTheme,
+  colors: { ...DarkTheme.colors, background: colors.ground, card: colors.ground, border: colors.raised },
+};
+
+/** Shows the app once the device has said who is signed in, and in which language. */
+export function AppRoot({ children }: { children: ReactNode }): ReactNode {
+  const [restored, setRestored] = useState(false);
+  useEffect(() => watchNetwork(), []);
+  useEffect(() => {
+    void Promise.allSettled([restoreSession(), restoreLanguage()]).then(() => {
+      setRestored(true);
+      SplashScreen.hide();
+    });
+  }, []);
+
+  return (
+    <ThemeProvider value={theme}>
+      <QueryClientProvider client={queryClient}>
+        <StatusBar style="light" />
+        {restored && children}
+        <ToastHost />
+      </QueryClientProvider>
+    </ThemeProvider>
+  );
+}

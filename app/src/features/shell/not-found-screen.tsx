@@ -1,0 +1,18 @@
+import { router } from 'expo-router';
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { Screen } from '@/ui/screen';
+
+export function NotFoundScreen(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <EmptyState icon={SearchX} title={t('common.missing')} hint={t('error.not_found')}>
+        <Button look="primary" label={t('common.goHome')} onPress={() => router.replace('/')} />
+      </EmptyState>
+    </Screen>
+  );
+}

@@ -1,0 +1,14 @@
+import type { Me } from '@movietv/domain/auth/api';
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+import { MeContext, useFreshAccount } from '@/data/auth';
+
+/** The screens of an account, and what runs for as long as it is signed in. */
+export function SignedInApp({ user }: { user: Me }): ReactNode {
+  useFreshAccount();
+  return (
+    <MeContext value={user}>
+      <Stack screenOptions={{ headerShown: false }} />
+    </MeContext>
+  );
+}

@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
+import { colors } from '@/ui/tokens';
+
+/** The picture above the form. It fills whatever room the form and the keyboard leave. */
+export function Dusk(): ReactNode {
+  return (
+    <View aria-hidden style={StyleSheet.absoluteFill}>
+      <Svg width="100%" height="100%">
+        <Defs>
+          <LinearGradient id="sky" x1="0" y1="0" x2="0" y2="1">
+            <Stop offset="0" stopColor={colors.ground} />
+            <Stop offset="0.4" stopColor="#43254a" />
+            <Stop offset="0.8" stopColor="#e07f3c" />
+          </LinearGradient>
+        </Defs>
+        <Rect width="100%" height="95%" fill="url(#sky)" />
+        <Circle cx="68%" cy="60%" r={76} fill="#ffd98a" opacity={0.12} />
+        <Circle cx="68%" cy="60%" r={44} fill="#ffe2a8" />
+      </Svg>
+      <Svg
+        width="100%"
+        height="100%"
+        viewBox="0 0 100 100"
+        preserveAspectRatio="none"
+        style={StyleSheet.absoluteFill}
+      >
+        <Path d="M0 68 14 56 27 65 38 60 56 73 78 66 100 72V100H0Z" fill="#5b3048" />
+        <Path d="M0 76 20 70 44 81 70 75 86 79 100 74V100H0Z" fill="#2b1b31" />
+        <Path d="M0 90Q24 81 52 89T100 87V101H0Z" fill={colors.ground} />
+      </Svg>
+    </View>
+  );
+}

@@ -1,0 +1,43 @@
+import { getLocales } from 'expo-localization';
+import i18next from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import { Platform } from 'react-native';
+import { z } from 'zod';
+import { create } from 'zustand';
+import { stored } from '@/platform/device-storage';
+import { dictionary } from './dictionary';
+import { LANGUAGES, type Language } from './phrases';
+
+export type LanguageChoice = Language | 'device';
+
+const storedChoice = stored('language', z.enum([...LANGUAGES, 'device']));
+
+export const useLanguageChoice = create<LanguageChoice>(() => 'device');
+
+function languageFor(choice: LanguageChoice): Language {
+  if (choice !== 'device') return choice;
+  const spoken = getLocales().flatMap(({ languageCode }) =>
+    LANGUAGES.filter((known) => known === languageCode),
+  );
+  return spoken[0] ?? 'en';
+}
+
+async function apply(choice: LanguageChoice): Promise<void> {
+  useLanguageChoice.setState(choice);
+  await i18next.changeLanguage(languageFor(choice));
+  if (Platform.OS === 'web') document.documentElement.lang = i18next.language;
+}
+
+export async function restoreLanguage(): Promise<void> {
+  await i18next.use(initReactI18next).init({
+    resources: { ko: dictionary('ko'), en: dictionary('en') },
+    // React never reads text as markup.
+    interpolation: { escapeValue: false },
+  });
+  await apply((await storedChoice.load()) ?? 'device');
+}
+
+export async function chooseLanguage(choice: LanguageChoice): Promise<void> {
+  await apply(choice);
+  await storedChoice.save(choice);
+}

@@ -1,0 +1,70 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
+import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './button';
+import { goBack } from './go-back';
+import { OfflineBanner } from './notice';
+import { Row } from './stack';
+import { Text } from './text';
+import { colors, COLUMN, space, TOUCH } from './tokens';
+
+/** The frame of a screen: clear of the notch and the keyboard, with the offline banner. */
+export function Screen({ children }: { children: ReactNode }): ReactNode {
+  return (
+    // Android draws edge to edge and no longer resizes the window, so it needs the padding as iOS does.
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <SafeAreaView edges={['top', 'left', 'right']} style={styles.screen}>
+        <OfflineBanner />
+        {children}
+      </SafeAreaView>
+    </KeyboardAvoidingView>
+  );
+}
+
+interface HeaderProps {
+  title: string;
+  /** False on a screen that a tab or the side bar leads to. */
+  back?: boolean;
+  /** Actions, at its end. */
+  children?: ReactNode;
+}
+
+export function Header({ title, back = true, children }: HeaderProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Row gap="xs" style={[styles.header, back && styles.headerWithBack]}>
+      {back && <IconButton icon={ChevronLeft} size={26} label={t('common.back')} onPress={() => goBack()} />}
+      <Text variant={back ? 'heading' : 'title'} numberOfLines={1} style={styles.title}>
+        {title}
+      </Text>
+      {children}
+    </Row>
+  );
+}
+
+/** Scrolling content, in a centred column unless it is `wide`, that ends clear of the home bar. */
+export function ScrollBody({
+  wide,
+  contentContainerStyle,
+  ...props
+}: ScrollViewProps & { wide?: boolean }): ReactNode {
+  const paddingBottom = useSafeAreaInsets().bottom + space.xl;
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.body, !wide && styles.column, { paddingBottom }, contentContainerStyle]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.ground },
+  header: { minHeight: TOUCH + space.md, paddingHorizontal: space.lg },
+  headerWithBack: { paddingLeft: space.xs },
+  title: { flex: 1 },
+  body: { flexGrow: 1, gap: space.lg, padding: space.lg },
+  column: { width: '100%', maxWidth: COLUMN, alignSelf: 'center' },
+});

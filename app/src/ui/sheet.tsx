@@ -1,0 +1,92 @@
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Animated, KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './button';
+import { Row } from './stack';
+import { Text } from './text';
+import { colors, COLUMN, radius, space } from './tokens';
+import { useReducedMotion } from './use-reduced-motion';
+import { useWide } from './use-wide';
+
+export interface SheetProps {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/**
+ * A bottom sheet, or a dialog in a wide window. It is open while it is rendered.
+ * iOS presents one modal from each parent: for a second step, change what the sheet holds or nest another in it.
+ */
+export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const wide = useWide();
+  const still = useReducedMotion() || wide;
+  const [translateY] = useState(() => new Animated.Value(still ? 0 : 2 * space.xxl));
+  useEffect(() => {
+    Animated.timing(translateY, {
+      toValue: 0,
+      duration: 160,
+      useNativeDriver: Platform.OS !== 'web',
+    }).start();
+  }, [translateY]);
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, wide && styles.centred, { paddingTop: insets.top + space.xl }]}
+      >
+        <View
+          style={StyleSheet.absoluteFill}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+        />
+        <Animated.View
+          onAccessibilityEscape={onClose}
+          style={[styles.sheet, wide && styles.dialog, { transform: [{ translateY }] }]}
+        >
+          <Row style={styles.header}>
+            <Text variant="heading" numberOfLines={2} style={styles.title}>
+              {title}
+            </Text>
+            <IconButton icon={X} color="muted" label={t('common.close')} onPress={onClose} />
+          </Row>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.body, { paddingBottom: insets.bottom + space.lg }]}
+          >
+            {children}
+          </ScrollView>
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  centred: { justifyContent: 'center' },
+  sheet: {
+    width: '100%',
+    maxWidth: COLUMN,
+    flexShrink: 1,
+    borderTopLeftRadius: radius.xl,
+    borderTopRightRadius: radius.xl,
+    backgroundColor: colors.surface,
+  },
+  dialog: { borderRadius: radius.xl, marginBottom: space.xl },
+  header: { padding: space.sm, paddingLeft: space.lg },
+  title: { flex: 1 },
+  body: { gap: space.md, paddingHorizontal: space.lg },
+});
