@@ -1,0 +1,59 @@
+import { formatPhone } from '@movietv/domain/auth/phone';
+import { createLog } from '@movietv/server/infra/log';
+import { SettingsError } from '@movietv/server/settings';
+import { program } from 'commander';
+import pretty from 'pino-pretty';
+import { addDemoEditor } from './demo/accounts';
+import { devEnvironment, type DevOptions } from './environment';
+import { serveApp } from './expo';
+import { requireDatabase, requireFfmpeg, requireFreePort, SetupError } from './preflight';
+import { serverWithStandIns } from './stand-ins/server-with-stand-ins';
+import { welcome } from './welcome';
+
+const options = program
+  .name('npm run dev --')
+  .description('Runs the server, the worker and the app, with stand-ins for the outside services.')
+  .option(
+    '--empty',
+    'start with only the demo editor, on a fresh database and media folder unless they are set',
+  )
+  .option('--api-only', 'do not start Expo')
+  .option('--lan', 'serve a phone on the same network')
+  .parse()
+  .opts<DevOptions>();
+
+const stopping = new AbortController();
+const stopped = new Promise((resolve) => stopping.signal.addEventListener('abort', resolve));
+for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => stopping.abort());
+
+try {
+  await run();
+} catch (error) {
+  if (!(error instanceof SetupError || error instanceof SettingsError)) throw error;
+  program.error(error.message);
+}
+
+async function run(): Promise<void> {
+  const environment = await devEnvironment(options);
+  const { settings, appUrl } = environment;
+  await requireFfmpeg();
+  await requireFreePort(settings.HOST, settings.PORT);
+  await requireDatabase(settings.DATABASE_URL);
+
+  const server = await serverWithStandIns({
+    settings,
+    log: createLog(settings.LOG_LEVEL, pretty({ ignore: 'pid,hostname', sync: true })),
+    onText: ({ to, text }) => console.log(`Text to ${formatPhone(to)}: ${text}`),
+  });
+  try {
+    await addDemoEditor(server.services);
+    await server.listen();
+    await server.work();
+    console.log(welcome(environment, options));
+    await (options.apiOnly ? stopped : serveApp(appUrl, settings.PUBLIC_URL, stopping.signal));
+  } finally {
+    stopping.abort();
+    await server.close();
+    await environment.discard();
+  }
+}
