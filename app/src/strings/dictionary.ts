@@ -13,7 +13,7 @@ import { media, mediaRefusals } from './media';
 import { moderation } from './moderation';
 import { my } from './my';
 import type { Language, Phrases } from './phrases';
-import { playback, playbackRefusals } from './playback';
+import { playbackRefusals } from './playback';
 import { player } from './player';
 import { search } from './search';
 
@@ -45,7 +45,6 @@ const subjects = {
   clips,
   live,
   chat,
-  playback,
   account,
   browse,
   search,
