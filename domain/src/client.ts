@@ -8,8 +8,15 @@ export interface Connection {
 
 export type FileBody = NonNullable<RequestInit['body']>;
 
+/** `keepalive` lets a request outlive the web page that sent it. */
+interface FetchOptions {
+  signal?: AbortSignal;
+  keepalive?: boolean;
+}
+
 export type Request<E extends Endpoint> = Input<E> &
-  (E extends { file: object } ? { file: FileBody } : unknown) & { signal?: AbortSignal };
+  (E extends { file: object } ? { file: FileBody } : unknown) &
+  FetchOptions;
 
 export type Call = <E extends Endpoint>(
   endpoint: E,
@@ -18,12 +25,11 @@ export type Call = <E extends Endpoint>(
 
 type Values = Record<string, string | number | boolean | undefined>;
 
-interface AnyRequest {
+interface AnyRequest extends FetchOptions {
   params?: Values;
   query?: Values;
   body?: unknown;
   file?: FileBody;
-  signal?: AbortSignal;
 }
 
 /** A typed caller for declared endpoints. Every failure is an `ApiError`, a dead network included. */
@@ -37,7 +43,13 @@ export function createClient({ origin, token }: Connection): Call {
 
     let refusal;
     try {
-      const init = { method: endpoint.method, headers, body, signal: request.signal };
+      const init = {
+        method: endpoint.method,
+        headers,
+        body,
+        signal: request.signal,
+        keepalive: request.keepalive,
+      };
       const response = await fetch(origin + addressOf(endpoint, request), init);
       if (response.status === 204) return undefined;
       if (response.ok) return await response.json();

@@ -1,4 +1,4 @@
-export {};
+import type { GeneratedAlways } from 'kysely';
 
 declare module '../../infra/database' {
   interface Tables {
@@ -10,9 +10,11 @@ declare module '../../infra/database' {
     watchProgress: {
       userId: string;
       episodeId: string;
+      titleId: GeneratedAlways<string>;
       positionSec: number;
       completed: boolean;
       updatedAt: Date;
+      dismissedAt: Date | null;
     };
   }
 }

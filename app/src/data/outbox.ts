@@ -1,0 +1,42 @@
+import { browseApi } from '@movietv/domain/browse/api';
+import { libraryApi } from '@movietv/domain/library/api';
+import { titleCard } from '@movietv/domain/library/title-card';
+import { id } from '@movietv/domain/values';
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { z } from 'zod';
+import { call } from './call';
+import { createOfflineQueue } from './offline-queue';
+import { keyOf } from './queries';
+import { queryClient } from './query-client';
+import { storedForAccount, useSession } from './session';
+
+const change = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('like'), title: titleCard, liked: z.boolean() }),
+  z.object({ type: z.literal('progress'), episodeId: id, positionSec: z.number(), watchedAt: z.number() }),
+]);
+export type Change = z.output<typeof change>;
+
+async function send(sent: Change): Promise<void> {
+  if (sent.type === 'like') {
+    await call(libraryApi.setLike, { params: { titleId: sent.title.id }, body: { liked: sent.liked } });
+  } else {
+    const { episodeId, positionSec, watchedAt } = sent;
+    const body = { positionSec, ageMs: Math.max(0, Date.now() - watchedAt) };
+    await call(libraryApi.saveProgress, { params: { episodeId }, body, keepalive: true });
+  }
+  for (const endpoint of [browseApi.home, browseApi.title, libraryApi.liked, libraryApi.watched])
+    void queryClient.invalidateQueries({ queryKey: keyOf(endpoint) });
+}
+
+/** The likes and positions of the signed-in account that are on their way to the server. */
+export const outbox = createOfflineQueue<Change>({
+  subjectOf: (queued) => (queued.type === 'like' ? queued.title.id : queued.episodeId),
+  send,
+});
+
+export const openOutbox = (userId: string): Promise<void> =>
+  outbox.open(storedForAccount(userId, 'outbox', z.array(change)));
+
+useSession.subscribe((session, before) => session?.user.id !== before?.user.id && outbox.close());
+onlineManager.subscribe((online) => online && outbox.flush());
+focusManager.subscribe(() => outbox.flush());
