@@ -21,7 +21,7 @@ export function useSchemaForm<Typed extends FieldValues, Valid>(
   return useForm({ resolver: zodResolver(schema, { error: describeIssue }), defaultValues });
 }
 
-interface Props<Typed extends FieldValues, Valid> extends TextFieldProps {
+export interface FormFieldProps<Typed extends FieldValues, Valid> extends TextFieldProps {
   control: Control<Typed, unknown, Valid>;
   name: FieldPath<Typed>;
 }
@@ -32,7 +32,7 @@ export function FormField<Typed extends FieldValues, Valid>({
   name,
   error,
   ...props
-}: Props<Typed, Valid>): ReactNode {
+}: FormFieldProps<Typed, Valid>): ReactNode {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,

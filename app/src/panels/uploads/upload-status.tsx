@@ -1,0 +1,33 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { describeError } from '@/strings/describe-error';
+import { joinFacts } from '@/strings/format';
+import { Button, IconButton } from '@/ui/button';
+import { Row } from '@/ui/stack';
+import { Status } from '@/ui/status';
+import { cancelUpload, retryUpload, type QueuedUpload } from './upload-queue';
+
+const COLORS = { waiting: 'muted', sending: 'accent', failed: 'danger' } as const;
+
+/** The line under an upload's name: its file, and why it failed if it did. */
+export const describeUpload = ({ file, state, error }: QueuedUpload): string =>
+  joinFacts(file.name, state === 'failed' && describeError(error));
+
+/** How far an upload is, with Retry and Cancel. */
+export function UploadStatus({ upload }: { upload: QueuedUpload }): ReactNode {
+  const { t } = useTranslation();
+  const { slot, file, state, sent } = upload;
+  return (
+    <Row gap="sm">
+      <Status color={COLORS[state]} label={t(`uploads.${state}`, { percent: Math.floor(sent * 100) })} />
+      {state === 'failed' && <Button label={t('common.retry')} onPress={() => retryUpload(upload)} />}
+      <IconButton
+        icon={X}
+        color="muted"
+        label={t('uploads.cancel', { name: file.name })}
+        onPress={() => cancelUpload(slot)}
+      />
+    </Row>
+  );
+}

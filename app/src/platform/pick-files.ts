@@ -1,0 +1,36 @@
+import { getDocumentAsync, type DocumentPickerAsset } from 'expo-document-picker';
+import { File, FileMode } from 'expo-file-system';
+import { fromBrowser, type PickedFile } from './picked-file';
+
+export interface FileChoice {
+  /** There is no such filter for videos or subtitles: systems know no type for MKV, TS or SMI, and would hide them. */
+  images?: boolean;
+  multiple?: boolean;
+}
+
+/** Opens the system's file picker. Gives no files if it is cancelled. */
+export async function pickFiles({ images, multiple }: FileChoice = {}): Promise<PickedFile[]> {
+  const type = images ? ['image/*', 'image/heic'] : '*/*';
+  const { assets } = await getDocumentAsync({ type, multiple, copyToCacheDirectory: false });
+  return (assets ?? []).map((asset) => (asset.file ? fromBrowser(asset.file) : fromPhone(asset)));
+}
+
+/** Reads through a handle, because both React Native's `Blob` and `File.slice` load the whole file first. */
+function fromPhone({ uri, name, size: listedSize, lastModified }: DocumentPickerAsset): PickedFile {
+  const file = new File(uri);
+  const size = listedSize ?? file.size;
+  return {
+    name,
+    size,
+    lastModified,
+    async read(start = 0, end = size) {
+      const handle = file.open(FileMode.ReadOnly);
+      try {
+        handle.offset = start;
+        return await handle.readBytes(end - start);
+      } finally {
+        handle.close();
+      }
+    },
+  };
+}

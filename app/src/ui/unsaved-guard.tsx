@@ -1,0 +1,48 @@
+import { usePreventRemove } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Confirm } from './confirm';
+import { Sheet, type SheetProps } from './sheet';
+
+interface Props {
+  /** Make it false while a save or a deletion is under way, if that goes on to leave. */
+  unsaved: boolean;
+}
+
+/** Asks before its screen is left, by a link, Back, a swipe or closing the browser's tab. */
+export function UnsavedGuard({ unsaved }: Props): ReactNode {
+  const [attempt, setAttempt] = useState<{ repeat: () => void }>();
+  const [discarded, setDiscarded] = useState(false);
+  usePreventRemove(unsaved && !discarded, setAttempt);
+  if (!attempt || discarded) return null;
+  const discard = (): void => {
+    setDiscarded(true);
+    attempt.repeat();
+  };
+  return <DiscardQuestion onDiscard={discard} onKeep={() => setAttempt(undefined)} />;
+}
+
+/** A `Sheet` that holds a form, and asks before it is closed. */
+export function FormSheet({ unsaved, title, onClose, children }: Props & SheetProps): ReactNode {
+  const [asking, setAsking] = useState(false);
+  return (
+    <Sheet title={title} onClose={unsaved ? () => setAsking(true) : onClose}>
+      {children}
+      {asking && <DiscardQuestion onDiscard={onClose} onKeep={() => setAsking(false)} />}
+    </Sheet>
+  );
+}
+
+function DiscardQuestion({ onDiscard, onKeep }: { onDiscard: () => void; onKeep: () => void }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Sheet title={t('common.discardTitle')} onClose={onKeep}>
+      <Confirm
+        message={t('common.discardBody')}
+        confirmLabel={t('common.discard')}
+        onConfirm={onDiscard}
+        onCancel={onKeep}
+      />
+    </Sheet>
+  );
+}

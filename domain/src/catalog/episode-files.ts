@@ -1,0 +1,71 @@
+import { episodeName } from './episode-name';
+
+const VIDEO =
+  /\.(mp4|m4v|mov|qt|mkv|webm|avi|divx|wmv|asf|flv|f4v|ts|tp|trp|mts|m2ts|m2t|mpg|mpeg|vob|mxf|3gp|3g2|ogv|dv)$/i;
+const SUBTITLES = /\.(srt|vtt|ass|ssa|smi|sami)$/i;
+
+/** What operating systems leave in folders, such as macOS's `._film.mp4`. */
+const SYSTEM_FILE = /^(\.|thumbs\.db$|desktop\.ini$)/i;
+
+/** The last tag of `film.ko`, `film_kor` or `film.en.forced`. */
+const LAST_TAG = /^(.+)[._-]([a-z가-힣]{2,10})$/;
+
+interface Named {
+  name: string;
+}
+
+export interface SubtitleFile<File> {
+  file: File;
+  /** What its name adds to the video's, in lower case: `['ko']` for `film.KO.srt`. */
+  tags: string[];
+}
+
+export interface EpisodeFiles<File> {
+  name: string;
+  video: File;
+  subtitles: SubtitleFile<File>[];
+}
+
+export interface SortedFiles<File> {
+  episodes: EpisodeFiles<File>[];
+  /** Subtitles that match no video, and files that are neither. */
+  leftovers: File[];
+}
+
+export const isSubtitleFile = ({ name }: Named): boolean => SUBTITLES.test(name);
+
+const stemOf = ({ name }: Named): string => name.replace(/\.[^.]*$/, '');
+
+/** macOS decomposes Hangul in file names, and Windows ignores letter case. */
+const comparableStem = (file: Named): string => stemOf(file).normalize('NFKC').toLowerCase().trim();
+
+/** Videos as episodes in natural order (2 before 10), each with the subtitle files of its name. */
+export function sortIntoEpisodes<File extends Named>(files: readonly File[]): SortedFiles<File> {
+  const collator = new Intl.Collator('ko', { numeric: true });
+  const orderKey = (file: File): string => comparableStem(file).replace(/(\D)[\s._-]+/g, '$1');
+  const ordered = files
+    .filter(({ name }) => !SYSTEM_FILE.test(name))
+    .sort((a, b) => collator.compare(orderKey(a), orderKey(b)) || collator.compare(a.name, b.name));
+
+  const episodes = ordered
+    .filter(({ name }) => VIDEO.test(name))
+    .map((video): EpisodeFiles<File> => ({
+      name: episodeName(stemOf(video)) || video.name,
+      video,
+      subtitles: [],
+    }));
+  const byStem = new Map(episodes.map((episode) => [comparableStem(episode.video), episode]));
+
+  function pair(file: File, stem: string, tags: string[]): boolean {
+    const episode = byStem.get(stem);
+    episode?.subtitles.push({ file, tags });
+    if (episode) return true;
+    const [, shorter, tag] = LAST_TAG.exec(stem) ?? [];
+    return !!shorter && !!tag && pair(file, shorter, [tag, ...tags]);
+  }
+
+  const leftovers = ordered
+    .filter(({ name }) => !VIDEO.test(name))
+    .filter((file) => !(isSubtitleFile(file) && pair(file, comparableStem(file), [])));
+  return { episodes, leftovers };
+}
