@@ -16,6 +16,7 @@ import type { Language, Phrases } from './phrases';
 import { playbackRefusals } from './playback';
 import { player } from './player';
 import { search } from './search';
+import { uploads } from './uploads';
 
 const error = {
   ...commonRefusals,
@@ -51,6 +52,7 @@ const subjects = {
   my,
   player,
   editor,
+  uploads,
   moderation,
 };
 
