@@ -1,1 +1,3 @@
-export const mediaErrors = {} as const;
+import { subtitleErrors } from './subtitle-errors';
+
+export const mediaErrors = { ...subtitleErrors } as const;

@@ -1,0 +1,47 @@
+import { ApiError } from '@movietv/domain/errors';
+import chardet from 'chardet';
+import iconv from 'iconv-lite';
+import { isAss, readAss } from './ass';
+import { BadTimeError, type Cue, type SubtitleTrack } from './cue';
+import { languageOfCues, languageOfFileName } from './language';
+import { isSami, readSami } from './sami';
+import { isSrtOrVtt, readSrtOrVtt } from './srt-and-vtt';
+
+/** Reads SRT, WebVTT, ASS or SMI. The content decides the format, since files are often misnamed. */
+export function readSubtitles(bytes: Buffer, fileName: string): SubtitleTrack[] {
+  const encoding = chardet.detect(bytes) ?? '';
+  if (!iconv.encodingExists(encoding)) throw new ApiError('subtitle_unreadable', { fileName });
+
+  const tracks = readTracks(iconv.decode(bytes, encoding).replace(/\r{1,2}\n|\r/g, '\n'), fileName)
+    .map(({ language, cues }) => ({ language, cues: cues.filter(({ text }) => text) }))
+    .filter(({ cues }) => cues.length > 0);
+  if (tracks.length === 0) throw new ApiError('subtitle_empty', { fileName });
+
+  const named = tracks.length === 1 ? languageOfFileName(fileName) : null;
+  return tracks.map(({ language, cues }) => ({
+    language: named ?? language ?? languageOfCues(cues),
+    cues: cues.sort((a, b) => a.startMs - b.startMs),
+  }));
+}
+
+function readTracks(source: string, fileName: string): SubtitleTrack[] {
+  try {
+    if (isSami(source)) return readSami(source);
+    if (isSrtOrVtt(source)) return [{ language: null, cues: readSrtOrVtt(source) }];
+    if (isAss(source)) return [{ language: null, cues: readAss(source) }];
+  } catch (error) {
+    throw error instanceof BadTimeError
+      ? new ApiError('subtitle_bad_time', { fileName, line: error.line })
+      : error;
+  }
+  throw new ApiError('subtitle_unreadable', { fileName });
+}
+
+const clock = (ms: number): string =>
+  String(Math.floor(ms / 3_600_000)).padStart(2, '0') + new Date(ms).toISOString().slice(13, 23);
+
+/** An HLS subtitle segment, for video whose first frame is at time zero. */
+export function toWebVtt(cues: Cue[]): string {
+  const blocks = cues.map(({ startMs, endMs, text }) => `${clock(startMs)} --> ${clock(endMs)}\n${text}\n`);
+  return ['WEBVTT\nX-TIMESTAMP-MAP=MPEGTS:0,LOCAL:00:00:00.000\n', ...blocks].join('\n');
+}
