@@ -1,1 +1,18 @@
-export const liveErrors = {} as const;
+export const liveErrors = {
+  address_private: 422,
+  address_unreachable: 422,
+  address_refused: 422,
+  feed_not_hls: 422,
+  feed_protected: 422,
+  feed_ended: 422,
+  feed_stalled: 422,
+  off_air: 409,
+} as const;
+
+/** How fetching an address that an editor gave can fail. */
+export const ADDRESS_ERRORS = [
+  'address_private',
+  'address_unreachable',
+  'address_refused',
+  'too_large',
+] as const;

@@ -11,5 +11,11 @@ declare module '../../infra/database' {
       imageKey: string | null;
       createdAt: Date;
     };
+    programmes: {
+      channelId: string;
+      startsAt: Date;
+      endsAt: Date;
+      title: { ko: string; en: string };
+    };
   }
 }
