@@ -28,5 +28,6 @@ export const liveRefusals: Phrases<keyof typeof liveErrors> = {
   },
   feed_ended: { en: 'This feed has ended, or is a recording.', ko: '송출이 끝났거나 녹화된 영상이에요.' },
   feed_stalled: { en: 'This feed has stopped sending video.', ko: '피드에서 새 영상이 들어오지 않아요.' },
+  feed_restarting: { en: 'The encoder has just restarted.', ko: '인코더가 방금 다시 시작됐어요.' },
   off_air: { en: 'This channel is off air.', ko: '지금은 방송 중이 아니에요.' },
 };

@@ -6,6 +6,7 @@ export const liveErrors = {
   feed_protected: 422,
   feed_ended: 422,
   feed_stalled: 422,
+  feed_restarting: 422,
   off_air: 409,
 } as const;
 
@@ -15,4 +16,14 @@ export const ADDRESS_ERRORS = [
   'address_unreachable',
   'address_refused',
   'too_large',
+] as const;
+
+/** Why a channel can be off air. */
+export const FEED_ERRORS = [
+  ...ADDRESS_ERRORS,
+  'feed_not_hls',
+  'feed_protected',
+  'feed_ended',
+  'feed_stalled',
+  'feed_restarting',
 ] as const;

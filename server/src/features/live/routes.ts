@@ -3,9 +3,13 @@ import { liveApi } from '@movietv/domain/live/api';
 import { serve } from '../../infra/http/serve';
 import type { Feature } from '../../services';
 import { cardMaker, listChannelCards } from './channel-cards';
+import { createRelay } from './relay';
 
 export const live: Feature = {
-  routes(http, { db, clock }) {
+  routes(http, services) {
+    const { db, clock } = services;
+    http.decorate('relay', createRelay(services));
+
     serve(http, liveApi.channels, () => listChannelCards(db, clock.now()));
 
     serve(http, liveApi.channel, async ({ params: { id } }) => {

@@ -1,0 +1,69 @@
+import { ApiError, notFound } from '@movietv/domain/errors';
+import type { Clock } from '../../../infra/clock';
+import { readLadder, type Ladder } from './ladder';
+import type { Origin, Playlist } from './origin';
+import type { MediaPlaylist } from './rewrite';
+import { share } from './share';
+import { openTrack, type Track } from './track';
+
+export const ENTRY = 'master.m3u8';
+const TRACK_FILE = /^(?<index>\d+)(?<rest>\.m3u8|-\w+\.\w+)$/;
+
+export interface Feed {
+  /** Fails with the reason while the feed is not live. `moving` says that new video has been seen to arrive. */
+  check(): Promise<{ rungs: number[]; moving: boolean }>;
+  file(name: string, rung?: number): Promise<Buffer>;
+}
+
+export function openFeed(needs: { origin: Origin; clock: Clock }, streamUrl: string): Feed {
+  const { origin, clock } = needs;
+  const tracks: Track[] = [];
+
+  // Fetching a master playlist can open a session at the broadcaster, so it is kept until something fails.
+  let known: Ladder | undefined;
+  const ladder = share(clock, async () => (known ??= readLadder(await origin.playlist(streamUrl))));
+  function forgetLadder(error: unknown): never {
+    known = undefined;
+    throw error;
+  }
+
+  function track(index: number): Track {
+    return (tracks[index] ??= openTrack(needs, index, async () => {
+      const url = (await ladder()).trackUrls[index];
+      if (!url) throw notFound();
+      return origin.playlist(url).then(requireLive).catch(forgetLadder);
+    }));
+  }
+
+  /** The first track speaks for the feed, so that all its viewers go off air and come back together. */
+  const lead: Track['playlist'] = () => track(0).playlist().catch(forgetLadder);
+
+  return {
+    async check() {
+      const { state } = await lead();
+      return { rungs: (await ladder()).rungs, moving: state === 'healthy' };
+    },
+    async file(name, rung) {
+      if (name === ENTRY) {
+        const { body } = await lead();
+        const master = (await ladder()).write?.(rung);
+        return master ? Buffer.from(master) : body;
+      }
+      const { index, rest } = TRACK_FILE.exec(name)?.groups ?? {};
+      const number = Number(index);
+      if (!tracks[number] && !(await ladder()).trackUrls[number]) throw notFound();
+      if (rest !== '.m3u8') return track(number).file(name);
+      const [{ body }] = await Promise.all([track(number).playlist(), lead()]);
+      return body;
+    },
+  };
+}
+
+function requireLive(playlist: Playlist): MediaPlaylist {
+  if (playlist.isMasterPlaylist || !playlist.targetDuration) throw new ApiError('feed_not_hls');
+  if (playlist.endlist) throw new ApiError('feed_ended');
+  // A low-latency playlist ends with a segment that is still being written, and has no address yet.
+  playlist.segments = playlist.segments.filter(({ uri }) => uri);
+  if (playlist.segments.length === 0) throw new ApiError('feed_stalled');
+  return playlist;
+}
