@@ -9,3 +9,7 @@ export function filmPrice(
   const hundredths = film.price * percentPaid;
   return (hundredths - (hundredths % 1000)) / 100;
 }
+
+/** A subscriber gains from a cut in the plan's price, and never pays more than they agreed to. */
+export const renewalPrice = (planPrice: number, agreedPrice: number | null = null): number =>
+  Math.min(planPrice, agreedPrice ?? planPrice);

@@ -1,5 +1,51 @@
+import { billingApi } from '@movietv/domain/billing/api';
+import { serve } from '../../infra/http/serve';
 import type { Feature } from '../../services';
+import { updateUser } from '../auth/users';
+import { giveUpBillingKeys } from './billing-keys';
+import { startCheckout } from './checkout';
+import { expirePasses } from './expire';
+import { loadFilmOffer } from './film-offer';
+import { saveMembership } from './membership';
+import { listOrders, loadOwnOrder, removeOldOrders } from './orders';
+import { cancelPass, loadPass, resumePass } from './pass';
+import { countHolders, loadPlan, savePlan } from './plan';
+import { serveNotifications, serveReturn } from './provider-routes';
+import { renewPasses } from './renew';
+import { settle } from './settle';
+import { sweepOrders } from './sweep';
 
 export const billing: Feature = {
-  routes() {},
+  jobs: [renewPasses, expirePasses, sweepOrders, giveUpBillingKeys, removeOldOrders],
+  async routes(http, services) {
+    const { db, clock } = services;
+
+    serve(http, billingApi.pass, ({ viewer }) => loadPass(db, viewer.id, clock.now()));
+    serve(http, billingApi.cancelPass, ({ viewer }) => cancelPass(db, viewer.id, clock.now()));
+    serve(http, billingApi.resumePass, ({ viewer }) => resumePass(db, viewer.id, clock.now()));
+
+    serve(http, billingApi.filmOffer, ({ viewer, params }) => loadFilmOffer(db, viewer, params.titleId));
+    serve(http, billingApi.checkout, ({ viewer, body }) => startCheckout(services, viewer, body));
+    serve(http, billingApi.leaveCheckout, async ({ viewer, params }) =>
+      settle(services, await loadOwnOrder(db, viewer.id, params.orderId), {}),
+    );
+    serve(http, billingApi.order, ({ viewer, params }) => loadOwnOrder(db, viewer.id, params.orderId));
+    serve(http, billingApi.orders, ({ viewer, query }) => listOrders(db, viewer.id, query.cursor));
+
+    serve(http, billingApi.saveMembership, ({ viewer, body }) =>
+      saveMembership(services, viewer.id, body.membershipNo),
+    );
+    serve(http, billingApi.removeMembership, ({ viewer }) =>
+      updateUser(db, viewer.id, { membershipNo: null }),
+    );
+
+    serve(http, billingApi.plan, async () => ({
+      ...(await loadPlan(db)),
+      holders: await countHolders(db, clock.now()),
+    }));
+    serve(http, billingApi.savePlan, ({ body }) => savePlan(db, body));
+
+    serveReturn(http, services);
+    await serveNotifications(http, services);
+  },
 };
