@@ -43,6 +43,7 @@ async function run(): Promise<void> {
   const server = await serverWithStandIns({
     settings,
     log: createLog(settings.LOG_LEVEL, pretty({ ignore: 'pid,hostname', sync: true })),
+    ledgerFile: `${settings.MEDIA_DIR}/stand-in-payments.jsonl`,
     onText: ({ to, text }) => console.log(`Text to ${formatPhone(to)}: ${text}`),
   });
   try {

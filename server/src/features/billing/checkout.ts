@@ -1,7 +1,6 @@
 import { APP_SCHEME, type billingApi } from '@movietv/domain/billing/api';
 import type { Result, ValidInput } from '@movietv/domain/endpoint';
 import { ApiError } from '@movietv/domain/errors';
-import type { Database } from '../../infra/database';
 import type { Viewer } from '../../infra/http/viewer';
 import type { Services } from '../../services';
 import type { Settings } from '../../settings';
