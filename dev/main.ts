@@ -1,5 +1,4 @@
 import { formatPhone } from '@movietv/domain/auth/phone';
-import { createLog } from '@movietv/server/infra/log';
 import { SettingsError } from '@movietv/server/settings';
 import { program } from 'commander';
 import pretty from 'pino-pretty';
@@ -42,8 +41,8 @@ async function run(): Promise<void> {
 
   const server = await serverWithStandIns({
     settings,
-    log: createLog(settings.LOG_LEVEL, pretty({ ignore: 'pid,hostname', sync: true })),
     ledgerFile: `${settings.MEDIA_DIR}/stand-in-payments.jsonl`,
+    logTo: pretty({ ignore: 'pid,hostname', sync: true }),
     onText: ({ to, text }) => console.log(`Text to ${formatPhone(to)}: ${text}`),
   });
   try {

@@ -10,7 +10,7 @@ export interface StandIns extends Providers {
   payments: PaymentsStandIn;
 }
 
-interface Options extends Pick<ServerOptions, 'settings' | 'clock' | 'log'> {
+interface Options extends Pick<ServerOptions, 'settings' | 'clock' | 'logTo'> {
   onText?: (text: Text) => void;
   /** The file in which the payment stand-in remembers payments from one run to the next. */
   ledgerFile?: string;

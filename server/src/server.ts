@@ -1,3 +1,4 @@
+import type { DestinationStream } from 'pino';
 import { account } from './features/account/routes';
 import { ads } from './features/ads/routes';
 import { auth } from './features/auth/routes';
@@ -16,7 +17,8 @@ import { openBus } from './infra/bus';
 import type { Clock } from './infra/clock';
 import { openCore } from './infra/core';
 import { createHttp, type Http } from './infra/http/http';
-import type { Log } from './infra/log';
+import { createLog } from './infra/log';
+import { startMonitoring } from './infra/monitoring';
 import { removeFiles } from './infra/storage/remove-files';
 import { startWorker, type Worker } from './infra/worker';
 import type { Providers, Services } from './services';
@@ -43,7 +45,8 @@ export const jobs = [removeFiles, ...features.flatMap((feature) => feature.jobs 
 export interface ServerOptions extends Providers {
   settings: Settings;
   clock?: Clock;
-  log?: Log;
+  /** Where the log goes, if not to standard output. */
+  logTo?: DestinationStream;
 }
 
 export interface Server {
@@ -56,12 +59,14 @@ export interface Server {
   close(): Promise<void>;
 }
 
-export async function createServer({ settings, clock, log, ...providers }: ServerOptions): Promise<Server> {
+export async function createServer({ settings, clock, logTo, ...providers }: ServerOptions): Promise<Server> {
+  const monitoring = settings.SENTRY_DSN ? await startMonitoring(settings.SENTRY_DSN) : undefined;
+  const log = createLog(settings.LOG_LEVEL, logTo, monitoring?.report);
   const core = await openCore(settings, { clock, log });
-  const bus = await openBus(settings.DATABASE_URL, core.log);
+  const bus = await openBus(settings.DATABASE_URL, log);
   const services: Services = { ...providers, ...core, settings, bus };
 
-  const http = await createHttp(settings, core.log, (token) => findViewer(core, token));
+  const http = await createHttp(settings, log, (token) => findViewer(core, token));
   for (const feature of features) await feature.routes(http, services);
 
   let worker: Worker | undefined;
@@ -76,7 +81,7 @@ export async function createServer({ settings, clock, log, ...providers }: Serve
     },
     async close() {
       await Promise.all([http.close(), worker?.stop()]);
-      await Promise.all([bus.close(), core.db.destroy()]);
+      await Promise.all([bus.close(), core.db.destroy(), monitoring?.close()]);
     },
   };
 }

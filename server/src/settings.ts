@@ -40,6 +40,8 @@ export const serverSettings = coreSettings.extend({
     .default([])
     .describe('Private or loopback hosts from which feeds, guides and posters may come'),
   HELP_LINE: z.string().optional().describe('The number that "Call help line" dials'),
+  SENTRY_DSN: z.url().optional().describe("Where the server's errors are reported"),
+  APP_SENTRY_DSN: z.url().optional().describe("Where the app's crashes and player errors are reported"),
 });
 
 export type CoreSettings = z.output<typeof coreSettings>;

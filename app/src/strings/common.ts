@@ -17,6 +17,8 @@ export const common = {
   offlineHint: { en: 'This will load when you are connected again.', ko: '다시 연결되면 바로 불러올게요.' },
   loadFailed: { en: 'This could not be loaded', ko: '불러오지 못했어요' },
   missing: { en: 'This is not available', ko: '찾을 수 없어요' },
+  crashed: { en: 'This screen stopped working', ko: '화면에 문제가 생겼어요' },
+  crashedHint: { en: 'Try it again, or go back to Home.', ko: '다시 시도하거나 홈으로 돌아가세요.' },
   goHome: { en: 'Go to Home', ko: '홈으로 가기' },
   discardTitle: { en: 'Discard your changes?', ko: '변경 사항을 버릴까요?' },
   discardBody: { en: 'What you typed has not been saved.', ko: '입력한 내용이 아직 저장되지 않았어요.' },

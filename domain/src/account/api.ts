@@ -9,7 +9,11 @@ export const accountApi = {
     method: 'GET',
     path: '/api/service',
     role: 'anyone',
-    output: z.object({ countries: z.array(z.string()), helpLine: z.string().nullable() }),
+    output: z.object({
+      countries: z.array(z.string()),
+      helpLine: z.string().nullable(),
+      sentryDsn: z.string().nullable(),
+    }),
   }),
   setNickname: endpoint({
     summary: 'Set the nickname',

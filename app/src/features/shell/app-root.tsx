@@ -3,6 +3,7 @@ import { DarkTheme, SplashScreen, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactNode } from 'react';
 import { queryClient } from '@/data/query-client';
+import { restoreService } from '@/data/service';
 import { restoreSession } from '@/data/session';
 import { watchNetwork } from '@/platform/network';
 import { restoreLanguage } from '@/strings/language';
@@ -21,7 +22,7 @@ export function AppRoot({ children }: { children: ReactNode }): ReactNode {
   const [restored, setRestored] = useState(false);
   useEffect(() => watchNetwork(), []);
   useEffect(() => {
-    void Promise.allSettled([restoreSession(), restoreLanguage()]).then(() => {
+    void Promise.allSettled([restoreSession(), restoreLanguage(), restoreService()]).then(() => {
       setRestored(true);
       SplashScreen.hide();
     });

@@ -9,6 +9,7 @@ export const account: Feature = {
     serve(http, accountApi.service, () => ({
       countries: settings.SIGN_IN_COUNTRIES,
       helpLine: settings.HELP_LINE ?? null,
+      sentryDsn: settings.APP_SENTRY_DSN ?? null,
     }));
 
     serve(http, accountApi.setNickname, ({ viewer, body }) => updateUser(db, viewer.id, body));

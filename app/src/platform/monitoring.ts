@@ -1,0 +1,26 @@
+import { parseScrubbed } from '@movietv/domain/scrub';
+import Constants from 'expo-constants';
+
+let started: Promise<typeof import('@sentry/react-native') | undefined> | undefined;
+
+/** Sentry is large, so it is loaded only by a service that uses it. */
+export function startMonitoring(dsn: string): void {
+  started ??= import('@sentry/react-native').then(
+    (Sentry) => {
+      Sentry.init({
+        dsn,
+        initialScope: { tags: { appVersion: Constants.expoConfig?.version } },
+        // Breadcrumbs hold addresses and console lines, and a native crash sends them past `beforeSend`.
+        maxBreadcrumbs: 0,
+        beforeSend: (event) => parseScrubbed(JSON.stringify(event)),
+      });
+      return Sentry;
+    },
+    // A browser that is offline cannot load it. The next call tries again.
+    () => (started = undefined),
+  );
+}
+
+export function reportError(error: unknown, tags: Record<string, string> = {}): void {
+  void started?.then((Sentry) => Sentry?.captureException(error, { tags }));
+}
