@@ -14,7 +14,7 @@ export const liveRefusals: Phrases<keyof typeof liveErrors> = {
     ko: '내부 네트워크로 연결되는 주소예요. 운영자에게 호스트 등록을 요청해 주세요.',
   },
   address_unreachable: { en: 'Nothing answers at that address.', ko: '이 주소에서 응답이 없어요.' },
-  address_refused: {
+  address_failed: {
     en: 'That address answered with error {{status}}.',
     ko: '이 주소에서 {{status}} 오류가 돌아왔어요.',
   },
@@ -29,5 +29,4 @@ export const liveRefusals: Phrases<keyof typeof liveErrors> = {
   feed_ended: { en: 'This feed has ended, or is a recording.', ko: '송출이 끝났거나 녹화된 영상이에요.' },
   feed_stalled: { en: 'This feed has stopped sending video.', ko: '피드에서 새 영상이 들어오지 않아요.' },
   feed_restarting: { en: 'The encoder has just restarted.', ko: '인코더가 방금 다시 시작됐어요.' },
-  off_air: { en: 'This channel is off air.', ko: '지금은 방송 중이 아니에요.' },
 };

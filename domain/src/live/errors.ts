@@ -1,20 +1,19 @@
 export const liveErrors = {
   address_private: 422,
   address_unreachable: 422,
-  address_refused: 422,
+  address_failed: 422,
   feed_not_hls: 422,
   feed_protected: 422,
   feed_ended: 422,
   feed_stalled: 422,
   feed_restarting: 422,
-  off_air: 409,
 } as const;
 
 /** How fetching an address that an editor gave can fail. */
 export const ADDRESS_ERRORS = [
   'address_private',
   'address_unreachable',
-  'address_refused',
+  'address_failed',
   'too_large',
 ] as const;
 

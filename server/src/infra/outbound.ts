@@ -24,14 +24,14 @@ export interface Download {
   url: string;
 }
 
-/** Fails with `address_private`, `address_unreachable`, `address_refused` or `too_large`. */
+/** Fails with `address_private`, `address_unreachable`, `address_failed` or `too_large`. */
 export type Outbound = (url: string, limits: Limits) => Promise<Download>;
 
 /** The one way to fetch an address that an editor gave. Each connection is checked after its DNS lookup. */
 export function createOutbound({ PRIVATE_HOSTS }: Pick<Settings, 'PRIVATE_HOSTS'>): Outbound {
   const listed = new Set(PRIVATE_HOSTS.map((host) => host.toLowerCase()));
   const filter: RequestFilteringAgentOptions['filter'] = (address, { host = address, range }) => {
-    if (range === 'unicast' || listed.has(host) || listed.has(address)) return true;
+    if (range === 'unicast' || listed.has(host)) return true;
     throw new ApiError('address_private');
   };
   const options = { keepAlive: true, allowPrivateIPAddress: true, allowMetaIPAddress: true, filter };
@@ -67,7 +67,7 @@ async function readUpTo(stream: AsyncIterable<Buffer>, maxBytes: number): Promis
 function explain(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
   if (error instanceof HTTPError)
-    return new ApiError('address_refused', { status: error.response.statusCode });
+    return new ApiError('address_failed', { status: error.response.statusCode });
   if (error instanceof RequestError && error.cause instanceof ApiError) return error.cause;
   return new ApiError('address_unreachable');
 }

@@ -13,7 +13,7 @@ const MAX_FEEDS = 1000;
 /** How long an edit of a channel's address takes to reach its viewers. */
 const ADDRESS_TTL_MS = 2000;
 
-/** `file` and `rungs` fail with `off_air` while the feed is not live. Why is for editors only. */
+/** `file` and `rungs` fail with `channel_off_air` while the feed is not live. Why is for editors only. */
 export interface Relay {
   /** A playback starts at `master.m3u8`. Every other name is relative to it, in the same folder. */
   file(channelId: string, name: string, rung?: number): Promise<{ body: Buffer; type: string }>;
@@ -67,5 +67,5 @@ export function createRelay({ db, clock, settings }: Services): Relay {
 }
 
 function offAir(error: unknown): never {
-  throw isApiError(error, ...FEED_ERRORS) ? new ApiError('off_air') : error;
+  throw isApiError(error, ...FEED_ERRORS) ? new ApiError('channel_off_air') : error;
 }
