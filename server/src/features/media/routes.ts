@@ -1,5 +1,8 @@
 import type { Feature } from '../../services';
+import { serveImages } from './image-route';
 
 export const media: Feature = {
-  routes() {},
+  routes(http, services) {
+    serveImages(http, services.storage);
+  },
 };

@@ -1,0 +1,19 @@
+import type { Rung, SubtitleTrack } from '@movietv/domain/media/video';
+
+/**
+ * A video's package is one flat folder. A rendition named `720p` is the playlist `720p.m3u8`,
+ * the header `720p-init.mp4` and the segments `720p-0.m4s`, `720p-1.m4s` and so on.
+ */
+export const videoFolder = (key: string): string => `videos/${key}`;
+export const videoFile = (key: string, file: string): string => `${videoFolder(key)}/${file}`;
+
+/** The only file of a package whose content changes. */
+export const MASTER_FILE = 'master.m3u8';
+
+export const rungName = ({ quality }: Rung): string => `${quality}p`;
+export const audioName = (position: number): string => `audio${position}`;
+export const subtitleName = ({ id }: Pick<SubtitleTrack, 'id'>): string => `subtitles-${id}`;
+
+export const playlistFile = (rendition: string): string => `${rendition}.m3u8`;
+export const headerFile = (rendition: string): string => `${rendition}-init.mp4`;
+export const cuesFile = (rendition: string): string => `${rendition}.vtt`;
