@@ -1,0 +1,43 @@
+import { readFile, rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import { ffmpeg, flags } from '../ffmpeg';
+import { inputArgs } from '../source/input';
+import type { Source } from '../source/inspect';
+import type { NewSubtitleTrack } from '../subtitle-tracks';
+import { readAss } from '../subtitles/ass';
+import { readSrtOrVtt } from '../subtitles/srt-and-vtt';
+import type { Workspace } from './workspace';
+
+const SRT = { format: 'srt', read: readSrtOrVtt };
+
+/** The text codecs. They are copied out wherever we can read them, since ffmpeg's decoders drop cues. */
+const EXTRACTIONS = new Map([
+  ['subrip', { codec: 'copy', ...SRT }],
+  ['ass', { codec: 'copy', format: 'ass', read: readAss }],
+  ['webvtt', { codec: 'copy', format: 'webvtt', read: readSrtOrVtt }],
+  ['mov_text', { codec: 'srt', ...SRT }],
+  ['text', { codec: 'srt', ...SRT }],
+]);
+
+export async function readEmbeddedSubtitles(source: Source, workspace: Workspace): Promise<NewSubtitleTrack[]> {
+  const streams = source.subtitles.flatMap(({ index, codec_name, tags }) => {
+    const extraction = EXTRACTIONS.get(codec_name);
+    return extraction ? [{ ...extraction, index, tags, file: `embedded-${index}` }] : [];
+  });
+  if (streams.length === 0) return [];
+
+  const outputs = streams.flatMap(({ index, codec, format, file }) => [
+    ...flags({ map: `0:${index}`, c: codec, f: format }),
+    file,
+  ]);
+  await ffmpeg([...inputArgs(source.path), ...outputs], workspace);
+
+  const tracks: NewSubtitleTrack[] = [];
+  for (const { file, read, tags } of streams) {
+    const path = join(workspace.cwd, file);
+    const cues = read((await readFile(path, 'utf8')).replaceAll('\r', '')).filter(({ text }) => text);
+    await rm(path);
+    if (cues.length > 0) tracks.push({ name: tags.title, language: tags.language, cues, embedded: true });
+  }
+  return tracks;
+}

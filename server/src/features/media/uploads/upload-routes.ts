@@ -1,0 +1,47 @@
+import { notFound } from '@movietv/domain/errors';
+import { MAX_VIDEO_BYTES, UPLOADS_PATH } from '@movietv/domain/media/rules';
+import { uploadId } from '@movietv/domain/media/video';
+import { Server } from '@tus/server';
+import type { Http } from '../../../infra/http/http';
+import { bearerToken, requireRole } from '../../../infra/http/viewer';
+import type { Services } from '../../../services';
+import { keepUpload } from './remove-unused-upload';
+import { uploadStore } from './upload-store';
+
+const ROUTES = [
+  { method: 'POST', url: UPLOADS_PATH, summary: 'Start a resumable upload of a video (tus 1.0)' },
+  { method: 'HEAD', url: `${UPLOADS_PATH}/:id`, summary: 'How much of an upload has arrived' },
+  { method: 'PATCH', url: `${UPLOADS_PATH}/:id`, summary: 'Send more of an upload' },
+  { method: 'DELETE', url: `${UPLOADS_PATH}/:id`, summary: 'Give up an unfinished upload' },
+];
+
+export async function serveUploads(http: Http, services: Services): Promise<void> {
+  const tus = new Server({
+    path: UPLOADS_PATH,
+    datastore: uploadStore(services.settings),
+    maxSize: MAX_VIDEO_BYTES,
+    relativeLocation: true,
+    disableTerminationForFinishedUploads: true,
+    allowedOrigins: services.settings.APP_ORIGINS,
+    onIncomingRequest: (_request, id) => keepUpload(services, id),
+  });
+
+  await http.register((scope, _options, done) => {
+    // tus streams the body to the store itself.
+    scope.removeAllContentTypeParsers();
+    scope.addContentTypeParser('*', (_request, _body, parsed) => parsed(null));
+    for (const { method, url, summary } of ROUTES) {
+      scope.route<{ Params: { id?: string } }>({
+        method,
+        url,
+        schema: { summary, security: [{ session: ['editor'] }] },
+        async onRequest({ headers, params }) {
+          requireRole(await http.findViewer(bearerToken(headers.authorization)), 'editor');
+          if (!uploadId.optional().safeParse(params.id).success) throw notFound();
+        },
+        handler: (request, reply) => tus.handle(request.raw, reply.hijack().raw),
+      });
+    }
+    done();
+  });
+}
