@@ -29,6 +29,14 @@ export function createDatabase(pool: pg.Pool): Database {
   });
 }
 
+/** Runs `work` in the caller's transaction if `db` is one, and otherwise in a new one. */
+export function inTransaction<Result>(
+  db: Database,
+  work: (transaction: Database) => Promise<Result>,
+): Promise<Result> {
+  return db.isTransaction ? work(db) : db.transaction().execute(work);
+}
+
 /** Makes transactions that give the same name run one at a time, on every process. */
 export async function takeTurn(transaction: Database, name: string): Promise<void> {
   await sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`.execute(transaction);

@@ -22,7 +22,7 @@ interface Scheduling {
 /** Pass the transaction that makes the job necessary: then both happen, or neither. */
 export async function enqueue<Payload>(
   db: Database,
-  job: Job<Payload, never>,
+  job: Pick<Job, 'name'> & Partial<Job<Payload, never>>,
   payload: Payload,
   { runAt, key }: Scheduling = {},
 ): Promise<void> {
