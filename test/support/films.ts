@@ -14,7 +14,10 @@ const CACHE = join(tmpdir(), `movietv-samples-${userInfo().username}`);
 /** The path of the file that ffmpeg makes from these arguments. It is made once, and kept between runs. */
 export async function madeByFfmpeg(args, extension) {
   const words = typeof args === 'string' ? args.trim().split(/\s+/) : args;
-  const path = join(CACHE, `${createHash('sha256').update(words.join(' ')).digest('hex').slice(0, 16)}.${extension}`);
+  const path = join(
+    CACHE,
+    `${createHash('sha256').update(words.join(' ')).digest('hex').slice(0, 16)}.${extension}`,
+  );
   if (!existsSync(path)) {
     const partial = join(CACHE, `${randomUUID()}.${extension}`);
     await mkdir(CACHE, { recursive: true });
@@ -37,7 +40,10 @@ export function sampleVideo({ seconds = 6, size = '320x180', rate = 12, sound = 
  * A published title whose episodes really play, in the shape that `insertTitle` gives. It needs no worker.
  * The default size makes one rung, 640x360 two, and 1280x720 four. `path` gives a file of the test's own.
  */
-export async function publishFilm(server, { seconds, size, rate, sound, path, episodes = 1, ...fields } = {}) {
+export async function publishFilm(
+  server,
+  { seconds, size, rate, sound, path, episodes = 1, ...fields } = {},
+) {
   const source = { path: path ?? (await sampleVideo({ seconds, size, rate, sound })) };
   const title = await insertTitle(server, { ...fields, episodes: 0 });
   const publishEpisode = async (number) => {

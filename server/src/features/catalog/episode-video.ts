@@ -17,7 +17,12 @@ export function addEpisode(
   { titleId, name, number, ...order }: Order & { titleId: string; name: string; number?: number },
 ): Promise<{ episodeId: string; videoKey: string }> {
   return inTransaction(core.db, async (db) => {
-    await db.selectFrom('titles').select('id').where('id', '=', titleId).forNoKeyUpdate().executeTakeFirstOrThrow(notFound);
+    await db
+      .selectFrom('titles')
+      .select('id')
+      .where('id', '=', titleId)
+      .forNoKeyUpdate()
+      .executeTakeFirstOrThrow(notFound);
     const { last } = await numbersOf(db, titleId);
     const { id: episodeId } = await db
       .insertInto('episodes')
@@ -69,7 +74,12 @@ async function succeed(core: Core, oldKey: string | null, newKey: string): Promi
 /** The title is locked first, as it is when it is deleted, or the two would deadlock. */
 async function lockEpisode(db: Database, id: string): Promise<Episode | undefined> {
   const episode = db.selectFrom('episodes').where('id', '=', id);
-  await db.selectFrom('titles').select('id').where('id', '=', episode.select('titleId')).forNoKeyUpdate().execute();
+  await db
+    .selectFrom('titles')
+    .select('id')
+    .where('id', '=', episode.select('titleId'))
+    .forNoKeyUpdate()
+    .execute();
   return episode.selectAll().forNoKeyUpdate().executeTakeFirst();
 }
 
@@ -89,7 +99,11 @@ function marksWithin({ introEndSec, creditsStartSec }: Episode, durationSec: num
   };
 }
 
-async function fitMoments(db: Database, { id, titleId, number }: Episode, durationSec: number): Promise<void> {
+async function fitMoments(
+  db: Database,
+  { id, titleId, number }: Episode,
+  durationSec: number,
+): Promise<void> {
   const { first } = await numbersOf(db, titleId);
   const overrunning = db
     .selectFrom('artistMoments')
@@ -99,6 +113,10 @@ async function fitMoments(db: Database, { id, titleId, number }: Episode, durati
     .where((row) =>
       number === first ? row('episodeId', '=', id).or('episodeId', 'is', null) : row('episodeId', '=', id),
     );
-  await db.deleteFrom('artistMoments').where('id', 'in', overrunning).where('startSec', '>=', durationSec).execute();
+  await db
+    .deleteFrom('artistMoments')
+    .where('id', 'in', overrunning)
+    .where('startSec', '>=', durationSec)
+    .execute();
   await db.updateTable('artistMoments').set({ endSec: durationSec }).where('id', 'in', overrunning).execute();
 }

@@ -8,7 +8,9 @@ const MAX_HEIGHT_TO_WIDTH = 4;
 /** An image's bare pixels: upright, in sRGB, and at most `width` across. */
 export async function decodeImage(bytes: Buffer, width: number): Promise<Sharp> {
   try {
-    const { data, info } = await (await open(bytes))
+    const { data, info } = await (
+      await open(bytes)
+    )
       .resize(width, width * MAX_HEIGHT_TO_WIDTH, { fit: 'inside', withoutEnlargement: true })
       .toColourspace('srgb')
       .raw()

@@ -60,7 +60,8 @@ function lowerPriority(pid: number): void {
 export const saysDiskFull = (text: string): boolean => /no space left|disk quota exceeded/i.test(text);
 
 export const ffmpeg = (args: string[], options: RunOptions): Promise<string> => run('ffmpeg', args, options);
-export const ffprobe = (args: string[], options: RunOptions): Promise<string> => run('ffprobe', args, options);
+export const ffprobe = (args: string[], options: RunOptions): Promise<string> =>
+  run('ffprobe', args, options);
 
 /** `{ crf: 23 }` as `-crf 23`. */
 export const flags = (values: Record<string, string | number>): string[] =>

@@ -10,7 +10,10 @@ export function serveImages(http: Http, storage: Storage): void {
       const key = `images/${params.image}/${params.file}`;
       const bytes = isStorageKey(key) && (await storage.read(key));
       if (!bytes) throw notFound();
-      return reply.type('image/webp').header('cache-control', 'public, max-age=31536000, immutable').send(bytes);
+      return reply
+        .type('image/webp')
+        .header('cache-control', 'public, max-age=31536000, immutable')
+        .send(bytes);
     },
   );
 }

@@ -31,7 +31,9 @@ export const removeRetiredVideos: Job = {
       .selectFrom('videos')
       .select(['key', 'stillKey'])
       .where('retiredAt', '<=', dayAgo)
-      .where(sql<boolean>`not exists (select from playbacks where video_key = key and lease_until > ${dayAgo})`)
+      .where(
+        sql<boolean>`not exists (select from playbacks where video_key = key and lease_until > ${dayAgo})`,
+      )
       .execute();
     for (const { key, stillKey } of videos) {
       await storage.remove(videoFolder(key));

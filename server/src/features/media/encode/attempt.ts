@@ -20,7 +20,10 @@ export interface Attempt {
   signal: AbortSignal;
   setProgress(share: number): void;
   /** Changes the row and runs `alongside` in one transaction. Does neither if the attempt is lost. */
-  save(changes: Changes, alongside?: (transaction: Database, video: VideoRow) => Promise<void>): Promise<void>;
+  save(
+    changes: Changes,
+    alongside?: (transaction: Database, video: VideoRow) => Promise<void>,
+  ): Promise<void>;
   end(): void;
 }
 
@@ -51,7 +54,8 @@ export async function startAttempt(
   const startedAt = performance.now();
   const reporting = setInterval(() => {
     const spentSec = (performance.now() - startedAt) / 1000;
-    const secondsLeft = progress < MIN_PROGRESS_TO_ESTIMATE ? null : Math.ceil(spentSec / progress - spentSec);
+    const secondsLeft =
+      progress < MIN_PROGRESS_TO_ESTIMATE ? null : Math.ceil(spentSec / progress - spentSec);
     save({ progress, secondsLeft }).catch((err: unknown) => log.warn({ err }, 'could not report progress'));
   }, REPORT_MS);
 

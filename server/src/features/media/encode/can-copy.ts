@@ -43,7 +43,8 @@ const playsEverywhere = ({ picture }: Source, top: Size): boolean =>
 /** Every frame is shown, one after another at the frame rate, from the video's start to its end. */
 function isSteady({ picture, frameRate, seconds }: Source): boolean {
   const { start, end, packets, frameTimes } = picture;
-  const isOnBeat = (time: number, frame: number): boolean => Math.abs((time - start) * frameRate - frame) < 0.25;
+  const isOnBeat = (time: number, frame: number): boolean =>
+    Math.abs((time - start) * frameRate - frame) < 0.25;
   return (
     start >= 0 &&
     start <= MAX_LATE_START_SEC &&

@@ -19,7 +19,10 @@ const EXTRACTIONS = new Map([
   ['text', { codec: 'srt', ...SRT }],
 ]);
 
-export async function readEmbeddedSubtitles(source: Source, workspace: Workspace): Promise<NewSubtitleTrack[]> {
+export async function readEmbeddedSubtitles(
+  source: Source,
+  workspace: Workspace,
+): Promise<NewSubtitleTrack[]> {
   const streams = source.subtitles.flatMap(({ index, codec_name, tags }) => {
     const extraction = EXTRACTIONS.get(codec_name);
     return extraction ? [{ ...extraction, index, tags, file: `embedded-${index}` }] : [];

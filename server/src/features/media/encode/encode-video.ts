@@ -25,7 +25,9 @@ export const encodeVideo: Job<{ key: string }> = {
       await encode(core, attempt);
     } catch (err) {
       if (attempt.signal.aborted) {
-        await attempt.save({ status: 'queued', secondsLeft: null }, (db) => enqueue(db, encodeVideo, { key }));
+        await attempt.save({ status: 'queued', secondsLeft: null }, (db) =>
+          enqueue(db, encodeVideo, { key }),
+        );
       } else {
         if (!(err instanceof ApiError)) core.log.error({ err, key }, 'could not encode a video');
         await attempt.save({ status: 'failed', secondsLeft: null, failure: JSON.stringify(failureOf(err)) });

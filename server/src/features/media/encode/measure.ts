@@ -18,12 +18,18 @@ export interface Measured {
 
 /** What ffmpeg really wrote for a rendition. Its own master playlist understates the bit rates. */
 export async function measure(folder: string, rendition: string): Promise<Measured> {
-  const playlist = parse(await readFile(join(folder, playlistFile(rendition)), 'utf8')) as types.MediaPlaylist;
+  const playlist = parse(
+    await readFile(join(folder, playlistFile(rendition)), 'utf8'),
+  ) as types.MediaPlaylist;
   const segments: Segment[] = [];
   for (const { uri, duration } of playlist.segments) {
     segments.push({ file: uri, seconds: duration, bytes: (await stat(join(folder, uri))).size });
   }
-  return { segments, seconds: total(segments, 'seconds'), rates: bitRates(segments, playlist.targetDuration) };
+  return {
+    segments,
+    seconds: total(segments, 'seconds'),
+    rates: bitRates(segments, playlist.targetDuration),
+  };
 }
 
 const total = (segments: Segment[], of: 'seconds' | 'bytes'): number =>

@@ -43,17 +43,21 @@ async function packagePass(
 ): Promise<void> {
   const [top] = ladderFor(source.size);
   const [largest = top] = pass.rungs;
-  const [rungs, audioTracks, thumbnails, subtitles, still] = await addToPackage(core, attempt.video, async (cwd) => {
-    const workspace = { cwd, signal: attempt.signal };
-    await runPass(source, pass, workspace, onProgress);
-    return Promise.all([
-      Promise.all(pass.rungs.map((rung) => describeRung(cwd, rung, source))),
-      describeSounds(cwd, pass),
-      isFirst ? makeSheets(largest, source.seconds, workspace) : undefined,
-      isFirst ? readEmbeddedSubtitles(source, workspace) : [],
-      largest.quality === top.quality ? takeStill(top, workspace) : undefined,
-    ]);
-  });
+  const [rungs, audioTracks, thumbnails, subtitles, still] = await addToPackage(
+    core,
+    attempt.video,
+    async (cwd) => {
+      const workspace = { cwd, signal: attempt.signal };
+      await runPass(source, pass, workspace, onProgress);
+      return Promise.all([
+        Promise.all(pass.rungs.map((rung) => describeRung(cwd, rung, source))),
+        describeSounds(cwd, pass),
+        isFirst ? makeSheets(largest, source.seconds, workspace) : undefined,
+        isFirst ? readEmbeddedSubtitles(source, workspace) : [],
+        largest.quality === top.quality ? takeStill(top, workspace) : undefined,
+      ]);
+    },
+  );
 
   const stillKey = still && (await storeImage(core, still));
   await attempt.save({ stillKey, thumbnails: JSON.stringify(thumbnails) }, async (db, video) => {

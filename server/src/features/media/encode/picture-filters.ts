@@ -10,7 +10,8 @@ const HDR_WHITE_NITS = 203;
 export function pictureGraph(source: Source, { rungs, method }: Pass): string {
   const chains = rungs.map((rung, step) => {
     const input = step === 0 ? `[0:${source.picture.index}]` : `[step${step}]`;
-    const filters = step === 0 ? [...timing(source, method), ...colours(source.picture, rung)] : [scale(rung)];
+    const filters =
+      step === 0 ? [...timing(source, method), ...colours(source.picture, rung)] : [scale(rung)];
     const output = `[${rungName(rung)}]`;
     const outputs = step === rungs.length - 1 ? output : `,split${output}[step${step + 1}]`;
     return `${input}${filters.join(',')},setsar=1${outputs}`;

@@ -13,7 +13,11 @@ const TILES_ACROSS = 5;
 const MAX_TILES = 1000;
 
 /** Writes the sheets for scrubbing into the workspace. Only a finished rung's keyframes are decoded. */
-export async function makeSheets(rung: Rung, seconds: number, workspace: Workspace): Promise<ThumbnailSheets> {
+export async function makeSheets(
+  rung: Rung,
+  seconds: number,
+  workspace: Workspace,
+): Promise<ThumbnailSheets> {
   const intervalSec = SEGMENT_SEC * Math.ceil(seconds / SEGMENT_SEC / MAX_TILES);
   const count = Math.ceil(seconds / intervalSec);
   const tileSide = (side: number): number =>

@@ -52,7 +52,12 @@ function encoded(source: Source, pass: Pass): string[] {
 
 /** Cameras write their make and position into SEI messages, which no player needs. */
 const copied = ({ picture }: Source, rung: Rung): string[] => [
-  ...flags({ map: `0:${picture.index}`, c: 'copy', tag: 'avc1', bsf: `filter_units=remove_types=${H264_SEI}` }),
+  ...flags({
+    map: `0:${picture.index}`,
+    c: 'copy',
+    tag: 'avc1',
+    bsf: `filter_units=remove_types=${H264_SEI}`,
+  }),
   ...rendition(rungName(rung), SEGMENT_SEC),
 ];
 

@@ -5,7 +5,11 @@ import { cuesFile, MASTER_FILE, playlistFile, subtitleName, videoFile } from './
 import { masterPlaylist } from './master-playlist';
 
 /** Saves what plays, in the row and in the stored playlists alike. The transaction must hold the row. */
-export async function saveRenditions(transaction: Database, storage: Storage, video: VideoRow): Promise<void> {
+export async function saveRenditions(
+  transaction: Database,
+  storage: Storage,
+  video: VideoRow,
+): Promise<void> {
   const { key, durationSec, rungs, audioTracks, subtitleTracks } = video;
   await transaction
     .updateTable('videos')

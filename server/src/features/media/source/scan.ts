@@ -30,7 +30,12 @@ export interface Scan {
 export const emptySpan = (): Span => ({ start: Infinity, end: 0, bytes: 0, packets: 0 });
 
 /** Reads every packet without decoding it, since headers can be missing or wrong. */
-export async function scan(path: string, picture: Stream, sounds: Stream[], signal: AbortSignal): Promise<Scan> {
+export async function scan(
+  path: string,
+  picture: Stream,
+  sounds: Stream[],
+  signal: AbortSignal,
+): Promise<Scan> {
   const streams = [picture, ...sounds];
   const found: Scan = { spans: streams.map(emptySpan), frameTimes: [], keyframes: [], idrFrames: 0, log: '' };
   const timeBases: [number, number][] = [];
