@@ -28,6 +28,6 @@ export const accountApi = {
     method: 'GET',
     path: '/api/editor/waiting',
     role: 'editor',
-    output: z.object({ deletions: z.int() }),
+    output: z.object({ deletions: z.int(), moderation: z.int() }),
   }),
 };

@@ -1,6 +1,6 @@
 import { EventEmitter } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { sql } from 'kysely';
+import { sql, type Expression, type RawBuilder } from 'kysely';
 import pg from 'pg';
 import type { Database } from './database';
 import type { Log } from './log';
@@ -28,6 +28,10 @@ export interface Bus {
 export async function publish<Message>(db: Database, topic: Topic<Message>, message: Message): Promise<void> {
   await sql`select pg_notify(${CHANNEL}, ${JSON.stringify([topic.name, message])})`.execute(db);
 }
+
+/** SQL: `publish`, as part of the statement that makes the message. */
+export const publishing = <Message>(topic: Topic<Message>, json: Expression<Message>): RawBuilder<void> =>
+  sql`pg_notify(${CHANNEL}, json_build_array(${topic.name}::text, ${json})::text)`;
 
 export async function openBus(connectionString: string, log: Log): Promise<Bus> {
   const events = new EventEmitter();

@@ -1,0 +1,59 @@
+import type { ChatMessage } from '@movietv/domain/chat/api';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import type { ChatRoom } from '@/data/chat/chat';
+import { Bone, Skeleton } from '@/ui/skeleton';
+import { Text } from '@/ui/text';
+import { space } from '@/ui/tokens';
+import { MessageList } from './message-list';
+
+const BONES = ['55%', '75%', '40%', '65%', '50%'] as const;
+
+interface Props {
+  room: ChatRoom;
+  /** Undefined while they load. */
+  blocks: { userId: string }[] | undefined;
+  onFlag: (message: ChatMessage) => void;
+}
+
+/** The only part of the panel that renders again with each batch. */
+export function RoomMessages({ room, blocks, onFlag }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { status, messages, hiddenIds } = useStore(room.state);
+
+  if (status === 'connecting' || !blocks) {
+    return (
+      <Skeleton style={styles.loading}>
+        {BONES.map((width) => (
+          <Bone key={width} width={width} />
+        ))}
+      </Skeleton>
+    );
+  }
+  if (status === 'connected' && messages.length === 0) {
+    return (
+      <View style={styles.empty}>
+        <Text color="muted" centered>
+          {t('chat.empty')}
+        </Text>
+      </View>
+    );
+  }
+
+  const blocked = new Set(blocks.map((block) => block.userId));
+  return (
+    <MessageList
+      messages={messages}
+      live={status === 'connected'}
+      isShown={({ id, userId }) => !blocked.has(userId) && !hiddenIds.includes(id)}
+      onFlag={onFlag}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  loading: { flex: 1, justifyContent: 'flex-end', gap: space.xxl, padding: space.lg },
+  empty: { flex: 1, justifyContent: 'center', overflow: 'hidden', paddingHorizontal: space.lg },
+});

@@ -1,0 +1,52 @@
+import type { ChatMessage } from '@movietv/domain/chat/api';
+import type { ReportedMessage } from '@movietv/domain/chat/moderation-api';
+import { timestamp, type Page } from '@movietv/domain/values';
+import { sql, type RawBuilder } from 'kysely';
+import { z } from 'zod';
+import type { Database } from '../../../infra/database';
+import { PAGE_LIMIT, readCursor, toPage } from '../../../infra/paging';
+import { messageJson } from '../history';
+import { findSubject } from '../room-access';
+
+const CONTEXT_MESSAGES = 3;
+
+/** SQL: how many messages wait for a verdict. */
+export const queueLength = sql<number>`(select count(distinct message_id) from reports where status = 'open')`;
+
+const neighbours = (side: '<' | '>'): RawBuilder<ChatMessage[]> => sql`(
+  select coalesce(json_agg(${messageJson} order by id), '[]') from (
+    select * from chat_messages
+    where room = reported.room and id ${sql.raw(side)} reported.id and not hidden
+    order by id ${sql.raw(side === '<' ? 'desc' : 'asc')} limit ${CONTEXT_MESSAGES}
+  ) as nearest)`;
+
+const reasons = sql<ReportedMessage['reasons']>`(
+  select json_agg(tally order by count desc, reason) from (
+    select reason, count(*) from reports where message_id = reported.id and status = 'open' group by reason
+  ) as tally)`;
+
+/** In the order of their first reports, so that a new report never moves what an editor is about to tap. */
+export async function loadQueue(db: Database, cursor: string | undefined): Promise<Page<ReportedMessage>> {
+  const position = readCursor(cursor, z.tuple([timestamp, z.int()]));
+  const waiting = db
+    .selectFrom('reports')
+    .where('status', '=', 'open')
+    .groupBy('messageId')
+    .select((eb) => ['messageId', eb.fn.min('createdAt').as('since')]);
+  let query = db
+    .selectFrom(waiting.as('waiting'))
+    .innerJoin('chatMessages as reported', 'reported.id', 'messageId')
+    .select(['since', 'id', 'room', messageJson.as('message'), reasons.as('reasons')])
+    .select([neighbours('<').as('before'), neighbours('>').as('after')])
+    .orderBy('since')
+    .orderBy('id')
+    .limit(PAGE_LIMIT);
+  if (position) query = query.where(sql<boolean>`(since, id) > (${sql.join(position)})`);
+  const { items, next } = toPage(await query.execute(), (row) => [row.since, row.id]);
+
+  const names = new Map<string, string | undefined>();
+  for (const room of new Set(items.map((item) => item.room))) {
+    names.set(room, (await findSubject(db, room))?.name);
+  }
+  return { items: items.map((item) => ({ ...item, roomName: names.get(item.room) ?? null })), next };
+}
