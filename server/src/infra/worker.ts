@@ -1,5 +1,6 @@
 import { Logger, parseCronItems, run, type Runner, type TaskList } from 'graphile-worker';
 import type { Core } from './core';
+import { startHeartbeat, type Heartbeat } from './heartbeat';
 import type { Job } from './jobs';
 import type { Log } from './log';
 
@@ -17,14 +18,16 @@ export async function startWorker<Needs extends Core>(
   needs: Needs,
   jobs: Job<unknown, Needs>[],
 ): Promise<Worker> {
+  const heartbeat = startHeartbeat(needs);
   const runners: Runner[] = [];
   for (const { lane, concurrency } of LANES) {
     const laneJobs = jobs.filter((job) => job.lane === lane);
-    if (laneJobs.length > 0) runners.push(await runLane(needs, laneJobs, concurrency));
+    if (laneJobs.length > 0) runners.push(await runLane(needs, laneJobs, concurrency, heartbeat));
   }
   return {
     async stop() {
       await Promise.all(runners.map((runner) => runner.stop()));
+      await heartbeat.stop();
     },
   };
 }
@@ -33,10 +36,12 @@ function runLane<Needs extends Core>(
   needs: Needs,
   jobs: Job<unknown, Needs>[],
   concurrency: number,
+  heartbeat: Heartbeat,
 ): Promise<Runner> {
   const taskList: TaskList = {};
-  for (const job of jobs)
-    taskList[job.name] = (payload, { abortSignal }) => job.run(needs, payload, abortSignal);
+  for (const job of jobs) {
+    taskList[job.name] = (payload, { job: row, abortSignal }) => heartbeat.during(row, job.run(needs, payload, abortSignal));
+  }
   return run({
     pgPool: needs.pool,
     logger: workerLogger(needs.log),

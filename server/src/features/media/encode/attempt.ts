@@ -1,12 +1,10 @@
 import { sql, type Updateable } from 'kysely';
 import type { Core } from '../../../infra/core';
 import type { Database, Tables } from '../../../infra/database';
+import { deadBefore } from '../../../infra/heartbeat';
 import type { VideoRow } from '../tables';
 
 const REPORT_MS = 1000;
-
-/** A run that has not reported for this long is dead. It is timed by the database, which all processes share. */
-export const SILENCE_SEC = 20;
 
 /** Earlier than this, the pace says little about the time left. */
 const MIN_PROGRESS_TO_ESTIMATE = 0.02;
@@ -69,7 +67,7 @@ export async function startAttempt(
 }
 
 function claim(db: Database, key: string): Promise<VideoRow | undefined> {
-  const isAbandoned = sql<boolean>`status = 'encoding' and reported_at < now() - make_interval(secs => ${SILENCE_SEC})`;
+  const isAbandoned = sql<boolean>`status = 'encoding' and reported_at < ${deadBefore}`;
   return db
     .updateTable('videos')
     .set({ status: 'encoding', attempt: sql`attempt + 1`, reportedAt: sql`now()`, progress: 0 })

@@ -4,12 +4,13 @@ import { videoFailure, type VideoFailure } from '@movietv/domain/media/video';
 import { addSeconds } from 'date-fns/addSeconds';
 import type { Core } from '../../../infra/core';
 import type { Database } from '../../../infra/database';
+import { SILENCE_SEC } from '../../../infra/heartbeat';
 import { enqueue, type Job } from '../../../infra/jobs';
 import { FfmpegError, saysDiskFull } from '../ffmpeg';
 import { inspect } from '../source/inspect';
 import { removeUnusedUpload } from '../uploads/remove-unused-upload';
 import { sourcePath } from '../uploads/upload-store';
-import { SILENCE_SEC, startAttempt, type Attempt } from './attempt';
+import { startAttempt, type Attempt } from './attempt';
 import { packageVideo } from './package-video';
 import { clearScratch } from './workspace';
 
