@@ -15,9 +15,13 @@ const TECHNICAL_TAIL =
 
 const trimDashes = (text: string): string => text.replace(/^[\s–:-]+|[\s–:-]+$/g, '');
 
+/** As much of a file's name as a title's or an episode's name can hold. */
+export const nameFromFile = (stem: string): string =>
+  [...splitGraphemes(cleanText(stem))].slice(0, NAME_LENGTH).join('');
+
 /** `Harbor.Lights.S01E02.Slack.Water.1080p` is `Slack Water`, and `항구의 불빛 E03` is `3화`. */
 export function episodeName(stem: string): string {
-  const whole = [...splitGraphemes(cleanText(stem))].slice(0, NAME_LENGTH).join('');
+  const whole = nameFromFile(stem);
   const words = whole
     .replace(/\[[^\]]*\]/g, ' ')
     .replace(/^(\d{1,3})\. /, '$1 - ')

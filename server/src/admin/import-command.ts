@@ -37,7 +37,10 @@ export const importCommand = new Command('import')
   });
 
 /** A video that fails leaves a gap in the numbers, and a title with no video at all is not kept. */
-async function importTitle(core: Core, title: FoundTitle): Promise<{ titleId: string; episodes: Imported[] }> {
+async function importTitle(
+  core: Core,
+  title: FoundTitle,
+): Promise<{ titleId: string; episodes: Imported[] }> {
   const createdAt = core.clock.now();
   const { id: titleId } = await core.db
     .insertInto('titles')
@@ -61,11 +64,19 @@ async function importEpisode(
   { name, path, subtitles }: FoundEpisode,
 ): Promise<Imported | undefined> {
   const fileName = basename(path);
-  const { episodeId, videoKey } = await addEpisode(core, { titleId, number, name, source: { path }, inline: true });
+  const { episodeId, videoKey } = await addEpisode(core, {
+    titleId,
+    number,
+    name,
+    source: { path },
+    inline: true,
+  });
   await addSubtitleTracks(core, videoKey, subtitles);
   const { status, failure } = await withProgress(core.db, videoKey, fileName, encodeNow(core, videoKey));
   if (status !== 'ready') {
-    console.error(failure ? refusalOf(fileName, failure) : `${fileName} was withdrawn while it was encoding.`);
+    console.error(
+      failure ? refusalOf(fileName, failure) : `${fileName} was withdrawn while it was encoding.`,
+    );
     await core.db.deleteFrom('episodes').where('pendingVideoKey', '=', videoKey).execute();
     await retireVideo(core, videoKey);
     return undefined;

@@ -16,10 +16,12 @@ export async function withProgress<Result>(
     const { progress, secondsLeft, rungs } = await requireVideo(db, key);
     const facts = [
       `${Math.floor(progress * 100)}%`,
-      secondsLeft && `about ${secondsLeft < 90 ? `${secondsLeft} s` : `${Math.round(secondsLeft / 60)} min`} left`,
+      secondsLeft &&
+        `about ${secondsLeft < 90 ? `${secondsLeft} s` : `${Math.round(secondsLeft / 60)} min`} left`,
       rungs.length > 0 && 'can be previewed',
     ];
-    if (working) process.stderr.write(`${clearLine}${label}: ${facts.filter(Boolean).join(', ')}${isTTY ? '' : '\n'}`);
+    if (working)
+      process.stderr.write(`${clearLine}${label}: ${facts.filter(Boolean).join(', ')}${isTTY ? '' : '\n'}`);
   }
 
   // If the database is out of reach, the work itself says so.

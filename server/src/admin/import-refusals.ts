@@ -1,7 +1,10 @@
 import type { ErrorCode, ErrorDetails } from '@movietv/domain/errors';
 
 /** Why a file was not imported, as a sentence about it. */
-export function refusalOf(fileName: string, { code, details }: { code: ErrorCode; details: ErrorDetails }): string {
+export function refusalOf(
+  fileName: string,
+  { code, details }: { code: ErrorCode; details: ErrorDetails },
+): string {
   const reasons: Partial<Record<ErrorCode, string>> = {
     video_unreadable: 'is not a video.',
     video_is_playlist: 'is a playlist that points to other files, not a video.',

@@ -1,9 +1,11 @@
 import { program } from 'commander';
 import { grantEditorCommand, revokeEditorCommand } from './editor-commands';
+import { importCommand } from './import-command';
 
 program
   .name('npm run admin --')
   .description('Commands for the operator. They need DATABASE_URL and MEDIA_DIR.')
+  .addCommand(importCommand)
   .addCommand(grantEditorCommand)
   .addCommand(revokeEditorCommand);
 

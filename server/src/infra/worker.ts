@@ -40,7 +40,8 @@ function runLane<Needs extends Core>(
 ): Promise<Runner> {
   const taskList: TaskList = {};
   for (const job of jobs) {
-    taskList[job.name] = (payload, { job: row, abortSignal }) => heartbeat.during(row, job.run(needs, payload, abortSignal));
+    taskList[job.name] = (payload, { job: row, abortSignal }) =>
+      heartbeat.during(row, job.run(needs, payload, abortSignal));
   }
   return run({
     pgPool: needs.pool,
