@@ -8,6 +8,8 @@ interface Props {
   /** What will be lost. */
   message: string;
   confirmLabel: string;
+  /** For when "Cancel" could be read as going ahead. */
+  cancelLabel?: string;
   /** The action that `onConfirm` starts, to show its progress and its failure. */
   action?: { isPending: boolean; error: unknown };
   onConfirm: () => void;
@@ -15,14 +17,21 @@ interface Props {
 }
 
 /** The content of a sheet that asks before something is destroyed. */
-export function Confirm({ message, confirmLabel, action, onConfirm, onCancel }: Props): ReactNode {
+export function Confirm({
+  message,
+  confirmLabel,
+  cancelLabel,
+  action,
+  onConfirm,
+  onCancel,
+}: Props): ReactNode {
   const { t } = useTranslation();
   return (
     <>
       <Text color="muted">{message}</Text>
       <Failure error={action?.error} />
       <Button look="danger" label={confirmLabel} busy={action?.isPending} onPress={onConfirm} />
-      <Button look="quiet" label={t('common.cancel')} onPress={onCancel} />
+      <Button look="quiet" label={cancelLabel ?? t('common.cancel')} onPress={onCancel} />
     </>
   );
 }

@@ -20,6 +20,10 @@ const pass = z.object({
   state: passState,
   periodEnd: timestamp.nullable(),
   renewalPrice: z.int().describe('The price of the plan, or the lower one that the viewer subscribed at'),
+  pendingOrderId: z
+    .string()
+    .nullable()
+    .describe('The latest checkout, of the pass or a film, that has no outcome yet'),
 });
 export type Pass = z.input<typeof pass>;
 

@@ -21,3 +21,5 @@ export function passStateAt(pass: PassFacts | undefined, now: Date): PassState {
 }
 
 export const isHeld = (state: PassState): boolean => state !== 'none' && state !== 'lapsed';
+
+export const isUnpaid = (state: PassState): boolean => state === 'renewal_failed' || state === 'lapsed';

@@ -3,6 +3,7 @@ import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { MeContext, useFreshAccount } from '@/data/auth';
 import { useAccountData } from '@/data/use-account-data';
+import { BillingNotices } from '@/panels/checkout/billing-notices';
 
 /** The screens of an account, and what runs for as long as it is signed in. */
 export function SignedInApp({ user }: { user: Me }): ReactNode {
@@ -11,6 +12,7 @@ export function SignedInApp({ user }: { user: Me }): ReactNode {
   return (
     <MeContext value={user}>
       <Stack screenOptions={{ headerShown: false }} />
+      <BillingNotices />
     </MeContext>
   );
 }

@@ -17,7 +17,7 @@ export async function loadFilmOffer(db: Database, viewer: Viewer, titleId: strin
   const sale =
     isNewRelease && price
       ? {
-          fullPrice: price,
+          fullPrice: filmPrice({ price, discountEligible }, false),
           price: filmPrice({ price, discountEligible }, viewer.hasMembership),
           discountEligible,
         }

@@ -44,6 +44,18 @@ export async function loadOwnOrder(db: Database, userId: string, id: string): Pr
   return order;
 }
 
+export async function latestPendingCheckout(db: Database, userId: string): Promise<string | null> {
+  const order = await db
+    .selectFrom('orders')
+    .where('userId', '=', userId)
+    .where('status', '=', 'pending')
+    .where('kind', '!=', 'renewal')
+    .orderBy('triedAt', 'desc')
+    .select('id')
+    .executeTakeFirst();
+  return order?.id ?? null;
+}
+
 export async function listOrders(db: Database, userId: string, cursor?: string): Promise<Page<OrderRow>> {
   const after = readCursor(cursor, z.tuple([timestamp, z.string()]));
   let query = db.selectFrom('orders').where('userId', '=', userId).selectAll();

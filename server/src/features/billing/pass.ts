@@ -5,6 +5,7 @@ import type { Result } from '@movietv/domain/endpoint';
 import { ApiError } from '@movietv/domain/errors';
 import type { Database } from '../../infra/database';
 import { findEntitlement, lockViewer, updateEntitlement, withViewerLocked } from './entitlements';
+import { latestPendingCheckout } from './orders';
 import { loadPlan } from './plan';
 
 type Pass = Result<typeof billingApi.pass>;
@@ -17,6 +18,7 @@ export async function loadPass(db: Database, userId: string, now: Date): Promise
     state: passStateAt(pass, now),
     periodEnd: pass?.periodEnd ?? null,
     renewalPrice: renewalPrice(plan.price, pass?.agreedPrice),
+    pendingOrderId: await latestPendingCheckout(db, userId),
   };
 }
 

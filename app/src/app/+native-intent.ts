@@ -1,0 +1,7 @@
+/**
+ * On Android the link back from a payment page also reaches the router, which would open the checkout
+ * screen a second time. It is followed only when the system closed the app meanwhile.
+ */
+export function redirectSystemPath({ path, initial }: { path: string; initial: boolean }): string | null {
+  return !initial && /[?&]order=/.test(path) ? null : path;
+}

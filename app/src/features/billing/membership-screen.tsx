@@ -1,0 +1,95 @@
+import { billingApi } from '@movietv/domain/billing/api';
+import { MEMBERSHIP_DISCOUNT_PERCENT } from '@movietv/domain/billing/price';
+import BadgePercent from 'lucide-react-native/icons/badge-percent';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAction } from '@/data/actions';
+import { useMe } from '@/data/auth';
+import { updateSessionUser } from '@/data/session';
+import { describeError } from '@/strings/describe-error';
+import { Button } from '@/ui/button';
+import { Confirm } from '@/ui/confirm';
+import { FormField, useSchemaForm } from '@/ui/form';
+import { goBack } from '@/ui/go-back';
+import { Header, Screen, ScrollBody } from '@/ui/screen';
+import { Sheet } from '@/ui/sheet';
+import { Text } from '@/ui/text';
+import { toast } from '@/ui/toast';
+import { GlowCard } from './glow-card';
+
+export function MembershipScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { membershipNo } = useMe();
+  return (
+    <Screen>
+      <Header title={t('billing.membership')} />
+      <ScrollBody>
+        <GlowCard
+          icon={BadgePercent}
+          title={t('billing.membershipBenefit', { percent: String(MEMBERSHIP_DISCOUNT_PERCENT) })}
+        >
+          {membershipNo !== null && (
+            <Text variant="title" selectable>
+              {membershipNo.replace(/.{4}(?=.)/g, '$& ')}
+            </Text>
+          )}
+        </GlowCard>
+        {membershipNo === null ? <NumberForm /> : <RemoveNumber />}
+        <Text variant="caption" color="muted">
+          {t('billing.membershipTerms')}
+        </Text>
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+function NumberForm(): ReactNode {
+  const { t } = useTranslation();
+  const { control, handleSubmit, setError } = useSchemaForm(billingApi.saveMembership.body, {
+    membershipNo: '',
+  });
+  const saving = useAction(billingApi.saveMembership, (me) => {
+    updateSessionUser(me);
+    toast(t('billing.membershipSaved'));
+    goBack();
+  });
+  const onError = (error: Error): void => setError('membershipNo', { message: describeError(error) });
+  const save = (): void => void handleSubmit((body) => saving.mutate({ body }, { onError }))();
+  return (
+    <>
+      <FormField
+        control={control}
+        name="membershipNo"
+        label={t('billing.membershipNo')}
+        hint={t('billing.membershipHint')}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        onSubmitEditing={save}
+      />
+      <Button look="primary" label={t('common.save')} busy={saving.isPending} onPress={save} />
+    </>
+  );
+}
+
+function RemoveNumber(): ReactNode {
+  const { t } = useTranslation();
+  const [asking, setAsking] = useState(false);
+  const remove = useAction(billingApi.removeMembership, updateSessionUser);
+  return (
+    <>
+      <Button look="danger" label={t('billing.removeMembership')} onPress={() => setAsking(true)} />
+      {asking && (
+        <Sheet title={t('billing.removeMembershipTitle')} onClose={() => setAsking(false)}>
+          <Confirm
+            message={t('billing.removeMembershipBody')}
+            confirmLabel={t('common.remove')}
+            action={remove}
+            onConfirm={() => remove.mutate({})}
+            onCancel={() => setAsking(false)}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}

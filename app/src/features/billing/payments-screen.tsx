@@ -1,0 +1,84 @@
+import { billingApi, type Order } from '@movietv/domain/billing/api';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { usePages } from '@/data/queries';
+import { formatDate, formatWon, joinFacts } from '@/strings/format';
+import { EmptyState } from '@/ui/empty-state';
+import { PagedList } from '@/ui/paged-list';
+import { Header, Screen, ScrollBody } from '@/ui/screen';
+import { Bone, Skeleton } from '@/ui/skeleton';
+import { Column, Row } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { COLUMN, space, TOUCH, type Color } from '@/ui/tokens';
+
+const STATUS_COLORS: Record<Order['status'], Color> = {
+  pending: 'accent',
+  declined: 'danger',
+  paid: 'good',
+  refunding: 'accent',
+  refunded: 'muted',
+};
+
+export function PaymentsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const query = usePages(billingApi.orders, { query: {} });
+  return (
+    <Screen>
+      <Header title={t('billing.payments')} />
+      <PagedList
+        query={query}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <PaymentRow {...item} />}
+        empty={
+          <EmptyState icon={ReceiptText} title={t('billing.noPayments')} hint={t('billing.noPaymentsHint')} />
+        }
+        skeleton={
+          <ScrollBody>
+            <Skeleton>
+              {[0, 1, 2].map((row) => (
+                <Bone key={row} height={TOUCH} />
+              ))}
+            </Skeleton>
+          </ScrollBody>
+        }
+      />
+    </Screen>
+  );
+}
+
+function PaymentRow({ name, kind, amount, status, createdAt }: Order): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Row accessible gap="lg" style={styles.row}>
+      <Column fill gap="xs">
+        <Text variant="strong" numberOfLines={2}>
+          {name}
+        </Text>
+        <Text variant="caption" color="muted">
+          {joinFacts(formatDate(createdAt), t(`billing.kind_${kind}`))}
+        </Text>
+      </Column>
+      <Column gap="xs" style={styles.sum}>
+        <Text variant="strong" color={status === 'paid' ? 'text' : 'muted'}>
+          {formatWon(amount)}
+        </Text>
+        <Text variant="caption" color={STATUS_COLORS[status]}>
+          {t(`billing.order_${status}`)}
+        </Text>
+      </Column>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    width: '100%',
+    maxWidth: COLUMN,
+    alignSelf: 'center',
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
+  sum: { alignItems: 'flex-end' },
+});

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '@/ui/button';
+import { Failure } from '@/ui/notice';
+import { Column } from '@/ui/stack';
+import { COLUMN, space } from '@/ui/tokens';
+import { OrderOutcome } from './order-outcome';
+import { useCheckout } from './use-checkout';
+
+interface Props {
+  /** Left out for the pass. */
+  titleId?: string;
+  price: number;
+  label: string;
+}
+
+/** The foot of a screen that sells something: the button that pays, and what came of it. */
+export function CheckoutPanel({ titleId, price, label }: Props): ReactNode {
+  const { pay, paying, error, orderId } = useCheckout(price, titleId);
+  const marginBottom = useSafeAreaInsets().bottom;
+  const payButton = <Button look="primary" label={label} busy={paying} onPress={pay} />;
+  return (
+    <Column gap="sm" style={[styles.panel, { marginBottom }]}>
+      <Failure error={error} />
+      {orderId ? <OrderOutcome orderId={orderId} payButton={payButton} onReopen={pay} /> : payButton}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { width: '100%', maxWidth: COLUMN, alignSelf: 'center', padding: space.lg, paddingTop: space.sm },
+});
