@@ -23,6 +23,21 @@ export function diskStorage(root: string): Storage {
       }
     },
     read: async (key) => readFile(pathOf(key)).catch(undefinedIfMissing),
+    async readInto(key, allocate) {
+      const file = await open(pathOf(key)).catch(undefinedIfMissing);
+      if (!file) return undefined;
+      try {
+        const stats = await file.stat();
+        if (!stats.isFile()) return undefined;
+        const buffer = allocate(stats.size);
+        if (buffer && (await file.read({ buffer })).bytesRead < stats.size) {
+          throw new Error(`Only a part of ${key} could be read.`);
+        }
+        return stats.size;
+      } finally {
+        await file.close();
+      }
+    },
     stream: async (key, range) =>
       (await open(pathOf(key)).catch(undefinedIfMissing))?.createReadStream(range),
     remove: async (prefix) => rm(pathOf(prefix), { recursive: true, force: true }),

@@ -10,8 +10,13 @@ export interface ByteRange {
 export interface Storage {
   /** Readers see the whole object or none of it. */
   put(key: string, content: Buffer | Readable): Promise<void>;
-  /** The whole object in one read, or undefined if there is none. */
+  /** The whole object, or undefined if there is none. */
   read(key: string): Promise<Buffer | undefined>;
+  /**
+   * The object's size, or undefined if there is none. If `allocate` gives a buffer of that size,
+   * the object is read into it.
+   */
+  readInto(key: string, allocate: (size: number) => Buffer | undefined): Promise<number | undefined>;
   /** The object or a range of it as a stream, or undefined if there is none. */
   stream(key: string, range?: ByteRange): Promise<Readable | undefined>;
   /** Removes the object with this key, and everything under it. */
