@@ -36,6 +36,7 @@ export const serverSettings = coreSettings.extend({
     .default(10_000)
     .describe('Unverified texts a day, after which only existing accounts get one'),
   LEASE_SEC: count.default(300).describe('How long a playback address works without being renewed'),
+  SEGMENT_CACHE_MB: count.default(256).describe('The memory of each process for the segments that it sends'),
   PRIVATE_HOSTS: list
     .default([])
     .describe('Private or loopback hosts from which feeds, guides and posters may come'),

@@ -1,5 +1,4 @@
 export const playbackErrors = {
-  address_refused: 403,
-  channel_off_air: 409,
+  signature_refused: 403,
   preview_not_ready: 409,
 } as const;

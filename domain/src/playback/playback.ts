@@ -1,17 +1,19 @@
 import { z } from 'zod';
 import { titleKind } from '../catalog/kinds';
+import { thumbnailSheets } from '../media/thumbnails';
 import { id } from '../values';
 
 const episode = z.object({ id, number: z.int(), name: z.string(), stillUrl: z.string().nullable() });
+export type PlaybackEpisode = z.output<typeof episode>;
 
 /** One video or channel. Its addresses are paths on the server, and work while the lease lasts. */
 const source = z.object({
   url: z.string().describe('The master playlist, with every rung'),
   durationSec: z.number().nullable().describe('Null for a live channel'),
   rungs: z
-    .array(z.object({ height: z.int(), url: z.string() }))
+    .array(z.object({ height: z.int().describe('As in "720p"'), url: z.string() }))
     .describe('A master playlist for each single rung, lowest first'),
-  thumbnailsUrl: z.string().nullable().describe('The folder that holds the thumbnail sheets'),
+  thumbnails: thumbnailSheets.extend({ folderUrl: z.string().describe('Holds the sheets') }).nullable(),
   episode: episode.nullable(),
 });
 export type PlaybackSource = z.output<typeof source>;

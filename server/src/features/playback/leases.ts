@@ -23,7 +23,7 @@ export const newLeaseEnd = ({ clock, settings }: Services): Date => addSeconds(c
 /** The running lease behind an address whose viewer still has access. Any other address is refused. */
 export async function loadLease(services: Services, signature: string, encode: string): Promise<Lease> {
   const { db, clock, settings } = services;
-  const refused = (): ApiError => new ApiError('address_refused');
+  const refused = (): ApiError => new ApiError('signature_refused');
   const id = readSignature(settings.SIGNING_SECRET, signature, encode);
   if (!id) throw refused();
   const lease = await db

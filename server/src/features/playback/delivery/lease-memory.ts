@@ -1,7 +1,7 @@
 import { LRUCache } from 'lru-cache';
-import type { Services } from '../../services';
-import { accessEnded } from '../auth/access-ended';
-import type { Lease } from './leases';
+import type { Services } from '../../../services';
+import { accessEnded } from '../../auth/access-ended';
+import type { Lease } from '../leases';
 
 const MAX_REMEMBERED = 100_000;
 
