@@ -46,9 +46,12 @@ export function servePlayFiles(http: Http, services: Services): void {
       if (!isStorageKey(key)) throw notFound();
 
       const rung = Number(query.rung) || undefined;
-      reply.header('cache-control', file.endsWith('.jpg') ? THUMBNAILS_KEPT : NEVER_KEPT).type(mediaType(file));
+      if (file.endsWith('.jpg')) reply.type('image/jpeg').header('cache-control', THUMBNAILS_KEPT);
+      else reply.type(mediaType(file)).header('cache-control', NEVER_KEPT);
+
       if (channelId) {
-        sendBytes(reply, (await http.relay.file(channelId, file, rung)).body);
+        const { body, type } = await http.relay.file(channelId, file, rung);
+        sendBytes(reply.type(type), body);
       } else if (file === MASTER_FILE) {
         sendBytes(reply, Buffer.from(masterPlaylist(await requireVideo(db, encode), rung)));
       } else if (headers['x-sendfile-type'] === 'X-Accel-Redirect') {
