@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { characters } from '../characters';
 import { endpoint } from '../endpoint';
 import { uploadId, video } from '../media/video';
 import { cursor, id, pageOf } from '../values';
@@ -16,7 +15,7 @@ export const adsApi = {
     method: 'GET',
     path: '/api/editor/ads',
     role: 'editor',
-    query: z.object({ search: characters(0, 100).optional(), cursor }),
+    query: z.object({ cursor }),
     output: pageOf(ad),
   }),
   create: endpoint({

@@ -12,7 +12,11 @@ interface NewClip extends Marks {
   name: string;
 }
 
-export async function createClip({ db, clock }: Core, userId: string, clip: NewClip): Promise<{ id: string }> {
+export async function createClip(
+  { db, clock }: Core,
+  userId: string,
+  clip: NewClip,
+): Promise<{ id: string }> {
   const { titleId, durationSec } = await db
     .selectFrom('episodes')
     .where('id', '=', clip.episodeId)
@@ -26,7 +30,11 @@ export async function createClip({ db, clock }: Core, userId: string, clip: NewC
   return db.transaction().execute(async (transaction) => {
     await takeTurn(transaction, `clips/${userId}`);
     // A save whose answer was lost is sent again, and must not make a second clip.
-    const same = await transaction.selectFrom('clips').where((eb) => eb.and({ userId, ...clip })).select('id').executeTakeFirst();
+    const same = await transaction
+      .selectFrom('clips')
+      .where((eb) => eb.and({ userId, ...clip }))
+      .select('id')
+      .executeTakeFirst();
     if (same) return same;
     if ((await countClips(transaction, userId)) >= MAX_CLIPS) throw new ApiError('too_many_clips');
 

@@ -22,7 +22,10 @@ export async function frameAt(
   const [header, segment] = await Promise.all([read(headerFile(rungName(rung))), read(place.file)]);
   if (!header || !segment) return undefined;
 
-  const { stdout } = await execa({ input: Buffer.concat([header, segment]), encoding: 'buffer' })`ffmpeg -v error
+  const { stdout } = await execa({
+    input: Buffer.concat([header, segment]),
+    encoding: 'buffer',
+  })`ffmpeg -v error
     -threads 1 -f mp4 -i pipe:0 -ss ${place.offsetSec.toFixed(3)} -frames:v 1 -c:v png -f image2pipe pipe:1`;
   return Buffer.from(stdout);
 }

@@ -21,7 +21,11 @@ export async function countClips(db: Database, userId: string): Promise<number> 
   return count;
 }
 
-export async function listClips({ db, clock }: Core, userId: string, cursor?: string): Promise<Result<typeof clipsApi.list>> {
+export async function listClips(
+  { db, clock }: Core,
+  userId: string,
+  cursor?: string,
+): Promise<Result<typeof clipsApi.list>> {
   let query = db
     .selectFrom('clips')
     .innerJoin('episodes', 'episodes.id', 'clips.episodeId')
@@ -31,12 +35,16 @@ export async function listClips({ db, clock }: Core, userId: string, cursor?: st
     .selectAll('clips')
     .select(['titleId', 'titles.name as titleName', 'kind', 'visible', 'isNewRelease'])
     .select(['number as episodeNumber', 'episodes.durationSec', 'stillKey'])
-    .select((eb) => [ownsTitle(userId, eb.ref('titles.id')).as('owned'), holdsPass(userId, clock.now()).as('hasPass')])
+    .select((eb) => [
+      ownsTitle(userId, eb.ref('titles.id')).as('owned'),
+      holdsPass(userId, clock.now()).as('hasPass'),
+    ])
     .orderBy('clips.createdAt', 'desc')
     .orderBy('clips.id', 'desc')
     .limit(PAGE_LIMIT);
   const after = readCursor(cursor, position);
-  if (after) query = query.where((eb) => eb(eb.refTuple('clips.createdAt', 'clips.id'), '<', eb.tuple(...after)));
+  if (after)
+    query = query.where((eb) => eb(eb.refTuple('clips.createdAt', 'clips.id'), '<', eb.tuple(...after)));
 
   const [rows, total] = await Promise.all([query.execute(), countClips(db, userId)]);
   const clips = rows.map((row) => ({

@@ -16,11 +16,22 @@ export const clips: Feature = {
     serve(http, clipsApi.create, ({ viewer, body }) => createClip(services, viewer.id, body));
 
     serve(http, clipsApi.rename, async ({ viewer, params, body }) => {
-      await db.updateTable('clips').set(body).where('id', '=', params.id).where('userId', '=', viewer.id).returning('id').executeTakeFirstOrThrow(notFound);
+      await db
+        .updateTable('clips')
+        .set(body)
+        .where('id', '=', params.id)
+        .where('userId', '=', viewer.id)
+        .returning('id')
+        .executeTakeFirstOrThrow(notFound);
     });
 
     serve(http, clipsApi.delete, async ({ viewer, params }) => {
-      await db.deleteFrom('clips').where('id', '=', params.id).where('userId', '=', viewer.id).returning('id').executeTakeFirstOrThrow(notFound);
+      await db
+        .deleteFrom('clips')
+        .where('id', '=', params.id)
+        .where('userId', '=', viewer.id)
+        .returning('id')
+        .executeTakeFirstOrThrow(notFound);
     });
   },
 };

@@ -18,7 +18,8 @@ export interface Lease {
   leaseUntil: Date;
 }
 
-export const newLeaseEnd = ({ clock, settings }: Services): Date => addSeconds(clock.now(), settings.LEASE_SEC);
+export const newLeaseEnd = ({ clock, settings }: Services): Date =>
+  addSeconds(clock.now(), settings.LEASE_SEC);
 
 /** The running lease behind an address whose viewer still has access. Any other address is refused. */
 export async function loadLease(services: Services, signature: string, encode: string): Promise<Lease> {
@@ -53,7 +54,11 @@ export async function renewLease(services: Services, viewer: Viewer, id: string)
     .limit(1)
     .executeTakeFirstOrThrow(notFound);
   await checkAccess(services, viewer, subject);
-  await db.updateTable('playbacks').set({ leaseUntil: newLeaseEnd(services) }).where('id', '=', id).execute();
+  await db
+    .updateTable('playbacks')
+    .set({ leaseUntil: newLeaseEnd(services) })
+    .where('id', '=', id)
+    .execute();
 }
 
 export const prunePlaybacks: Job = {

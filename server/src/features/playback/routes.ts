@@ -23,13 +23,17 @@ export const playback: Feature = {
 
     serve(http, playbackApi.playClip, ({ viewer, params }) => playClip(services, viewer, params.id));
 
-    serve(http, playbackApi.playArtist, ({ viewer, params, body }) => playArtist(services, viewer, params.id, body.name));
+    serve(http, playbackApi.playArtist, ({ viewer, params, body }) =>
+      playArtist(services, viewer, params.id, body.name),
+    );
 
     serve(http, playbackApi.playChannel, ({ viewer, params }) =>
       playChannel(withRelay, viewer, { purpose: 'channel', channelId: params.id }),
     );
 
-    serve(http, playbackApi.previewEpisode, ({ viewer, params }) => previewEpisode(services, viewer, params.id));
+    serve(http, playbackApi.previewEpisode, ({ viewer, params }) =>
+      previewEpisode(services, viewer, params.id),
+    );
 
     serve(http, playbackApi.previewChannel, ({ viewer, params }) =>
       playChannel(withRelay, viewer, { purpose: 'preview', channelId: params.id }),

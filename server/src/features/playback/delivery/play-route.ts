@@ -37,7 +37,12 @@ export function servePlayFiles(http: Http, services: Services): void {
 
   http.get<PlayRoute>(
     '/play/:signature/:encode/:file',
-    { schema: { summary: "A playlist, segment or thumbnail sheet, while its playback's lease lasts", security: [] } },
+    {
+      schema: {
+        summary: "A playlist, segment or thumbnail sheet, while its playback's lease lasts",
+        security: [],
+      },
+    },
     async ({ params: { signature, encode, file }, query, headers }, reply) => {
       // A pipelined response has no socket until its turn, and is never told if its client leaves before then.
       if (!reply.raw.socket) await once(reply.raw, 'socket');

@@ -6,11 +6,26 @@ import type { Services } from '../../../services';
 import { describeEpisode, readyEpisodes } from './ready-episodes';
 import { playTitle } from './title';
 
-export async function playArtist(services: Services, viewer: Viewer, titleId: string, artistName: string): Promise<TitlePlayback> {
+export async function playArtist(
+  services: Services,
+  viewer: Viewer,
+  titleId: string,
+  artistName: string,
+): Promise<TitlePlayback> {
   const { db } = services;
   const [moments, episodes] = await Promise.all([
-    db.selectFrom('artistMoments').where('titleId', '=', titleId).where('artistName', '=', artistName).selectAll().execute(),
-    db.selectFrom('episodes').where('titleId', '=', titleId).select(['id', 'durationSec']).orderBy('number').execute(),
+    db
+      .selectFrom('artistMoments')
+      .where('titleId', '=', titleId)
+      .where('artistName', '=', artistName)
+      .selectAll()
+      .execute(),
+    db
+      .selectFrom('episodes')
+      .where('titleId', '=', titleId)
+      .select(['id', 'durationSec'])
+      .orderBy('number')
+      .execute(),
   ]);
   const ranges = artistRanges(moments, episodes);
   if (ranges.length === 0) throw notFound();

@@ -15,7 +15,11 @@ export async function playChannel(
   const { channelId } = subject;
   await checkAccess(services, viewer, subject);
   const [{ name, imageKey, chatRoom }, heights] = await Promise.all([
-    services.db.selectFrom('channels').where('id', '=', channelId).select(['name', 'imageKey', 'chatRoom']).executeTakeFirstOrThrow(notFound),
+    services.db
+      .selectFrom('channels')
+      .where('id', '=', channelId)
+      .select(['name', 'imageKey', 'chatRoom'])
+      .executeTakeFirstOrThrow(notFound),
     services.relay.rungs(channelId),
   ]);
   const { folderOf, ...lease } = await openPlayback(services, viewer, [subject]);

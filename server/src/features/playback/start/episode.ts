@@ -13,7 +13,12 @@ export async function playEpisode(services: Services, viewer: Viewer, id: string
   const videos = [{ ...row, episode: describeEpisode(row) }];
   const [playback, next, progress] = await Promise.all([
     playTitle(services, viewer, { purpose: 'episode', titleId, videos, adSlot: true }),
-    readyEpisodes(db).where('titleId', '=', titleId).where('number', '>', row.number).orderBy('number').limit(1).executeTakeFirst(),
+    readyEpisodes(db)
+      .where('titleId', '=', titleId)
+      .where('number', '>', row.number)
+      .orderBy('number')
+      .limit(1)
+      .executeTakeFirst(),
     db
       .selectFrom('watchProgress')
       .where('userId', '=', viewer.id)
@@ -37,7 +42,11 @@ export async function playEpisode(services: Services, viewer: Viewer, id: string
 /** The video that is being encoded as soon as one of its rungs plays, and until then the one that viewers get. */
 export async function previewEpisode(services: Services, viewer: Viewer, id: string): Promise<TitlePlayback> {
   const { db } = services;
-  const row = await db.selectFrom('episodes').selectAll().where('id', '=', id).executeTakeFirstOrThrow(notFound);
+  const row = await db
+    .selectFrom('episodes')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(notFound);
   const candidates = await db
     .selectFrom('videos')
     .selectAll()
@@ -48,5 +57,9 @@ export async function previewEpisode(services: Services, viewer: Viewer, id: str
   const video = candidates.find(({ rungs }) => rungs.length > 0);
   if (!video) throw new ApiError('preview_not_ready');
   const episode = describeEpisode({ ...row, stillKey: video.stillKey });
-  return playTitle(services, viewer, { purpose: 'preview', titleId: row.titleId, videos: [{ ...video, episode }] });
+  return playTitle(services, viewer, {
+    purpose: 'preview',
+    titleId: row.titleId,
+    videos: [{ ...video, episode }],
+  });
 }

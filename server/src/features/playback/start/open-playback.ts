@@ -21,7 +21,11 @@ interface OpenPlayback extends Pick<Playback, 'id' | 'leaseSec'> {
 export const WHOLE_SOURCE = [{ source: 0, startSec: 0, endSec: null }];
 
 /** Puts videos or a channel under one new lease. The caller has checked access. */
-export async function openPlayback(services: Services, viewer: Viewer, openings: Opening[]): Promise<OpenPlayback> {
+export async function openPlayback(
+  services: Services,
+  viewer: Viewer,
+  openings: Opening[],
+): Promise<OpenPlayback> {
   const { db, settings } = services;
   const lease = { id: randomUUID(), sessionId: viewer.sessionId, leaseUntil: newLeaseEnd(services) };
   await db
@@ -36,7 +40,10 @@ export async function openPlayback(services: Services, viewer: Viewer, openings:
 }
 
 /** A phone's player cannot be told which rung to play, so each rung has a master playlist of its own. */
-export function masterAddresses(folderUrl: string, heights: number[] = []): Pick<PlaybackSource, 'url' | 'rungs'> {
+export function masterAddresses(
+  folderUrl: string,
+  heights: number[] = [],
+): Pick<PlaybackSource, 'url' | 'rungs'> {
   const url = `${folderUrl}/${MASTER_FILE}`;
   return { url, rungs: heights.map((height) => ({ height, url: `${url}?rung=${height}` })) };
 }

@@ -11,12 +11,23 @@ type Episode = Selectable<Tables['episodes']>;
 type ReadyEpisode = Episode & Pick<VideoRow, (typeof VIDEO_COLUMNS)[number]>;
 
 /** The episodes whose video is ready, each with that video's columns. */
-export const readyEpisodes = (db: Database): SelectQueryBuilder<Tables, 'episodes' | 'videos', ReadyEpisode> =>
-  db.selectFrom('episodes').innerJoin('videos', 'videos.key', 'episodes.videoKey').selectAll('episodes').select(VIDEO_COLUMNS);
+export const readyEpisodes = (
+  db: Database,
+): SelectQueryBuilder<Tables, 'episodes' | 'videos', ReadyEpisode> =>
+  db
+    .selectFrom('episodes')
+    .innerJoin('videos', 'videos.key', 'episodes.videoKey')
+    .selectAll('episodes')
+    .select(VIDEO_COLUMNS);
 
 export const requireReadyEpisode = (db: Database, id: string): Promise<ReadyEpisode> =>
   readyEpisodes(db).where('id', '=', id).executeTakeFirstOrThrow(notFound);
 
-export function describeEpisode({ id, number, name, stillKey }: Episode & Pick<VideoRow, 'stillKey'>): PlaybackEpisode {
+export function describeEpisode({
+  id,
+  number,
+  name,
+  stillKey,
+}: Episode & Pick<VideoRow, 'stillKey'>): PlaybackEpisode {
   return { id, number, name, stillUrl: imageUrl(stillKey) };
 }

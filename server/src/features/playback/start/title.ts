@@ -28,12 +28,21 @@ export async function playTitle(
   { purpose, titleId, videos, adSlot }: Showing,
 ): Promise<TitlePlayback> {
   const [{ name, kind, posterKey }, ad] = await Promise.all([
-    services.db.selectFrom('titles').where('id', '=', titleId).select(['name', 'kind', 'posterKey']).executeTakeFirstOrThrow(notFound),
+    services.db
+      .selectFrom('titles')
+      .where('id', '=', titleId)
+      .select(['name', 'kind', 'posterKey'])
+      .executeTakeFirstOrThrow(notFound),
     adSlot ? adFor(services, viewer) : undefined,
     checkAccess(services, viewer, { purpose, titleId }),
   ]);
 
-  const openings = videos.map(({ key, episode }): Opening => ({ purpose, titleId, videoKey: key, episodeId: episode?.id }));
+  const openings = videos.map(({ key, episode }): Opening => ({
+    purpose,
+    titleId,
+    videoKey: key,
+    episodeId: episode?.id,
+  }));
   if (ad) openings.push({ purpose: 'ad', titleId, videoKey: ad.videoKey, adId: ad.id });
   const { folderOf, ...lease } = await openPlayback(services, viewer, openings);
   return {
@@ -48,7 +57,10 @@ export async function playTitle(
   };
 }
 
-function toSource({ durationSec, rungs, thumbnails, episode }: TitleVideo, folderUrl: string): PlaybackSource {
+function toSource(
+  { durationSec, rungs, thumbnails, episode }: TitleVideo,
+  folderUrl: string,
+): PlaybackSource {
   const heights = rungs.map(({ quality }) => quality);
   return {
     ...masterAddresses(folderUrl, heights),

@@ -4,7 +4,11 @@ import type { Viewer } from '../../../infra/http/viewer';
 import type { Services } from '../../../services';
 import { playTitle } from './title';
 
-export async function playTrailer(services: Services, viewer: Viewer, titleId: string): Promise<TitlePlayback> {
+export async function playTrailer(
+  services: Services,
+  viewer: Viewer,
+  titleId: string,
+): Promise<TitlePlayback> {
   const video = await services.db
     .selectFrom('titles')
     .innerJoin('videos', 'videos.key', 'titles.trailerKey')
