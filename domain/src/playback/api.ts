@@ -52,7 +52,7 @@ export const playbackApi = {
     role: 'viewer',
     params,
     output: channelPlayback,
-    errors: ['not_found', 'pass_required', 'off_air'],
+    errors: ['not_found', 'pass_required', 'channel_off_air'],
   }),
   previewEpisode: endpoint({
     summary: "Preview an episode's newest playable video, published or not, also while it is being encoded",
@@ -70,7 +70,7 @@ export const playbackApi = {
     role: 'editor',
     params,
     output: channelPlayback,
-    errors: ['not_found', 'off_air'],
+    errors: ['not_found', 'channel_off_air'],
   }),
   renewLease: endpoint({
     summary: "Check access again and keep a playback's addresses working, or revive them",
@@ -79,7 +79,7 @@ export const playbackApi = {
     role: 'viewer',
     params,
     output: z.object({ leaseSec: z.int() }),
-    errors: [...refusals, 'off_air', 'forbidden'],
+    errors: [...refusals, 'channel_off_air', 'forbidden'],
   }),
   countAdPlay: endpoint({
     summary: "Report that a playback's ad was shown, which counts once",

@@ -34,6 +34,6 @@ async function checkChannel({ db, clock }: Core, userId: string, channelId: stri
     .where('id', '=', channelId)
     .select('isLive')
     .executeTakeFirstOrThrow(notFound);
-  if (!isLive) throw new ApiError('off_air');
+  if (!isLive) throw new ApiError('channel_off_air');
   if (!(await hasPass(db, userId, clock.now()))) throw new ApiError('pass_required');
 }
