@@ -5,7 +5,6 @@ import { ownServer, test } from '../../../../../test/support/api-test';
 import { insertRoom, joinRoom, openSocket } from '../../../../../test/support/chat';
 import { signInWithPass } from '../../../../../test/support/rows';
 import { publish } from '../../../infra/bus';
-import { createLog } from '../../../infra/log';
 import { messageSaved } from '../room-news';
 import { MAX_SOCKETS_AN_ACCOUNT } from './roster';
 
@@ -13,7 +12,10 @@ const [GOING_AWAY, CUT_OFF, TOO_BIG] = [1001, 1006, 1009];
 
 test('the token is in no address, no answer and no log', async () => {
   const lines = [];
-  const server = await ownServer({ log: createLog('debug', { write: (line) => lines.push(line) }) });
+  const server = await ownServer({
+    env: { LOG_LEVEL: 'debug' },
+    logTo: { write: (line) => lines.push(line) },
+  });
   const room = await insertRoom(server);
   await openSocket(server, await server.signIn(), room).closed;
   const { socket, closed } = await joinRoom(server, room);

@@ -1,0 +1,37 @@
+import { moderationApi } from '@movietv/domain/chat/moderation-api';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePages } from '@/data/queries';
+import { EmptyState } from '@/ui/empty-state';
+import { PagedList } from '@/ui/paged-list';
+import { ListSkeleton } from './list-skeleton';
+import { MuteSheet, type MuteQuestion } from './mute-sheet';
+import { ReportCard } from './report-card';
+
+const REFRESH_MS = 5000;
+
+export function ReportQueue(): ReactNode {
+  const { t } = useTranslation();
+  const queue = usePages(moderationApi.queue, { query: {} }, { refetchInterval: REFRESH_MS });
+  const [question, setQuestion] = useState<MuteQuestion>();
+  return (
+    <>
+      <PagedList
+        query={queue}
+        skeleton={<ListSkeleton rowHeight={240} />}
+        empty={
+          <EmptyState
+            icon={ShieldCheck}
+            title={t('moderation.noReports')}
+            hint={t('moderation.noReportsHint')}
+          />
+        }
+        keyExtractor={({ message }) => message.id}
+        // Without the key, a recycled card would keep the failure of another message's verdict.
+        renderItem={({ item }) => <ReportCard key={item.message.id} reported={item} onMute={setQuestion} />}
+      />
+      {question && <MuteSheet {...question} onClose={() => setQuestion(undefined)} />}
+    </>
+  );
+}

@@ -1,0 +1,74 @@
+import { moderationApi, type BlockedWord } from '@movietv/domain/chat/moderation-api';
+import Ban from 'lucide-react-native/icons/ban';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useAction } from '@/data/actions';
+import { usePages } from '@/data/queries';
+import { IconButton } from '@/ui/button';
+import { Confirm } from '@/ui/confirm';
+import { EmptyState } from '@/ui/empty-state';
+import { PagedList } from '@/ui/paged-list';
+import { Sheet } from '@/ui/sheet';
+import { Column, Row } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { colors, space, TOUCH } from '@/ui/tokens';
+import { ListSkeleton } from './list-skeleton';
+import { WordForm } from './word-form';
+
+export function WordList(): ReactNode {
+  const { t } = useTranslation();
+  const [removing, setRemoving] = useState<BlockedWord>();
+  return (
+    <>
+      <WordForm />
+      <PagedList
+        query={usePages(moderationApi.words, { query: {} })}
+        skeleton={<ListSkeleton rowHeight={TOUCH} />}
+        empty={<EmptyState icon={Ban} title={t('moderation.noWords')} hint={t('moderation.noWordsHint')} />}
+        keyExtractor={(word) => word.id}
+        renderItem={({ item }) => (
+          <Row style={styles.row}>
+            <Column fill>
+              <Text>{item.word}</Text>
+            </Column>
+            <IconButton
+              icon={X}
+              size={18}
+              color="muted"
+              label={t('moderation.removeWord', { word: item.word })}
+              onPress={() => setRemoving(item)}
+            />
+          </Row>
+        )}
+      />
+      {removing && <RemoveSheet {...removing} onClose={() => setRemoving(undefined)} />}
+    </>
+  );
+}
+
+function RemoveSheet({ id, word, onClose }: BlockedWord & { onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const remove = useAction(moderationApi.removeWord, onClose);
+  return (
+    <Sheet title={t('moderation.removeWord', { word })} onClose={onClose}>
+      <Confirm
+        message={t('moderation.removeWordBody')}
+        confirmLabel={t('common.remove')}
+        action={remove}
+        onConfirm={() => remove.mutate({ params: { id } })}
+        onCancel={onClose}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    marginHorizontal: space.lg,
+    paddingVertical: space.xs,
+    borderTopWidth: 1,
+    borderColor: colors.raised,
+  },
+});
