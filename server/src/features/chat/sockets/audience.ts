@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { subSeconds } from 'date-fns/subSeconds';
 import { sql } from 'kysely';
 import type { Core } from '../../../infra/core';
@@ -5,32 +6,32 @@ import type { Room } from './room';
 
 export const RECOUNT_SEC = 2;
 
-/** A process that has not counted for this long has stopped, or has nobody left. */
+/** A process that has not counted for this long has stopped. */
 const STALE_SEC = 3 * RECOUNT_SEC;
 
-/** Adds this process's viewers to those of the others, and tells each room whose total has changed. */
-export async function recountViewers(
-  { db, clock }: Core,
-  processId: string,
-  rooms: Map<string, Room>,
-): Promise<void> {
-  if (rooms.size === 0) return;
-  const own = Object.fromEntries(Array.from(rooms, ([name, room]) => [name, room.countAccounts()]));
-  const count = { processId, viewers: JSON.stringify(own), countedAt: clock.now() };
-  await db
-    .insertInto('chatAudiences')
-    .values(count)
-    .onConflict((conflict) => conflict.column('processId').doUpdateSet(count))
-    .execute();
+/** Each call adds this process's viewers to those of the others, and tells the rooms whose total changed. */
+export function viewerCounter({ db, clock }: Core, rooms: Map<string, Room>): () => Promise<void> {
+  const processId = randomUUID();
+  let hadRooms = false;
 
-  const totals = await sql<{ name: string; viewers: number }>`
-    select key as name, sum(value::int) as viewers from chat_audiences, jsonb_each_text(viewers)
-    where counted_at > ${subSeconds(count.countedAt, STALE_SEC)} group by key
-  `.execute(db);
-  for (const { name, viewers } of totals.rows) {
-    const room = rooms.get(name);
-    if (!room || room.viewers === viewers) continue;
-    room.viewers = viewers;
-    room.broadcast({ type: 'viewers', viewers });
-  }
+  return async () => {
+    if (rooms.size === 0 && !hadRooms) return;
+    hadRooms = rooms.size > 0;
+    const own = Object.fromEntries(Array.from(rooms, ([name, room]) => [name, room.countAccounts()]));
+    const count = { processId, viewers: JSON.stringify(own), countedAt: clock.now() };
+    await db
+      .insertInto('chatAudiences')
+      .values(count)
+      .onConflict((conflict) => conflict.column('processId').doUpdateSet(count))
+      .execute();
+
+    const totals = await sql<{ name: string; viewers: number }>`
+      select key as name, sum(value::int) as viewers from chat_audiences, jsonb_each_text(viewers)
+      where counted_at > ${subSeconds(count.countedAt, STALE_SEC)} group by key
+    `.execute(db);
+    for (const { name, viewers } of totals.rows) {
+      const room = rooms.get(name);
+      if (room?.viewers !== viewers) room?.announceViewers(viewers);
+    }
+  };
 }

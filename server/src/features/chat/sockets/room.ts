@@ -23,22 +23,27 @@ export class Room {
 
   hide(messageId: string): void {
     this.#batch = this.#batch.filter(({ id }) => id !== messageId);
-    this.broadcast({ type: 'hide', messageId });
+    this.#broadcast({ type: 'hide', messageId });
   }
 
-  broadcast(event: ChatEvent): void {
-    const encoded = encode(event);
-    for (const member of this.members) member.send(encoded);
+  announceViewers(viewers: number): void {
+    this.viewers = viewers;
+    this.#broadcast({ type: 'viewers', viewers });
   }
 
   countAccounts(): number {
     return new Set(Array.from(this.members, (member) => member.admission.userId)).size;
   }
 
+  #broadcast(event: ChatEvent): void {
+    const encoded = encode(event);
+    for (const member of this.members) member.send(encoded);
+  }
+
   #flush(): void {
     this.#gathering = this.#batch.length > 0;
     if (!this.#gathering) return;
     setTimeout(() => this.#flush(), BATCH_MS);
-    this.broadcast({ type: 'messages', messages: this.#batch.splice(0) });
+    this.#broadcast({ type: 'messages', messages: this.#batch.splice(0) });
   }
 }

@@ -1,7 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { HEARTBEAT_SEC } from '@movietv/domain/chat/protocol';
 import type { Core } from '../../../infra/core';
-import { RECOUNT_SEC, recountViewers } from './audience';
+import { RECOUNT_SEC, viewerCounter } from './audience';
 import type { Door } from './door';
 import type { Roster } from './roster';
 
@@ -25,13 +24,12 @@ export function startUpkeep(core: Core, roster: Roster, door: Door): () => Promi
   // A browser does not show pings to its page, so the count goes too, as the sign of life.
   function heartbeat(): void {
     for (const member of roster.members()) member.ping();
-    for (const room of roster.rooms.values()) room.broadcast({ type: 'viewers', viewers: room.viewers });
+    for (const room of roster.rooms.values()) room.announceViewers(room.viewers);
   }
 
-  const processId = randomUUID();
   const stops = [
     every(HEARTBEAT_SEC, heartbeat),
-    every(RECOUNT_SEC, () => recountViewers(core, processId, roster.rooms)),
+    every(RECOUNT_SEC, viewerCounter(core, roster.rooms)),
     every(REVIEW_SEC, () => door.reviewAll()),
   ];
   return () => Promise.all(stops.map((stop) => stop()));
