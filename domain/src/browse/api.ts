@@ -4,11 +4,13 @@ import { titleKind } from '../catalog/kinds';
 import { endpoint } from '../endpoint';
 import { episodeCard } from '../library/progress';
 import { titleCard } from '../library/title-card';
+import { channelCard } from '../live/api';
 import { cursor, id, pageOf } from '../values';
 
 /** Enough to present a title, with its main action and its Like button. */
 const titleSummary = titleCard.extend({
   synopsis: z.string(),
+  stillUrls: z.array(z.string()),
   access,
   fullPrice: z.int().nullable().describe('What a new release costs without a membership'),
   liked: z.boolean(),
@@ -19,7 +21,6 @@ export type TitleSummary = z.output<typeof titleSummary>;
 
 const titleDetail = titleSummary.extend({
   episodes: z.array(episodeCard),
-  stillUrls: z.array(z.string()),
   artists: z.array(z.object({ name: z.string(), scenes: z.int() })),
   similar: z.array(titleCard),
 });
@@ -40,6 +41,7 @@ export const browseApi = {
     output: z.object({
       featured: titleSummary.nullable(),
       continueWatching: z.array(continueCard),
+      channels: z.array(channelCard),
       rows: z.array(z.object({ kind: titleKind, titles: z.array(titleCard) })).describe('None is empty'),
     }),
   }),

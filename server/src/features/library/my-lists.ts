@@ -9,8 +9,8 @@ import type { Database } from '../../infra/database';
 import type { Viewer } from '../../infra/http/viewer';
 import { PAGE_LIMIT, readCursor, toPage } from '../../infra/paging';
 import { selectEpisodeCards, toEpisodeCard } from './episode-cards';
-import { isLastWatched } from './progress';
 import { selectTitleCards, toTitleCard } from './title-cards';
+import { selectWatchedTitles } from './watched-titles';
 
 const position = z.tuple([timestamp, id]);
 
@@ -62,10 +62,7 @@ export async function listWatched(
   const episode = selectEpisodeCards(db, viewer.id).where(
     sql<boolean>`episodes.id = watch_progress.episode_id`,
   );
-  const rows = await selectTitleCards(db, viewer)
-    .innerJoin('watchProgress', 'watchProgress.titleId', 'titles.id')
-    .where('watchProgress.userId', '=', viewer.id)
-    .where(isLastWatched)
+  const rows = await selectWatchedTitles(db, viewer)
     .select(['watchProgress.updatedAt as watchedAt', jsonObjectFrom(episode).$notNull().as('episode')])
     .$call(latestFirst('watchProgress.updatedAt', 'watchProgress.episodeId', cursor))
     .execute();

@@ -1,14 +1,7 @@
 import { notFound } from '@movietv/domain/errors';
 import { isCompleted } from '@movietv/domain/library/progress';
-import { sql } from 'kysely';
 import type { Database } from '../../infra/database';
 import { isOpenTo } from './title-cards';
-
-/** SQL: this row of `watch_progress` is the last that its viewer watched of its title. */
-export const isLastWatched = sql<boolean>`watch_progress.episode_id = (
-  select episode_id from watch_progress other
-  where other.user_id = watch_progress.user_id and other.title_id = watch_progress.title_id
-  order by updated_at desc, episode_id desc limit 1)`;
 
 interface Save {
   userId: string;

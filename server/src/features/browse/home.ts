@@ -1,0 +1,42 @@
+import type { browseApi } from '@movietv/domain/browse/api';
+import { pickFeatured } from '@movietv/domain/browse/featured';
+import { titleKind } from '@movietv/domain/catalog/kinds';
+import type { Result } from '@movietv/domain/endpoint';
+import type { TitleCard } from '@movietv/domain/library/title-card';
+import type { Database } from '../../infra/database';
+import type { Viewer } from '../../infra/http/viewer';
+import { toTitleCard } from '../library/title-cards';
+import { listChannelCards } from '../live/channel-cards';
+import { listContinueWatching } from './continue-watching';
+import { selectShelf } from './title-lists';
+import { findTitleSummary } from './title-summary';
+
+const ROW_LENGTH = 15;
+
+export async function readHome(
+  db: Database,
+  viewer: Viewer,
+  now: Date,
+): Promise<Result<typeof browseApi.home>> {
+  const [newest, continueWatching, channels] = await Promise.all([
+    listNewestOfEachKind(db, viewer),
+    listContinueWatching(db, viewer, now),
+    listChannelCards(db, now),
+  ]);
+  const featured = pickFeatured(newest);
+  return {
+    featured: featured ? await findTitleSummary(db, viewer, featured.id, now) : null,
+    continueWatching,
+    channels: channels.slice(0, ROW_LENGTH),
+    rows: titleKind.options
+      .map((kind) => ({ kind, titles: newest.filter((title) => title.kind === kind) }))
+      .filter(({ titles }) => titles.length > 0),
+  };
+}
+
+async function listNewestOfEachKind(db: Database, viewer: Viewer): Promise<TitleCard[]> {
+  const shelves = titleKind.options.map((kind) =>
+    selectShelf(db, viewer, { kind, order: 'newest' }).limit(ROW_LENGTH).execute(),
+  );
+  return (await Promise.all(shelves)).flat().map((row) => toTitleCard(row, viewer));
+}
