@@ -2,6 +2,7 @@ import { me, type Me } from '@movietv/domain/auth/api';
 import type { z } from 'zod';
 import { create } from 'zustand';
 import { removeStored, stored, type Stored } from '@/platform/device-storage';
+import { clearImageCache } from '@/platform/image-cache/images';
 import { tokenStore } from '@/platform/token-store';
 import { queryClient } from './query-client';
 
@@ -15,6 +16,8 @@ const storedUser = stored(`${ACCOUNT_KEYS}user`, me);
 
 export const useSession = create<Session | null>(() => null);
 
+export const isSignedIn = (userId: string): boolean => useSession.getState()?.user.id === userId;
+
 /** Opens signed in without the network. A token alone is not enough: iOS keeps it after an uninstall. */
 export async function restoreSession(): Promise<void> {
   const [token, user] = await Promise.all([tokenStore.load(), storedUser.load()]);
@@ -27,7 +30,7 @@ export async function beginSession(session: Session): Promise<void> {
 }
 
 export function updateSessionUser(user: Me): void {
-  if (useSession.getState()?.user.id !== user.id) return;
+  if (!isSignedIn(user.id)) return;
   useSession.setState({ user });
   void storedUser.save(user);
 }
@@ -37,6 +40,7 @@ export async function forgetSession(): Promise<void> {
   useSession.setState(null, true);
   queryClient.clear();
   await Promise.all([tokenStore.remove(), removeStored(ACCOUNT_KEYS)]);
+  clearImageCache();
 }
 
 /** A value that goes when its account signs out. A save that comes later than that is dropped. */
@@ -49,7 +53,7 @@ export function storedForAccount<Schema extends z.ZodType>(
   return {
     ...value,
     async save(next) {
-      if (useSession.getState()?.user.id === userId) await value.save(next);
+      if (isSignedIn(userId)) await value.save(next);
     },
   };
 }

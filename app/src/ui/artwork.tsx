@@ -1,8 +1,10 @@
 import { imagePlaceholder, sizedImageUrl } from '@movietv/domain/media/image-address';
 import { Image } from 'expo-image';
 import Film from 'lucide-react-native/icons/film';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { PixelRatio, StyleSheet, View, type ViewProps } from 'react-native';
+import { useCachedImage } from '@/platform/image-cache/images';
+import { useOnline } from '@/platform/network';
 import { serverUrl } from '@/platform/server-address';
 import { Icon } from './icon';
 import { colors, radius } from './tokens';
@@ -22,14 +24,7 @@ export function Artwork({ url, width, ratio, style, children, ...props }: Props)
   return (
     <View style={[styles.frame, { width, height: width / ratio }, style]} {...props}>
       {url ? (
-        <Image
-          source={serverUrl(sizedImageUrl(url, PixelRatio.getPixelSizeForLayoutSize(width)))}
-          placeholder={{ thumbhash: imagePlaceholder(url) }}
-          placeholderContentFit="cover"
-          recyclingKey={url}
-          alt=""
-          style={StyleSheet.absoluteFill}
-        />
+        <Picture url={url} width={width} />
       ) : (
         <View style={[StyleSheet.absoluteFill, styles.blank]}>
           <Icon icon={Film} color="muted" />
@@ -37,6 +32,25 @@ export function Artwork({ url, width, ratio, style, children, ...props }: Props)
       )}
       {children}
     </View>
+  );
+}
+
+function Picture({ url, width }: { url: string; width: number }): ReactNode {
+  const source = useCachedImage(serverUrl(sizedImageUrl(url, PixelRatio.getPixelSizeForLayoutSize(width))));
+  const [failed, setFailed] = useState<string>();
+  // One that fails offline goes back to its placeholder, and is asked for again on reconnecting.
+  const waiting = useOnline((online) => !online && failed === url);
+  return (
+    <Image
+      source={waiting ? undefined : source}
+      placeholder={{ thumbhash: imagePlaceholder(url) }}
+      placeholderContentFit="cover"
+      cachePolicy="memory"
+      recyclingKey={url}
+      alt=""
+      style={StyleSheet.absoluteFill}
+      onError={() => setFailed(url)}
+    />
   );
 }
 
