@@ -4,6 +4,7 @@ import { titleCard } from '@movietv/domain/library/title-card';
 import { id } from '@movietv/domain/values';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { z } from 'zod';
+import { cacheLike } from './cached-likes';
 import { call } from './call';
 import { createOfflineQueue } from './offline-queue';
 import { keyOf } from './queries';
@@ -19,6 +20,8 @@ export type Change = z.output<typeof change>;
 async function send(sent: Change): Promise<void> {
   if (sent.type === 'like') {
     await call(libraryApi.setLike, { params: { titleId: sent.title.id }, body: { liked: sent.liked } });
+    // Not if the account has signed out meanwhile, or has changed its mind.
+    if (outbox.waiting.getState().includes(sent)) cacheLike(sent);
   } else {
     const { episodeId, positionSec, watchedAt } = sent;
     const body = { positionSec, ageMs: Math.max(0, Date.now() - watchedAt) };

@@ -1,11 +1,31 @@
 import { useEffect, useState } from 'react';
-import { openOutbox } from './outbox';
+import { collectAnswers, isKept, keptAnswers, restoreAnswers } from './kept-answers';
+import { openOutbox, outbox } from './outbox';
+import { queryClient } from './query-client';
+import { isSignedIn, storedForAccount } from './session';
 
-/** Takes up what this device keeps for an account. True once it is in place. */
+/** For a change that the server itself failed on. Reconnecting, returning and any new change send it sooner. */
+const RESEND_MS = 30_000;
+
+/** Takes up the cache and the outbox that this device keeps for an account. True once they are in place. */
 export function useAccountData(userId: string): boolean {
   const [restored, setRestored] = useState(false);
   useEffect(() => {
-    void openOutbox(userId).then(() => setRestored(true));
+    const store = storedForAccount(userId, 'answers', keptAnswers);
+    void Promise.all([store.load(), openOutbox(userId)]).then(([answers = []]) => {
+      if (isSignedIn(userId)) restoreAnswers(queryClient, answers);
+      setRestored(true);
+    });
+    const stopKeeping = queryClient.getQueryCache().subscribe((event) => {
+      const settled = event.type === 'updated' && ['success', 'error'].includes(event.action.type);
+      // On a full disk the app goes on without a cache.
+      if (settled && isKept(event.query)) store.save(collectAnswers(queryClient)).catch(() => undefined);
+    });
+    const resending = setInterval(() => outbox.flush(), RESEND_MS);
+    return () => {
+      stopKeeping();
+      clearInterval(resending);
+    };
   }, [userId]);
   return restored;
 }

@@ -8,7 +8,7 @@ import { Loaded, type Loadable } from './loaded';
 import { Spinner } from './spinner';
 import { space } from './tokens';
 
-interface Pages<Item> extends Loadable<Item[]> {
+export interface Pages<Item> extends Loadable<Item[]> {
   hasNextPage: boolean;
   isFetchingNextPage: boolean;
   isFetchNextPageError: boolean;

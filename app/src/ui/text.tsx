@@ -8,7 +8,7 @@ interface Props extends TextProps {
   centered?: boolean;
 }
 
-const HEADINGS = ['display', 'title', 'heading'];
+const HEADINGS = ['banner', 'display', 'title', 'heading'];
 
 export function Text({ variant = 'body', color = 'text', centered, style, ...props }: Props): ReactNode {
   return (

@@ -20,6 +20,13 @@ export const colors = {
 } as const;
 export type Color = keyof typeof colors;
 
+/** One of the `#rrggbb` colours, with an opacity from 0 to 1. */
+export const translucent = (color: string, opacity: number): string =>
+  color +
+  Math.round(opacity * 255)
+    .toString(16)
+    .padStart(2, '0');
+
 const NAME_COLORS = ['#ff6b95', '#4fd1a5', '#7f9cff', '#f6b940', '#ff9552', '#c792ff', '#5ccdf2'] as const;
 
 /** A colour that is always the same for one name, readable on the ground and under dark text. */
@@ -38,6 +45,7 @@ export const TOUCH = 44;
 export const COLUMN = 560;
 
 export const typeScale = {
+  banner: { fontSize: 52, lineHeight: 64, fontWeight: '700' },
   display: { fontSize: 30, lineHeight: 38, fontWeight: '700' },
   title: { fontSize: 22, lineHeight: 30, fontWeight: '700' },
   heading: { fontSize: 18, lineHeight: 24, fontWeight: '700' },

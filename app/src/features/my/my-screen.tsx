@@ -1,12 +1,36 @@
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Header, Screen } from '@/ui/screen';
+import { ListScreen } from '@/panels/titles/list-screen';
+import { TabStrip } from '@/ui/choices';
+import { Column } from '@/ui/stack';
+import { space } from '@/ui/tokens';
+import { LikedTitles } from './liked-titles';
+import { MyHeader } from './my-header';
+import { PurchasedTitles } from './purchased-titles';
+import { WatchedTitles } from './watched-titles';
+
+const TABS = [
+  { name: 'liked', List: LikedTitles },
+  { name: 'purchased', List: PurchasedTitles },
+  { name: 'watched', List: WatchedTitles },
+] as const;
 
 export function MyScreen(): ReactNode {
   const { t } = useTranslation();
+  const params = useLocalSearchParams();
+  const shown = TABS.find(({ name }) => name === params.tab) ?? TABS[0];
   return (
-    <Screen>
-      <Header back={false} title={t('tabs.my')} />
-    </Screen>
+    <ListScreen>
+      <MyHeader />
+      <TabStrip
+        options={TABS.map(({ name }) => ({ value: name, label: t(`my.${name}`) }))}
+        value={shown.name}
+        onChange={(tab) => router.setParams({ tab })}
+      />
+      <Column fill style={{ paddingTop: space.sm }}>
+        <shown.List />
+      </Column>
+    </ListScreen>
   );
 }

@@ -1,0 +1,1 @@
+export { SeeAllScreen as default } from '@/features/see-all/see-all-screen';

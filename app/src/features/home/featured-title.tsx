@@ -1,0 +1,52 @@
+import type { TitleSummary } from '@movietv/domain/browse/api';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Backdrop } from '@/panels/titles/backdrop';
+import { LikeButton } from '@/panels/titles/like-button';
+import { PlayButton } from '@/panels/titles/play-button';
+import { TitleHeading } from '@/panels/titles/title-heading';
+import { openTitle } from '@/panels/titles/title-links';
+import { usePageLayout } from '@/panels/titles/use-page-layout';
+import { Column, Row } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { space } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
+
+/** A tap anywhere but on its buttons opens Title detail. */
+export function FeaturedTitle({ title }: { title: TitleSummary }): ReactNode {
+  const { t } = useTranslation();
+  const { gutter, barBottom, heroHeight, sideways } = usePageLayout();
+  return (
+    <View style={[styles.hero, { minHeight: heroHeight, paddingTop: barBottom, paddingHorizontal: gutter }]}>
+      <Touchable
+        aria-label={t('browse.details')}
+        style={StyleSheet.absoluteFill}
+        onPress={() => openTitle(title)}
+      >
+        <Backdrop title={title} height={heroHeight} />
+      </Touchable>
+      <Column gap="sm" style={[styles.column, styles.words]}>
+        <TitleHeading title={title} />
+        {sideways && !!title.synopsis && <Text numberOfLines={3}>{title.synopsis}</Text>}
+      </Column>
+      <Row gap="sm" wrap style={[styles.column, sideways && styles.lifted]}>
+        <View style={styles.main}>
+          <PlayButton title={title} />
+        </View>
+        <View style={styles.second}>
+          <LikeButton title={title} />
+        </View>
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { justifyContent: 'flex-end', gap: space.lg },
+  column: { maxWidth: 440 },
+  words: { pointerEvents: 'none' },
+  lifted: { marginBottom: space.xl },
+  main: { flexGrow: 3 },
+  second: { flexGrow: 1, flexBasis: 112 },
+});

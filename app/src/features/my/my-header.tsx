@@ -1,0 +1,36 @@
+import { router } from 'expo-router';
+import Settings from 'lucide-react-native/icons/settings';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useMe } from '@/data/auth';
+import { usePassSummary } from '@/data/billing';
+import { Avatar } from '@/ui/avatar';
+import { IconButton } from '@/ui/button';
+import { Column, Row } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { space } from '@/ui/tokens';
+
+export function MyHeader(): ReactNode {
+  const { t } = useTranslation();
+  const { nickname, photoUrl } = useMe();
+  const pass = usePassSummary();
+  return (
+    <Row gap="md" style={styles.header}>
+      <Avatar name={nickname} photoUrl={photoUrl} size={56} />
+      <Column fill>
+        <Text variant="title" numberOfLines={1}>
+          {nickname}
+        </Text>
+        <Text variant="caption" color="muted">
+          {pass}
+        </Text>
+      </Column>
+      <IconButton icon={Settings} label={t('my.profile')} onPress={() => router.push('/profile')} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingTop: space.xl, paddingBottom: space.md, paddingLeft: space.lg, paddingRight: space.xs },
+});

@@ -1,0 +1,58 @@
+import type { EpisodeCard } from '@movietv/domain/library/progress';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/ui/button';
+import { Icon } from '@/ui/icon';
+import { ChoiceRow } from '@/ui/list-row';
+import { Sheet } from '@/ui/sheet';
+
+export const RANGE_LENGTH = 25;
+
+interface Props {
+  episodes: EpisodeCard[];
+  /** The index at which the range on show starts. */
+  start: number;
+  onChoose: (firstEpisodeId: string) => void;
+}
+
+export function RangePicker({ episodes, start, onChoose }: Props): ReactNode {
+  const { t } = useTranslation();
+  const [open, setOpen] = useState(false);
+  function nameOf(from: number): string {
+    const numbers = episodes.slice(from, from + RANGE_LENGTH).map(({ number }) => number);
+    const [first, last] = [Math.min(...numbers), Math.max(...numbers)];
+    return first === last
+      ? t('browse.episode', { number: first })
+      : t('browse.episodeRange', { first, last });
+  }
+  function choose(id: string): void {
+    onChoose(id);
+    setOpen(false);
+  }
+  return (
+    <>
+      <Button label={nameOf(start)} onPress={() => setOpen(true)}>
+        <Icon icon={ChevronDown} size={18} />
+      </Button>
+      {open && (
+        <Sheet title={t('browse.episodes')} onClose={() => setOpen(false)}>
+          <View role="radiogroup" aria-label={t('browse.episodes')}>
+            {episodes.map(
+              ({ id }, index) =>
+                index % RANGE_LENGTH === 0 && (
+                  <ChoiceRow
+                    key={id}
+                    label={nameOf(index)}
+                    chosen={index === start}
+                    onPress={() => choose(id)}
+                  />
+                ),
+            )}
+          </View>
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,22 @@
+import type { TitleDetail } from '@movietv/domain/browse/api';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PosterShelf } from '@/panels/titles/poster-shelf';
+import { hasEpisodes } from '@/panels/titles/title-text';
+import { ArtistShelf } from './artist-shelf';
+import { EpisodeList } from './episode-list';
+import { StillShelf } from './still-shelf';
+import { TitleHero } from './title-hero';
+
+export function TitleSections({ title }: { title: TitleDetail }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <TitleHero title={title} />
+      <ArtistShelf title={title} />
+      {hasEpisodes(title) && <EpisodeList title={title} />}
+      <StillShelf urls={title.stillUrls} />
+      <PosterShelf name={t('browse.similar')} titles={title.similar} />
+    </>
+  );
+}

@@ -1,0 +1,56 @@
+import { useState, type ReactNode } from 'react';
+import { Animated, Platform, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { OfflineBanner } from '@/ui/notice';
+import { PullToRefresh } from '@/ui/pull-to-refresh';
+import { Row } from '@/ui/stack';
+import { colors, space } from '@/ui/tokens';
+import { BAR_HEIGHT, usePageLayout } from './use-page-layout';
+
+const FADE_DISTANCE = 160;
+
+interface Props {
+  /** Lies on the hero, and gains a ground of its own as the page scrolls under it. */
+  bar: ReactNode;
+  onRefresh: () => Promise<unknown>;
+  children: ReactNode;
+}
+
+/** The frame of a screen whose artwork runs up under the status bar. */
+export function HeroPage({ bar, onRefresh, children }: Props): ReactNode {
+  const insets = useSafeAreaInsets();
+  const { gutter, barBottom } = usePageLayout();
+  const [y] = useState(() => new Animated.Value(0));
+  const opacity = y.interpolate({
+    inputRange: [0, FADE_DISTANCE],
+    outputRange: [0, 1],
+    extrapolate: 'clamp',
+  });
+  return (
+    <View style={styles.page}>
+      <View style={[styles.top, { paddingTop: insets.top }]}>
+        <Animated.View style={[StyleSheet.absoluteFill, styles.ground, { opacity }]} />
+        <OfflineBanner />
+        <Row style={[styles.bar, { paddingHorizontal: gutter }]}>{bar}</Row>
+      </View>
+      <Animated.ScrollView
+        refreshControl={<PullToRefresh offset={barBottom} onRefresh={onRefresh} />}
+        scrollEventThrottle={16}
+        onScroll={Animated.event([{ nativeEvent: { contentOffset: { y } } }], {
+          useNativeDriver: Platform.OS !== 'web',
+        })}
+        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + space.xl }]}
+      >
+        {children}
+      </Animated.ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: colors.ground },
+  top: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
+  ground: { backgroundColor: colors.ground },
+  bar: { justifyContent: 'space-between', minHeight: BAR_HEIGHT },
+  content: { flexGrow: 1, gap: space.lg },
+});

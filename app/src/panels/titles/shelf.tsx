@@ -1,0 +1,83 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { IconButton } from '@/ui/button';
+import { Text } from '@/ui/text';
+import { space } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
+import { useWide } from '@/ui/use-wide';
+import { SectionHeading } from './section-heading';
+import { usePageLayout } from './use-page-layout';
+
+interface Props<Item> {
+  name: string;
+  hint?: string;
+  items: Item[];
+  cardWidth: number;
+  onSeeAll?: () => void;
+  children: (item: Item, index: number) => ReactElement;
+}
+
+/** A named row of cards that scrolls sideways, with arrows for a mouse in a wide window. Empty, it is hidden. */
+export function Shelf<Item>({ name, hint, items, cardWidth, onSeeAll, children }: Props<Item>): ReactNode {
+  const { t } = useTranslation();
+  const { gutter, gap } = usePageLayout();
+  const step = cardWidth + gap;
+  const inView = Math.floor((useWindowDimensions().width - 2 * gutter + gap) / step);
+  const arrows = useWide() && items.length > inView;
+  const list = useRef<FlatList<Item>>(null);
+  const [first, setFirst] = useState(0);
+  const turn = (pages: number): void =>
+    list.current?.scrollToOffset({ offset: (first + pages * inView) * step });
+  if (items.length === 0) return null;
+
+  return (
+    <View role="region" aria-label={name}>
+      <SectionHeading name={name} hint={hint}>
+        {arrows && (
+          <>
+            <IconButton
+              icon={ChevronLeft}
+              label={t('browse.previous')}
+              disabled={first <= 0}
+              onPress={() => turn(-1)}
+            />
+            <IconButton
+              icon={ChevronRight}
+              label={t('browse.next')}
+              disabled={first + inView >= items.length}
+              onPress={() => turn(1)}
+            />
+          </>
+        )}
+        {onSeeAll && (
+          <Touchable aria-label={t('browse.seeAllOf', { name })} style={styles.seeAll} onPress={onSeeAll}>
+            <Text variant="caption" color="muted">
+              {t('browse.seeAll')}
+            </Text>
+          </Touchable>
+        )}
+      </SectionHeading>
+      <FlatList
+        ref={list}
+        horizontal
+        data={items}
+        renderItem={({ item, index }) => <View style={{ width: step }}>{children(item, index)}</View>}
+        getItemLayout={(_, index) => ({ index, length: step, offset: gutter + index * step })}
+        initialNumToRender={inView + 2}
+        windowSize={5}
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={{ paddingLeft: gutter, paddingRight: gutter - gap }}
+        onScroll={({ nativeEvent }) =>
+          arrows && setFirst(Math.ceil(Math.floor(nativeEvent.contentOffset.x) / step))
+        }
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  seeAll: { alignItems: 'flex-end', justifyContent: 'center', paddingLeft: space.sm },
+});

@@ -1,0 +1,41 @@
+import type { TitleSummary } from '@movietv/domain/browse/api';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { formatDuration, joinFacts } from '@/strings/format';
+import { Badge } from '@/ui/badge';
+import { Column } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { useWide } from '@/ui/use-wide';
+import { formatRating } from './title-text';
+
+const LONG_NAME = 28;
+
+/** A title's name in large type, with its facts under it. */
+export function TitleHeading({ title }: { title: TitleSummary }): ReactNode {
+  const { t } = useTranslation();
+  const { name, episodeCount, upNext } = title;
+  const [usual, smaller] = useWide() ? (['banner', 'display'] as const) : (['display', 'title'] as const);
+  const length =
+    episodeCount > 1
+      ? t('browse.episodeCount', { count: episodeCount })
+      : upNext && formatDuration(upNext.durationSec);
+  return (
+    <Column gap="xs" style={styles.heading}>
+      {title.owned && <Badge tone="raised" label={t('browse.owned')} />}
+      {title.access === 'purchase_required' && <Badge label={t('browse.newRelease')} />}
+      <Text variant={name.length > LONG_NAME ? smaller : usual} style={styles.name}>
+        {name}
+      </Text>
+      <Text variant="caption" style={styles.facts}>
+        {joinFacts(title.year, t(`kind.${title.kind}`), length, formatRating(title.rating))}
+      </Text>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexShrink: 1, alignItems: 'flex-start' },
+  name: { maxWidth: '100%' },
+  facts: { opacity: 0.85 },
+});
