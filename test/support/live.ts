@@ -1,16 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import { join } from 'node:path';
+import { addHours } from 'date-fns/addHours';
 import { execa } from 'execa';
 import { startBroadcaster } from '../../dev/stand-ins/broadcaster';
+import { hourly, writeGuide } from '../../dev/stand-ins/broadcaster-guide';
 
 /** The settings of a server that may fetch from loopback: `test.use({ env: LIVE_ENV })`. */
 export const LIVE_ENV = { PRIVATE_HOSTS: '127.0.0.1' };
 
-/** A live channel, as a row only. */
-export function insertChannel({ db, clock }, fields = {}) {
+/** A live channel, as a row only: it has no feed. */
+export function insertChannel({ db, clock, origin }, fields = {}) {
   const defaults = {
     name: 'Sports One',
-    streamUrl: 'http://feed.invalid/live.m3u8',
+    streamUrl: `${origin}/api/no-feed.m3u8`,
     chatRoom: `channel:${randomUUID()}`,
     isLive: true,
     createdAt: clock.now(),
@@ -31,4 +33,13 @@ export async function startLiveChannel(server, { format, ...fields } = {}) {
   server.http.server.once('close', () => ending.abort());
   const broadcaster = await startBroadcaster({ video, format, segmentSec: 1, signal: ending.signal });
   return { ...(await insertChannel(server, { streamUrl: broadcaster.streamUrl, ...fields })), broadcaster };
+}
+
+/** An XMLTV guide of `{ channel: [title, …] }`. Each lasts an hour, and the first began half an hour ago. */
+export function guideOf({ clock }, channels, { afterHours = 0 } = {}) {
+  const start = addHours(clock.now(), afterHours - 0.5);
+  const inBoth = (title) => ({ en: title, ko: `${title} (한국어)` });
+  return writeGuide(
+    Object.entries(channels).flatMap(([name, titles]) => hourly(name, start, titles.map(inBoth))),
+  );
 }

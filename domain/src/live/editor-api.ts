@@ -1,7 +1,15 @@
 import { z } from 'zod';
+import { endpoint } from '../endpoint';
 import { errorBody } from '../errors';
+import { MAX_IMAGE_BYTES } from '../media/rules';
+import { id } from '../values';
+import { channelCard } from './api';
+import { guide } from './guide-api';
+import { channelFields } from './rules';
 
-export const feedHealth = z.discriminatedUnion('state', [
+const params = z.object({ id });
+
+const feedHealth = z.discriminatedUnion('state', [
   z.object({
     state: z.enum(['checking', 'healthy']).describe('Healthy once new video has been seen to arrive'),
     rungs: z.array(z.number()),
@@ -9,3 +17,76 @@ export const feedHealth = z.discriminatedUnion('state', [
   z.object({ state: z.literal('down'), problem: errorBody }),
 ]);
 export type FeedHealth = z.output<typeof feedHealth>;
+
+const editedChannel = z.object({
+  id,
+  name: z.string(),
+  streamUrl: z.string(),
+  chatRoom: z.string().describe('Empty when it has a room of its own'),
+  isLive: z.boolean(),
+  imageUrl: z.string().nullable(),
+  guide: guide.nullable(),
+});
+export type EditedChannel = z.input<typeof editedChannel>;
+
+export const channelEditorApi = {
+  list: endpoint({
+    summary: 'Every channel, shown to viewers or not',
+    method: 'GET',
+    path: '/api/editor/channels',
+    role: 'editor',
+    output: z.array(channelCard.extend({ isLive: z.boolean() })),
+  }),
+  create: endpoint({
+    summary: 'Create a channel',
+    method: 'POST',
+    path: '/api/editor/channels',
+    role: 'editor',
+    body: channelFields,
+    output: z.object({ id }),
+    errors: ['address_private'],
+  }),
+  read: endpoint({
+    summary: 'A channel with its feed and guide',
+    method: 'GET',
+    path: '/api/editor/channels/:id',
+    role: 'editor',
+    params,
+    output: editedChannel,
+    errors: ['not_found'],
+  }),
+  update: endpoint({
+    summary: 'Change a channel',
+    method: 'PUT',
+    path: '/api/editor/channels/:id',
+    role: 'editor',
+    params,
+    body: channelFields,
+    errors: ['not_found', 'address_private'],
+  }),
+  remove: endpoint({
+    summary: 'Delete a channel, with its picture and guide',
+    method: 'DELETE',
+    path: '/api/editor/channels/:id',
+    role: 'editor',
+    params,
+  }),
+  setPicture: endpoint({
+    summary: "Set a channel's picture",
+    method: 'PUT',
+    path: '/api/editor/channels/:id/picture',
+    role: 'editor',
+    params,
+    file: { maxBytes: MAX_IMAGE_BYTES },
+    errors: ['not_found', 'too_large', 'image_unreadable', 'image_too_many_pixels'],
+  }),
+  health: endpoint({
+    summary: "Whether a channel's feed is sending video, and if not, why",
+    method: 'GET',
+    path: '/api/editor/channels/:id/health',
+    role: 'editor',
+    params,
+    output: feedHealth,
+    errors: ['not_found'],
+  }),
+};

@@ -1,54 +1,56 @@
+import { notFound } from '@movietv/domain/errors';
 import type { channelCard } from '@movietv/domain/live/api';
 import { imageUrl } from '@movietv/domain/media/image-address';
-import type { Selectable } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { z } from 'zod';
-import type { Database, Tables } from '../../infra/database';
+import type { Database } from '../../infra/database';
 
-type Card = z.output<typeof channelCard>;
-type Channel = Pick<Selectable<Tables['channels']>, 'id' | 'name' | 'imageKey'>;
+type Card = z.output<typeof channelCard> & { chatRoom: string; isLive: boolean };
 
-/** The channels that viewers see, oldest first, so that each keeps its place. */
-export async function listChannelCards(db: Database, now: Date): Promise<Card[]> {
+/** The channels that viewers see. */
+export const listChannelCards = (db: Database, now: Date): Promise<Card[]> =>
+  findCards(db, now, { isLive: true });
+
+export const listAllChannelCards = (db: Database, now: Date): Promise<Card[]> => findCards(db, now, {});
+
+export async function findChannelCard(db: Database, now: Date, id: string): Promise<Card> {
+  const [card] = await findCards(db, now, { id, isLive: true });
+  if (!card) throw notFound();
+  return card;
+}
+
+/** Oldest first, so that each channel keeps its place. */
+async function findCards(db: Database, now: Date, filter: { id?: string; isLive?: true }): Promise<Card[]> {
   const channels = await db
     .selectFrom('channels')
-    .select(['id', 'name', 'imageKey'])
-    .where('isLive', '=', true)
+    .select(['id', 'name', 'imageKey', 'chatRoom', 'isLive'])
+    .select((channel) =>
+      jsonArrayFrom(
+        channel
+          .selectFrom('programmes')
+          .select(['title', 'startsAt', 'endsAt'])
+          .whereRef('channelId', '=', 'channels.id')
+          .where('endsAt', '>', now)
+          .orderBy('endsAt')
+          .limit(2),
+      ).as('coming'),
+    )
+    .where((channel) => channel.and(filter))
     .orderBy('createdAt')
     .orderBy('id')
     .execute();
-  return channels.map(await cardMaker(db, now));
-}
 
-/** Reads what is on now and next, on one channel or all, and returns what adds that to a channel's row. */
-export async function cardMaker(
-  db: Database,
-  now: Date,
-  channelId?: string,
-): Promise<<Row extends Channel>(channel: Row) => Row & Card> {
-  const coming = await db
-    .selectFrom('channels')
-    .crossJoinLateral((channel) =>
-      channel
-        .selectFrom('programmes')
-        .selectAll('programmes')
-        .whereRef('channelId', '=', 'channels.id')
-        .where('endsAt', '>', now)
-        .orderBy('endsAt')
-        .limit(2)
-        .as('coming'),
-    )
-    .selectAll('coming')
-    .where((channel) => channel.and({ 'channels.id': channelId }))
-    .orderBy('endsAt')
-    .execute();
-
-  return (channel) => {
-    const own = coming.filter((programme) => programme.channelId === channel.id);
+  return channels.map(({ imageKey, coming, ...channel }) => {
+    const programmes = coming.map(({ title, startsAt, endsAt }) => ({
+      title,
+      startsAt: new Date(startsAt),
+      endsAt: new Date(endsAt),
+    }));
     return {
       ...channel,
-      imageUrl: imageUrl(channel.imageKey),
-      now: own.find(({ startsAt }) => startsAt <= now) ?? null,
-      next: own.find(({ startsAt }) => startsAt > now) ?? null,
+      imageUrl: imageUrl(imageKey),
+      now: programmes.find(({ startsAt }) => startsAt <= now) ?? null,
+      next: programmes.find(({ startsAt }) => startsAt > now) ?? null,
     };
-  };
+  });
 }

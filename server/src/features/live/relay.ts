@@ -52,12 +52,12 @@ export function createRelay({ db, clock, settings }: Services): Relay {
     },
     async rungs(channelId) {
       const feed = await feedOf(channelId);
-      return (await feed.check().catch(offAir)).rungs;
+      return feed.rungs().catch(offAir);
     },
     async health(streamUrl) {
       try {
-        const { rungs, moving } = await feeds.memo(streamUrl).check();
-        return { state: moving ? 'healthy' : 'checking', rungs };
+        const feed = feeds.memo(streamUrl);
+        return { state: (await feed.isMoving()) ? 'healthy' : 'checking', rungs: await feed.rungs() };
       } catch (error) {
         if (!isApiError(error, ...FEED_ERRORS)) throw error;
         return { state: 'down', problem: { code: error.code, details: error.details } };

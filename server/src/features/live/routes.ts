@@ -1,8 +1,10 @@
-import { notFound } from '@movietv/domain/errors';
 import { liveApi } from '@movietv/domain/live/api';
 import { serve } from '../../infra/http/serve';
 import type { Feature } from '../../services';
-import { cardMaker, listChannelCards } from './channel-cards';
+import { findChannelCard, listChannelCards } from './channel-cards';
+import { editorRoutes } from './editor-routes';
+import { refreshGuide, refreshGuides } from './guide/refresh';
+import { guideRoutes } from './guide/routes';
 import { createRelay } from './relay';
 
 export const live: Feature = {
@@ -12,10 +14,10 @@ export const live: Feature = {
 
     serve(http, liveApi.channels, () => listChannelCards(db, clock.now()));
 
-    serve(http, liveApi.channel, async ({ params: { id } }) => {
-      const toCard = await cardMaker(db, clock.now(), id);
-      const channel = db.selectFrom('channels').selectAll().where('id', '=', id).where('isLive', '=', true);
-      return toCard(await channel.executeTakeFirstOrThrow(notFound));
-    });
+    serve(http, liveApi.channel, ({ params }) => findChannelCard(db, clock.now(), params.id));
+
+    editorRoutes(http, services);
+    guideRoutes(http, services);
   },
+  jobs: [refreshGuides, refreshGuide],
 };

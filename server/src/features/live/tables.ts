@@ -1,3 +1,4 @@
+import type { ApiError } from '@movietv/domain/errors';
 import type { Generated } from 'kysely';
 
 declare module '../../infra/database' {
@@ -10,6 +11,17 @@ declare module '../../infra/database' {
       isLive: boolean;
       imageKey: string | null;
       createdAt: Date;
+    };
+    guides: {
+      channelId: string;
+      source: string;
+      linked: boolean;
+      pick: string;
+      pickName: string;
+      assumedUtc: boolean;
+      loadedAt: Date;
+      endsAt: Date;
+      problem: Pick<ApiError, 'code' | 'details'> | null;
     };
     programmes: {
       channelId: string;

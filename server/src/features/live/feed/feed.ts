@@ -6,18 +6,22 @@ import type { MediaPlaylist } from './rewrite';
 import { share } from './share';
 import { openTrack, type Track } from './track';
 
-export const ENTRY = 'master.m3u8';
+const ENTRY = 'master.m3u8';
 const TRACK_FILE = /^(?<index>\d+)(?<rest>\.m3u8|-\w+\.\w+)$/;
+const SAMPLE_EVERY_MS = 60_000;
 
+/** Each method fails with the reason while the feed is not live. */
 export interface Feed {
-  /** Fails with the reason while the feed is not live. `moving` says that new video has been seen to arrive. */
-  check(): Promise<{ rungs: number[]; moving: boolean }>;
+  rungs(): Promise<number[]>;
+  /** Whether new video has been seen to arrive. Now and then it also tries a segment, as a viewer would. */
+  isMoving(): Promise<boolean>;
   file(name: string, rung?: number): Promise<Buffer>;
 }
 
 export function openFeed(needs: { origin: Origin; clock: Clock }, streamUrl: string): Feed {
   const { origin, clock } = needs;
   const tracks: Track[] = [];
+  let sampledAt = 0;
 
   // Fetching a master playlist can open a session at the broadcaster, so it is kept until something fails.
   let known: Ladder | undefined;
@@ -39,9 +43,17 @@ export function openFeed(needs: { origin: Origin; clock: Clock }, streamUrl: str
   const lead: Track['playlist'] = () => track(0).playlist().catch(forgetLadder);
 
   return {
-    async check() {
-      const { state } = await lead();
-      return { rungs: (await ladder()).rungs, moving: state === 'healthy' };
+    async rungs() {
+      await lead();
+      return (await ladder()).rungs;
+    },
+    async isMoving() {
+      const { pulse, newest } = await lead();
+      if (+clock.now() - sampledAt > SAMPLE_EVERY_MS) {
+        await track(0).file(newest);
+        sampledAt = +clock.now();
+      }
+      return pulse.hasGrown;
     },
     async file(name, rung) {
       if (name === ENTRY) {

@@ -1,0 +1,21 @@
+import { guideApi } from '@movietv/domain/live/guide-api';
+import type { Http } from '../../../infra/http/http';
+import { serve } from '../../../infra/http/serve';
+import type { Services } from '../../../services';
+import { importGuide } from './guides';
+import { downloadGuide } from './refresh';
+
+export function guideRoutes(http: Http, services: Services): void {
+  serve(http, guideApi.upload, ({ params, query: { fileName, pick }, file }) =>
+    importGuide(services, { channelId: params.id, source: fileName, linked: false }, file, pick),
+  );
+
+  serve(http, guideApi.link, async ({ params, body: { url, pick } }) => {
+    const file = await downloadGuide(services, url);
+    return importGuide(services, { channelId: params.id, source: url, linked: true }, file, pick);
+  });
+
+  serve(http, guideApi.remove, async ({ params }) => {
+    await services.db.deleteFrom('guides').where('channelId', '=', params.id).execute();
+  });
+}
