@@ -4,6 +4,7 @@ import { auth, authRefusals } from './auth';
 import { billing, billingRefusals } from './billing';
 import { browse } from './browse';
 import { catalog, catalogRefusals } from './catalog';
+import { channels } from './channels';
 import { chat, chatRefusals } from './chat';
 import { clips, clipsRefusals } from './clips';
 import { common, commonRefusals, field, kind, tabs } from './common';
@@ -45,6 +46,7 @@ const subjects = {
   billing,
   clips,
   live,
+  channels,
   chat,
   account,
   browse,

@@ -1,9 +1,6 @@
 /** A player starts three segments from the end, so it has run dry by then. */
-const STALL_TARGETS = 3;
+const TARGETS_IN_HAND = 3;
 const MIN_STALL_MS = 8000;
-
-/** Long enough for every player to ask once, be refused, and let go of the old numbering. */
-const RESTART_TARGETS = 2;
 
 /** A cache in front of the broadcaster may answer with a playlist this many segments old. */
 const MAX_LAG = 2;
@@ -36,8 +33,9 @@ export function followPulse(before: Pulse | undefined, window: Window, now: numb
   if (!before) return { ...seen, run: 0, hasGrown: false, restartingUntil: 0 };
 
   if (last < before.last - MAX_LAG || first > before.last + 1) {
-    const watched = now - before.seenAt < STALL_TARGETS * targetMs;
-    const restartingUntil = watched ? now + RESTART_TARGETS * targetMs : 0;
+    const watched = now - before.seenAt < TARGETS_IN_HAND * targetMs;
+    // Players must run dry and load afresh: they cannot follow a playlist into a new numbering.
+    const restartingUntil = watched ? now + TARGETS_IN_HAND * targetMs : 0;
     return { ...seen, run: before.run + 1, hasGrown: false, restartingUntil };
   }
   return last > before.last ? { ...before, ...seen, hasGrown: true } : { ...before, seenAt: now };
@@ -45,6 +43,6 @@ export function followPulse(before: Pulse | undefined, window: Window, now: numb
 
 export function pulseState({ targetMs, grewAt, hasGrown, restartingUntil }: Pulse, now: number): PulseState {
   if (now < restartingUntil) return 'feed_restarting';
-  if (now - grewAt > Math.max(STALL_TARGETS * targetMs, MIN_STALL_MS)) return 'feed_stalled';
+  if (now - grewAt > Math.max(TARGETS_IN_HAND * targetMs, MIN_STALL_MS)) return 'feed_stalled';
   return hasGrown ? 'healthy' : 'checking';
 }

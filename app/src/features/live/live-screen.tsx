@@ -1,12 +1,72 @@
+import { liveApi } from '@movietv/domain/live/api';
+import Tv from 'lucide-react-native/icons/tv';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Header, Screen } from '@/ui/screen';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useEndpoint } from '@/data/queries';
+import { ChannelCard } from '@/panels/channels/channel-card';
+import { FOLLOW_GUIDE } from '@/panels/channels/guide-refresh';
+import { WIDESCREEN } from '@/ui/artwork';
+import { EmptyState } from '@/ui/empty-state';
+import { Loaded } from '@/ui/loaded';
+import { PullToRefresh } from '@/ui/pull-to-refresh';
+import { Header, Screen, ScrollBody } from '@/ui/screen';
+import { Bone, Skeleton } from '@/ui/skeleton';
+import { Column } from '@/ui/stack';
+import { space } from '@/ui/tokens';
+
+const CARD_WIDTH = 320;
+const SKELETON_ROWS = 2;
 
 export function LiveScreen(): ReactNode {
   const { t } = useTranslation();
+  const channels = useEndpoint(liveApi.channels, {}, FOLLOW_GUIDE);
+  const { left, right } = useSafeAreaInsets();
+  const room = useWindowDimensions().width - left - right - space.lg;
+  const columns = Math.max(1, Math.round(room / CARD_WIDTH));
+  const width = Math.floor(room / columns) - space.lg;
+
+  const skeleton = (
+    <Skeleton style={styles.grid}>
+      {Array.from({ length: columns * SKELETON_ROWS }, (_, index) => (
+        <Column key={index} gap="sm">
+          <Bone width={width} height={width / WIDESCREEN} />
+          <Bone width="60%" />
+          <Bone width="40%" />
+        </Column>
+      ))}
+    </Skeleton>
+  );
+
   return (
     <Screen>
       <Header back={false} title={t('tabs.live')} />
+      <ScrollBody
+        wide
+        showsVerticalScrollIndicator={false}
+        contentContainerStyle={styles.body}
+        refreshControl={<PullToRefresh offset={0} onRefresh={channels.refetch} />}
+      >
+        <Loaded query={channels} skeleton={skeleton}>
+          {(cards) =>
+            cards.length === 0 ? (
+              <EmptyState icon={Tv} title={t('live.empty')} hint={t('live.emptyHint')} />
+            ) : (
+              <View style={styles.grid}>
+                {cards.map((channel) => (
+                  <ChannelCard key={channel.id} detailed channel={channel} width={width} />
+                ))}
+              </View>
+            )
+          }
+        </Loaded>
+      </ScrollBody>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  body: { paddingTop: space.xs },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.lg },
+});

@@ -1,8 +1,14 @@
 import type { ChannelCard, Programme } from '@movietv/domain/live/api';
 import i18next, { t } from 'i18next';
-import { formatTime } from '@/strings/format';
+import { formatDate, formatTime } from '@/strings/format';
 
 export const titleOf = ({ title }: Programme): string => (i18next.language === 'ko' ? title.ko : title.en);
+
+/** `21:00`, with the date unless it is today. */
+export function formatWhen(time: string): string {
+  const today = new Date(time).toDateString() === new Date().toDateString();
+  return today ? formatTime(time) : `${formatDate(time)} ${formatTime(time)}`;
+}
 
 /** A channel is headed by what is on, and by its own name when it has no guide. */
 export function describeChannel({ name, now, next }: ChannelCard): {
@@ -13,6 +19,6 @@ export function describeChannel({ name, now, next }: ChannelCard): {
   return {
     heading: now ? titleOf(now) : name,
     source: now ? name : t('live.broadcast'),
-    next: next && t('live.next', { time: formatTime(next.startsAt), title: titleOf(next) }),
+    next: next && t('live.next', { time: formatWhen(next.startsAt), title: titleOf(next) }),
   };
 }

@@ -146,7 +146,8 @@ test("a restarted encoder is off air for a moment, and its segments are not mist
   Object.assign(feed.files, windowEndingAt(2, 'new'));
   server.clock.advance(1);
   expect(await feed.state()).toBe('feed_restarting');
-  server.clock.advance(4);
+  Object.assign(feed.files, windowEndingAt(4, 'new'));
+  server.clock.advance(6);
   expect(namesIn(await feed.get('master.m3u8'))).toContain('0-2.ts');
   expect(await feed.get('0-2.ts')).toBe('new 2');
 });

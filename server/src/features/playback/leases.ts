@@ -4,6 +4,7 @@ import { subDays } from 'date-fns/subDays';
 import type { Viewer } from '../../infra/http/viewer';
 import type { Job } from '../../infra/jobs';
 import type { Services } from '../../services';
+import type { Relay } from '../live/relay';
 import { checkAccess } from './check-access';
 import { readSignature } from './signature';
 import type { Purpose } from './tables';
@@ -43,7 +44,11 @@ export async function loadLease(services: Services, signature: string, encode: s
 }
 
 /** Only the sign-in that opened a playback can renew it. */
-export async function renewLease(services: Services, viewer: Viewer, id: string): Promise<void> {
+export async function renewLease(
+  services: Services & { relay: Relay },
+  viewer: Viewer,
+  id: string,
+): Promise<void> {
   const { db } = services;
   const subject = await db
     .selectFrom('playbacks')
@@ -54,6 +59,8 @@ export async function renewLease(services: Services, viewer: Viewer, id: string)
     .limit(1)
     .executeTakeFirstOrThrow(notFound);
   await checkAccess(services, viewer, subject);
+  // A player that has run dry renews to learn why, and this fails if the feed is off air.
+  if (subject.channelId) await services.relay.rungs(subject.channelId);
   await db
     .updateTable('playbacks')
     .set({ leaseUntil: newLeaseEnd(services) })

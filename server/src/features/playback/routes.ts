@@ -40,7 +40,7 @@ export const playback: Feature = {
     );
 
     serve(http, playbackApi.renewLease, async ({ viewer, params }) => {
-      await renewLease(services, viewer, params.id);
+      await renewLease(withRelay, viewer, params.id);
       return { leaseSec: services.settings.LEASE_SEC };
     });
 
