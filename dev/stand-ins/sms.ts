@@ -17,6 +17,7 @@ export function smsStandIn(onText?: (text: Text) => void): SmsStandIn {
   return {
     texts,
     send(text) {
+      if (!/^\+\d{7,15}$/.test(text.to)) return Promise.reject(new Error('Not a number in E.164'));
       texts.unshift(text);
       texts.splice(KEPT);
       onText?.(text);

@@ -30,3 +30,11 @@ export function alterPayment({ standIns }, orderId, changes) {
   const { ledger } = standIns.payments;
   ledger.write({ ...ledger.get(orderId), ...changes });
 }
+
+/** Starts a checkout that the provider leaves waiting, and gives the id of its order. */
+export async function waitingOrder(server, viewer, film = undefined) {
+  server.standIns.payments.next = 'wait';
+  return (await checkout(viewer, film)).orderId;
+}
+
+export const ordersOf = async (viewer) => (await viewer.call(billingApi.orders, { query: {} })).items;

@@ -7,11 +7,10 @@ import {
   checkout,
   holdsPass,
   insertNewRelease,
+  ordersOf,
   statusOf,
 } from '../../../../test/support/billing';
 import { insertTitle } from '../../../../test/support/rows';
-
-const ordersOf = async (viewer) => (await viewer.call(billingApi.orders, { query: {} })).items;
 
 const entitlementsOf = ({ db }, viewer) =>
   db.selectFrom('entitlements').where('userId', '=', viewer.id).select(['type', 'status']).execute();
@@ -59,15 +58,18 @@ test('a declined order leaves the entitlement pending, and the next try is recor
   expect(await ordersOf(viewer)).toMatchObject([{ status: 'paid' }, { status: 'declined' }]);
 });
 
-test('trying again finds a payment whose notification was lost, and charges nothing', async ({ server }) => {
-  const viewer = await server.signIn();
-  server.standIns.payments.next = 'wait';
-  const { orderId } = await checkout(viewer);
-  alterPayment(server, orderId, { status: 'paid' });
+test.for(['wait', 'decline'])(
+  'trying again after a %s finds a payment whose notification was lost',
+  async (outcome, { server }) => {
+    const viewer = await server.signIn();
+    server.standIns.payments.next = outcome;
+    const { orderId } = await checkout(viewer);
+    alterPayment(server, orderId, { status: 'paid' });
 
-  expect(await outcomeOf(checkout(viewer))).toBe('already_held');
-  expect(await ordersOf(viewer)).toMatchObject([{ id: orderId, status: 'paid' }]);
-});
+    expect(await outcomeOf(checkout(viewer))).toBe('already_held');
+    expect(await ordersOf(viewer)).toMatchObject([{ id: orderId, status: 'paid' }]);
+  },
+);
 
 test('the server fixes the price, and refuses when it is not the one shown', async ({ server }) => {
   const member = await server.signIn({ membershipNo: 'PRICE1' });

@@ -5,7 +5,7 @@ import type { Viewer } from '../../infra/http/viewer';
 import type { Services } from '../../services';
 import type { Settings } from '../../settings';
 import { chargeFor, RETURN_PATH } from './charge';
-import { openOrder, pendingOrders } from './open-order';
+import { openOrder, unsettledOrders } from './open-order';
 import { settle } from './settle';
 
 type Checkout = typeof billingApi.checkout;
@@ -22,7 +22,7 @@ export async function startCheckout(
   }
 
   // An earlier attempt may have been paid without word of it reaching us.
-  for (const earlier of await pendingOrders(db, userId, titleId)) {
+  for (const earlier of await unsettledOrders(db, userId, titleId)) {
     await settle(services, earlier).catch(unavailable);
   }
 

@@ -9,6 +9,8 @@ import { loadFilmOffer } from './film-offer';
 import { createOrder, updateOrder, type OrderRow } from './orders';
 import { loadPlan } from './plan';
 
+const ATTEMPTS_LOOKED_AT = 10;
+
 interface Wish {
   titleId?: string;
   shownPrice?: number;
@@ -32,8 +34,10 @@ export function openOrder(
     if ((shownPrice ?? item.amount) !== item.amount)
       throw new ApiError('price_changed', { price: item.amount });
 
-    const pending = await pendingOrders(transaction, userId, titleId);
-    const same = pending.find(({ kind, amount }) => kind === item.kind && amount === item.amount);
+    const earlier = await unsettledOrders(transaction, userId, titleId);
+    const same = earlier.find(
+      ({ status, kind, amount }) => status === 'pending' && kind === item.kind && amount === item.amount,
+    );
     const order = same
       ? await updateOrder(transaction, same.id, { returnUrl, triedAt: now, checkAt: now })
       : await createOrder(transaction, { ...item, userId, titleId, returnUrl }, now);
@@ -42,13 +46,16 @@ export function openOrder(
   });
 }
 
-/** The viewer's orders for a film, or for the pass, whose outcome is not known yet. */
-export function pendingOrders(db: Database, userId: string, titleId?: string): Promise<OrderRow[]> {
+/** The viewer's latest orders for a film, or for the pass, that may yet turn out to be paid. */
+export function unsettledOrders(db: Database, userId: string, titleId?: string): Promise<OrderRow[]> {
   return db
     .selectFrom('orders')
     .where('userId', '=', userId)
-    .where('status', '=', 'pending')
+    .where('status', 'in', ['pending', 'declined'])
+    .where('checkAt', 'is not', null)
     .where((eb) => (titleId ? eb('titleId', '=', titleId) : eb('kind', '!=', 'film')))
+    .orderBy('triedAt', 'desc')
+    .limit(ATTEMPTS_LOOKED_AT)
     .selectAll()
     .execute();
 }

@@ -1,5 +1,7 @@
 import { renewalPrice } from '@movietv/domain/billing/price';
 import { addHours } from 'date-fns/addHours';
+import { subHours } from 'date-fns/subHours';
+import { subMinutes } from 'date-fns/subMinutes';
 import type { Database } from '../../infra/database';
 import type { Job } from '../../infra/jobs';
 import type { Services } from '../../services';
@@ -11,7 +13,9 @@ import { recordPayment } from './settle';
 import { workThrough } from './work-through';
 
 const LEAD_HOURS = 24;
-const RETRY_HOURS = 4;
+const RETRY_DECLINED_HOURS = 4;
+/** Far longer than a provider takes to answer, so the try before is surely over. */
+const RETRY_UNANSWERED_MINUTES = 10;
 
 interface DuePass {
   userId: string;
@@ -81,7 +85,8 @@ function duePasses(db: Database, now: Date, userId?: string): Promise<DuePass[]>
     .where((eb) =>
       eb.or([
         eb('orders.id', 'is', null),
-        eb('orders.status', 'in', ['pending', 'declined']).and('triedAt', '<=', addHours(now, -RETRY_HOURS)),
+        eb('orders.status', '=', 'declined').and('triedAt', '<=', subHours(now, RETRY_DECLINED_HOURS)),
+        eb('orders.status', '=', 'pending').and('triedAt', '<=', subMinutes(now, RETRY_UNANSWERED_MINUTES)),
       ]),
     )
     .select(['pass.userId', 'pass.periodEnd', 'agreedPrice', 'key as billingKey', 'orders.id as orderId']);

@@ -1,12 +1,11 @@
 import type { Database } from '../../infra/database';
 import type { Services } from '../../services';
+import { applyPayment } from './apply-payment';
 import { receiveBillingKey } from './billing-keys';
 import { chargeFor } from './charge';
-import { findEntitlement, updateEntitlement, withViewerLocked, type Entitlement } from './entitlements';
-import { canGrant, grant, isDueRenewal } from './grant';
+import { withViewerLocked } from './entitlements';
 import { updateOrder, type OrderRow } from './orders';
 import type { Payment, ReturnQuery } from './payment-gateway';
-import { revoke } from './revoke';
 
 /** Asks the provider what became of an order, and acts on it. Safe to repeat, and to run in parallel. */
 export async function settle(services: Services, order: OrderRow, returned?: ReturnQuery): Promise<void> {
@@ -48,56 +47,6 @@ async function lockOrder(transaction: Database, { id, titleId }: OrderRow): Prom
     .selectAll()
     .forUpdate()
     .executeTakeFirstOrThrow();
-}
-
-/** Gives the order's new status. It never moves back, so an answer that was overtaken changes nothing. */
-async function applyPayment(
-  transaction: Database,
-  order: OrderRow,
-  payment: Payment,
-  now: Date,
-): Promise<OrderRow['status']> {
-  const entitlement = await entitlementOf(transaction, order);
-  if (payment.status === 'refunded') {
-    if (order.status === 'paid' && entitlement) await revoke(transaction, order, entitlement, now);
-    return 'refunded';
-  }
-  const open = order.status === 'pending' || order.status === 'declined';
-  if (!open || payment.status === 'unpaid' || payment.status === 'pending') return order.status;
-
-  const paidInFull = payment.status === 'paid' && payment.amount === order.amount;
-  if (
-    paidInFull &&
-    entitlement &&
-    canGrant(order, entitlement, now) &&
-    !(await isOrphaned(transaction, order))
-  ) {
-    await grant(transaction, order, entitlement, now);
-    return 'paid';
-  }
-  if (entitlement && isDueRenewal(order, entitlement)) {
-    await updateEntitlement(transaction, entitlement.id, { renewalFailed: true });
-  }
-  return payment.status === 'paid' ? 'refunding' : 'declined';
-}
-
-/** There is none once the account or the film has been deleted. */
-async function entitlementOf(
-  db: Database,
-  { userId, kind, titleId }: OrderRow,
-): Promise<Entitlement | undefined> {
-  return userId && (kind !== 'film' || titleId) ? findEntitlement(db, userId, titleId) : undefined;
-}
-
-/** Whether its viewer has asked to be deleted, or its film is kept only for earlier buyers. */
-async function isOrphaned(db: Database, { userId, titleId }: OrderRow): Promise<boolean> {
-  const leaving = db.selectFrom('deletionRequests').where('userId', '=', userId).select('id');
-  const withdrawn = db
-    .selectFrom('titles')
-    .where('id', '=', titleId)
-    .where('withdrawn', '=', true)
-    .select('id');
-  return (await leaving.unionAll(withdrawn).execute()).length > 0;
 }
 
 async function moveOrder(
