@@ -3,7 +3,19 @@ import { MAX_CLIP_SEC, MAX_CLIPS, MIN_CLIP_SEC } from '@movietv/domain/clips/rul
 import { MINUTE_SEC } from '@movietv/domain/time';
 import type { Phrases } from './phrases';
 
-export const clips = {} as const satisfies Phrases;
+export const clips = {
+  kept: { en: '{{total}} of {{limit}} clips', ko: '클립 {{total}}/{{limit}}개' },
+  episode: { en: 'E{{number}}', ko: '{{number}}화' },
+  none: { en: 'No clips yet', ko: '아직 만든 클립이 없어요' },
+  noneHint: {
+    en: 'While you watch, tap Clip to keep a scene here.',
+    ko: '시청 중에 클립을 누르면 좋아하는 장면을 여기에 모을 수 있어요.',
+  },
+  pass_required: { en: 'Needs the pass to play', ko: '이용권이 있어야 볼 수 있어요' },
+  purchase_required: { en: 'Buy the film to play it', ko: '영화를 구매해야 볼 수 있어요' },
+  not_found: { en: 'This title is no longer available', ko: '더 이상 제공되지 않는 작품이에요' },
+  deleteMessage: { en: 'This clip will be deleted for good.', ko: '삭제한 클립은 되돌릴 수 없어요.' },
+} as const satisfies Phrases;
 
 export const clipsRefusals: Phrases<keyof typeof clipsErrors> = {
   clip_too_short: {

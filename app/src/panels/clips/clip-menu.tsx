@@ -1,0 +1,25 @@
+import { clipsApi, type Clip } from '@movietv/domain/clips/api';
+import { clipName } from '@movietv/domain/clips/rules';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAction } from '@/data/actions';
+import { ItemMenu } from '@/ui/item-menu';
+
+export function ClipMenu({ clip, onClose }: { clip: Clip; onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const params = { id: clip.id };
+  const renaming = useAction(clipsApi.rename, onClose);
+  const deleting = useAction(clipsApi.delete, onClose);
+  return (
+    <ItemMenu
+      name={clip.name}
+      nameSchema={clipName}
+      deleteMessage={t('clips.deleteMessage')}
+      renaming={renaming}
+      deleting={deleting}
+      onRename={(name) => renaming.mutate({ params, body: { name } })}
+      onDelete={() => deleting.mutate({ params })}
+      onClose={onClose}
+    />
+  );
+}

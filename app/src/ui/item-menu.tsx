@@ -1,0 +1,58 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { z } from 'zod';
+import { Button } from './button';
+import { Confirm } from './confirm';
+import { FormField, useSchemaForm } from './form';
+import { ListRow } from './list-row';
+import { Failure } from './notice';
+import { FormSheet } from './unsaved-guard';
+
+interface Progress {
+  isPending: boolean;
+  error: unknown;
+}
+
+interface Props {
+  name: string;
+  nameSchema: z.ZodString;
+  /** What deleting it loses. */
+  deleteMessage: string;
+  renaming: Progress;
+  deleting: Progress;
+  onRename: (name: string) => void;
+  onDelete: () => void;
+  onClose: () => void;
+}
+
+/** The sheet in which something in a list is renamed or deleted. */
+export function ItemMenu(props: Props): ReactNode {
+  const { name, nameSchema, deleteMessage, renaming, deleting, onRename, onDelete, onClose } = props;
+  const { t } = useTranslation();
+  const [step, setStep] = useState<'choose' | 'rename' | 'delete'>('choose');
+  const { control, handleSubmit, formState } = useSchemaForm(z.object({ name: nameSchema }), { name });
+  const save = (): void => void handleSubmit((valid) => onRename(valid.name))();
+  return (
+    <FormSheet title={name} unsaved={formState.isDirty} onClose={onClose}>
+      {step === 'choose' && (
+        <View>
+          <ListRow icon={Pencil} label={t('common.rename')} onPress={() => setStep('rename')} />
+          <ListRow icon={Trash} color="danger" label={t('common.delete')} onPress={() => setStep('delete')} />
+        </View>
+      )}
+      {step === 'rename' && (
+        <>
+          <FormField control={control} name="name" label={t('common.name')} autoFocus selectTextOnFocus onSubmitEditing={save} />
+          <Failure error={renaming.error} />
+          <Button look="primary" label={t('common.save')} busy={renaming.isPending} onPress={save} />
+        </>
+      )}
+      {step === 'delete' && (
+        <Confirm message={deleteMessage} confirmLabel={t('common.delete')} action={deleting} onConfirm={onDelete} onCancel={onClose} />
+      )}
+    </FormSheet>
+  );
+}
