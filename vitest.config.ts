@@ -1,9 +1,10 @@
-import { defineConfig } from 'vitest/config';
+import { configDefaults, defineConfig } from 'vitest/config';
 
 export default defineConfig({
   resolve: { alias: { '@': `${import.meta.dirname}/app/src` } },
   test: {
     include: ['{domain,server,app}/src/**/*.test.ts', '{dev,test}/**/*.test.ts'],
+    exclude: [...configDefaults.exclude, 'test/deployment/**'],
     setupFiles: ['test/support/seeded-properties.ts'],
     testTimeout: 60_000,
     hookTimeout: 60_000,

@@ -9,6 +9,8 @@ const ALL = { query: {} };
 /** The clips loaded so far, and how many the viewer has in all. */
 export function useMyClips(): { clips: UseInfiniteQueryResult<Clip[]>; total: number } {
   const clips = usePages(clipsApi.list, ALL);
-  const loaded = queryClient.getQueryData<InfiniteData<Answer<typeof clipsApi.list>>>(keyOf(clipsApi.list, ALL));
+  const loaded = queryClient.getQueryData<InfiniteData<Answer<typeof clipsApi.list>>>(
+    keyOf(clipsApi.list, ALL),
+  );
   return { clips, total: loaded?.pages[0]?.total ?? 0 };
 }

@@ -45,13 +45,26 @@ export function ItemMenu(props: Props): ReactNode {
       )}
       {step === 'rename' && (
         <>
-          <FormField control={control} name="name" label={t('common.name')} autoFocus selectTextOnFocus onSubmitEditing={save} />
+          <FormField
+            control={control}
+            name="name"
+            label={t('common.name')}
+            autoFocus
+            selectTextOnFocus
+            onSubmitEditing={save}
+          />
           <Failure error={renaming.error} />
           <Button look="primary" label={t('common.save')} busy={renaming.isPending} onPress={save} />
         </>
       )}
       {step === 'delete' && (
-        <Confirm message={deleteMessage} confirmLabel={t('common.delete')} action={deleting} onConfirm={onDelete} onCancel={onClose} />
+        <Confirm
+          message={deleteMessage}
+          confirmLabel={t('common.delete')}
+          action={deleting}
+          onConfirm={onDelete}
+          onCancel={onClose}
+        />
       )}
     </FormSheet>
   );

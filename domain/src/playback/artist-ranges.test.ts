@@ -16,16 +16,25 @@ const secondsOf = ({ episodeId, startSec, endSec }) =>
   Array.from({ length: endSec - startSec }, (_, index) => `${episodeId ?? 'first'} ${startSec + index}`);
 
 test('every marked second that has video is played once, in order', () => {
-  const allSeconds = episodes.flatMap(({ id, durationSec }) => secondsOf({ episodeId: id, startSec: 0, endSec: durationSec }));
+  const allSeconds = episodes.flatMap(({ id, durationSec }) =>
+    secondsOf({ episodeId: id, startSec: 0, endSec: durationSec }),
+  );
   fc.assert(
     fc.property(fc.array(moment), (moments) => {
       const marked = new Set(moments.flatMap(secondsOf));
-      expect(artistRanges(moments, episodes).flatMap(secondsOf)).toEqual(allSeconds.filter((second) => marked.has(second)));
+      expect(artistRanges(moments, episodes).flatMap(secondsOf)).toEqual(
+        allSeconds.filter((second) => marked.has(second)),
+      );
     }),
   );
 });
 
 test('moments that overlap, touch or lie inside another become one range', () => {
-  const moments = [[12, 20], [0, 8], [2, 4], [6, 12]].map(([startSec, endSec]) => ({ episodeId: 'third', startSec, endSec }));
+  const moments = [
+    [12, 20],
+    [0, 8],
+    [2, 4],
+    [6, 12],
+  ].map(([startSec, endSec]) => ({ episodeId: 'third', startSec, endSec }));
   expect(artistRanges(moments, episodes)).toEqual([{ episodeId: 'third', startSec: 0, endSec: 20 }]);
 });

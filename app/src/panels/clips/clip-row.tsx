@@ -32,7 +32,14 @@ export function ClipRow({ clip, onMenu }: { clip: Clip; onMenu: () => void }): R
       title={name}
       detail={joinFacts(clip.titleName, episode, formatClock(endSec - startSec))}
       onPress={open}
-      trailing={<IconButton icon={EllipsisVertical} color="muted" label={t('common.options', { name })} onPress={onMenu} />}
+      trailing={
+        <IconButton
+          icon={EllipsisVertical}
+          color="muted"
+          label={t('common.options', { name })}
+          onPress={onMenu}
+        />
+      }
     >
       {access !== 'allowed' && (
         <Row gap="xs">

@@ -19,7 +19,8 @@ const test = base.extend({
 const listAds = async (editor, query = {}) => (await editor.call(adsApi.list, { query })).items;
 const playTrailer = (viewer, { id }) => viewer.call(playbackApi.playTrailer, { params: { id } });
 const readyVideo = async (server) => (await insertTitle(server, { durationSec: 15 })).episodes[0].videoKey;
-const filmWithTrailer = async (server, fields) => insertNewRelease(server, { trailerKey: await readyVideo(server), ...fields });
+const filmWithTrailer = async (server, fields) =>
+  insertNewRelease(server, { trailerKey: await readyVideo(server), ...fields });
 
 async function insertAd(server) {
   const ad = { name: 'Spring sale', videoKey: await readyVideo(server), createdAt: server.clock.now() };
@@ -45,11 +46,20 @@ test('an ad of 31 s is refused, and one of 30 s runs', async ({ server, editor }
   expect(await statusOf(server, ad.url)).toBe(200);
 });
 
-test('an ad comes before a trailer and a bought film, but not before a clip or for a pass holder', async ({ server, editor }) => {
-  const [params, film, viewer] = [await insertAd(server), await filmWithTrailer(server), await server.signIn()];
+test('an ad comes before a trailer and a bought film, but not before a clip or for a pass holder', async ({
+  server,
+  editor,
+}) => {
+  const [params, film, viewer] = [
+    await insertAd(server),
+    await filmWithTrailer(server),
+    await server.signIn(),
+  ];
   const [episode] = film.episodes;
   await insertPurchase(server, viewer, film);
-  const clip = await viewer.call(clipsApi.create, { body: { episodeId: episode.id, name: 'Encore', startSec: 0, endSec: 9 } });
+  const clip = await viewer.call(clipsApi.create, {
+    body: { episodeId: episode.id, name: 'Encore', startSec: 0, endSec: 9 },
+  });
   const withAds = async () => ({
     trailer: (await playTrailer(viewer, film)).ad !== null,
     film: (await playEpisode(viewer, episode)).ad !== null,

@@ -29,7 +29,9 @@ test.for([
 
 test('saves in parallel stop at 200, and pages list each clip once', async ({ server }) => {
   const [viewer, title] = [await signInWithPass(server), await insertTitle(server)];
-  const outcomes = await Promise.all(Array.from({ length: 210 }, (_, start) => outcomeOf(save(viewer, title, start, start + 5))));
+  const outcomes = await Promise.all(
+    Array.from({ length: 210 }, (_, start) => outcomeOf(save(viewer, title, start, start + 5))),
+  );
 
   const pages = [await list(viewer)];
   while (pages.at(-1).next) pages.push(await list(viewer, pages.at(-1).next));
@@ -53,9 +55,13 @@ test('only its owner sees, plays, renames or deletes a clip', async ({ server })
   const remove = (viewer) => viewer.call(clipsApi.delete, { params });
 
   expect(await list(stranger)).toMatchObject({ items: [], total: 0 });
-  for (const attempt of [play, rename, remove]) expect(await outcomeOf(attempt(stranger, params))).toBe('not_found');
+  for (const attempt of [play, rename, remove])
+    expect(await outcomeOf(attempt(stranger, params))).toBe('not_found');
   await rename(owner);
-  expect(await play(owner, params)).toMatchObject({ clipName: '앵콜 무대', ranges: [{ startSec: 10, endSec: 30 }] });
+  expect(await play(owner, params)).toMatchObject({
+    clipName: '앵콜 무대',
+    ranges: [{ startSec: 10, endSec: 30 }],
+  });
   await remove(owner);
   expect((await list(owner)).items).toEqual([]);
 });
@@ -95,7 +101,9 @@ test('a clip is cut to a shorter video, and is whole again with a longer one', a
 test("a clip's frame is from inside it, and goes with the clip, its account or its episode", async () => {
   const server = await ownServer({ worker: true });
   const whiteFrom3To6 = 'color=black:320x180:r=10:d=8,drawbox=c=white:t=fill:enable=between(t\\,3\\,6)';
-  const film = await publishFilm(server, { path: await madeByFfmpeg(`-f lavfi -i ${whiteFrom3To6} -g 20`, 'mp4') });
+  const film = await publishFilm(server, {
+    path: await madeByFfmpeg(`-f lavfi -i ${whiteFrom3To6} -g 20`, 'mp4'),
+  });
   const soon = (read) => expect.poll(read, { timeout: 30_000 });
 
   for (const remove of [
@@ -105,7 +113,9 @@ test("a clip's frame is from inside it, and goes with the clip, its account or i
   ]) {
     const viewer = await signInWithPass(server);
     const clip = await save(viewer, film, 3, 6);
-    await soon(() => server.db.selectFrom('clips').select('frameKey').execute()).toEqual([{ frameKey: expect.any(String) }]);
+    await soon(() => server.db.selectFrom('clips').select('frameKey').execute()).toEqual([
+      { frameKey: expect.any(String) },
+    ]);
     const [{ frameUrl }] = (await list(viewer)).items;
     const { channels } = await sharp(await (await fetch(server.origin + frameUrl)).arrayBuffer()).stats();
     expect(channels[0].mean).toBeGreaterThan(240);

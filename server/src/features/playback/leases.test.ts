@@ -3,7 +3,8 @@ import { DAY_SEC, HOUR_SEC } from '@movietv/domain/time';
 import { sql } from 'kysely';
 import { expect } from 'vitest';
 import { outcomeOf, ownServer, test } from '../../../../test/support/api-test';
-import { playSegment, renew, statusOf } from '../../../../test/support/playbacks';
+import { checkout, insertNewRelease } from '../../../../test/support/billing';
+import { playEpisode, playSegment, renew, statusOf } from '../../../../test/support/playbacks';
 import { prunePlaybacks } from './leases';
 
 test('a signature is refused with any character altered, and for another video', async ({ server }) => {
@@ -88,6 +89,20 @@ test("signing out revokes a playback on another process, and leaves others' alon
 
   await expect.poll(() => statusOf(sibling, leaving.path), { timeout: 10_000 }).toBe(403);
   expect(await statusOf(sibling, staying.path)).toBe(200);
+});
+
+test('a refund revokes a playback on another process, for good', async ({ server }) => {
+  const sibling = await server.startSibling();
+  const [viewer, film] = [await server.signIn(), await insertNewRelease(server)];
+  const { orderId } = await checkout(viewer, film);
+  const playback = await playEpisode(viewer, film.episodes[0]);
+  const [{ url }] = playback.sources;
+  expect(await statusOf(sibling, url)).toBe(200);
+
+  await server.standIns.payments.refund(orderId);
+
+  await expect.poll(() => statusOf(sibling, url), { timeout: 10_000 }).toBe(403);
+  expect(await outcomeOf(renew(viewer, playback))).toBe('purchase_required');
 });
 
 test('a process forgets its leases when it loses the bus', async () => {

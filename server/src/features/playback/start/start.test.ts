@@ -7,16 +7,26 @@ import { LIVE_ENV, startLiveChannel } from '../../../../../test/support/live';
 import { beside, playEpisode, renew, statusOf } from '../../../../../test/support/playbacks';
 import { insertPurchase, insertTitle, signInWithPass } from '../../../../../test/support/rows';
 
-const changeEpisode = ({ db }, { id }, changes) => db.updateTable('episodes').set(changes).where('id', '=', id).execute();
+const changeEpisode = ({ db }, { id }, changes) =>
+  db.updateTable('episodes').set(changes).where('id', '=', id).execute();
 
 test('a pass opens the catalogue, and only a purchase opens a new release', async ({ server }) => {
-  const titles = [await insertTitle(server), await insertNewRelease(server), await insertTitle(server, { published: false })];
+  const titles = [
+    await insertTitle(server),
+    await insertNewRelease(server),
+    await insertTitle(server, { published: false }),
+  ];
   const owner = await server.signIn();
   for (const title of titles) await insertPurchase(server, owner, title);
-  const outcomes = (viewer) => Promise.all(titles.map(({ episodes }) => outcomeOf(playEpisode(viewer, episodes[0]))));
+  const outcomes = (viewer) =>
+    Promise.all(titles.map(({ episodes }) => outcomeOf(playEpisode(viewer, episodes[0]))));
 
   expect(await outcomes(await server.signIn())).toEqual(['pass_required', 'purchase_required', 'not_found']);
-  expect(await outcomes(await server.signIn({ role: 'editor' }))).toEqual(['pass_required', 'purchase_required', 'not_found']);
+  expect(await outcomes(await server.signIn({ role: 'editor' }))).toEqual([
+    'pass_required',
+    'purchase_required',
+    'not_found',
+  ]);
   expect(await outcomes(await signInWithPass(server))).toEqual(['ok', 'purchase_required', 'not_found']);
   expect(await outcomes(owner)).toEqual(['ok', 'ok', 'ok']);
 });
@@ -53,14 +63,19 @@ test.for([
   expect(await playEpisode(await signInWithPass(server), episode)).toMatchObject({ resumeSec: 0 });
 });
 
-test("artist play opens each episode that holds one of the artist's ranges, under one lease", async ({ server }) => {
+test("artist play opens each episode that holds one of the artist's ranges, under one lease", async ({
+  server,
+}) => {
   const { id, episodes } = await insertTitle(server, { kind: 'entertainment', episodes: 3 });
   const moments = [
     { artistName: '하늘', episodeId: episodes[2].id, startSec: 5, endSec: 9 },
     { artistName: '하늘', episodeId: null, startSec: 20, endSec: 30 },
     { artistName: '바다', episodeId: episodes[1].id, startSec: 1, endSec: 4 },
   ];
-  await server.db.insertInto('artistMoments').values(moments.map((moment) => ({ ...moment, titleId: id }))).execute();
+  await server.db
+    .insertInto('artistMoments')
+    .values(moments.map((moment) => ({ ...moment, titleId: id })))
+    .execute();
   const play = (viewer, name) => viewer.call(playbackApi.playArtist, { params: { id }, body: { name } });
   const viewer = await signInWithPass(server);
 
@@ -78,15 +93,22 @@ test("artist play opens each episode that holds one of the artist's ranges, unde
   expect(await outcomeOf(play(await server.signIn(), '하늘'))).toBe('pass_required');
 });
 
-test('an editor with no pass previews a draft, and gets its next video as soon as one rung plays', async ({ server }) => {
+test('an editor with no pass previews a draft, and gets its next video as soon as one rung plays', async ({
+  server,
+}) => {
   const editor = await server.signIn({ role: 'editor' });
   const [episode] = (await insertTitle(server, { published: false })).episodes;
   const key = randomUUID();
-  await server.db.insertInto('videos').values({ key, fileName: 'recut.mp4', status: 'encoding', createdAt: server.clock.now() }).execute();
+  await server.db
+    .insertInto('videos')
+    .values({ key, fileName: 'recut.mp4', status: 'encoding', createdAt: server.clock.now() })
+    .execute();
   await changeEpisode(server, episode, { pendingVideoKey: key });
   const rungs = JSON.stringify([{ quality: 360, frameRate: 24 }]);
-  const addRung = (videoKey) => server.db.updateTable('videos').set({ rungs }).where('key', '=', videoKey).execute();
-  const preview = async () => (await editor.call(playbackApi.previewEpisode, { params: episode })).sources[0].url;
+  const addRung = (videoKey) =>
+    server.db.updateTable('videos').set({ rungs }).where('key', '=', videoKey).execute();
+  const preview = async () =>
+    (await editor.call(playbackApi.previewEpisode, { params: episode })).sources[0].url;
 
   expect(await outcomeOf(preview())).toBe('preview_not_ready');
   await addRung(episode.videoKey);
@@ -114,5 +136,7 @@ test('a channel is relayed to pass holders while it is live, and to editors alwa
   expect(await outcomeOf(play(await server.signIn()))).toBe('pass_required');
   await server.db.updateTable('channels').set({ isLive: false }).execute();
   expect(await outcomeOf(renew(viewer, playback))).toBe('channel_off_air');
-  expect(await outcomeOf(play(await server.signIn({ role: 'editor' }), playbackApi.previewChannel))).toBe('ok');
+  expect(await outcomeOf(play(await server.signIn({ role: 'editor' }), playbackApi.previewChannel))).toBe(
+    'ok',
+  );
 });
