@@ -1,0 +1,54 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { useEffect, useState, type ReactNode } from 'react';
+import { Animated, Platform, StyleSheet, View, type ViewProps } from 'react-native';
+import { usePlayerState, type PlayerProps } from '../use-player-state';
+import { TapArea } from './tap-area';
+import { HoldContext, useAutoHide } from './use-auto-hide';
+import { useKeyboard } from './use-keyboard';
+
+/** Dark enough at the edges for white text over a white picture. */
+const SHADE = ['rgba(0, 0, 0, 0.75)', 'rgba(0, 0, 0, 0.3)', 'rgba(0, 0, 0, 0.85)'] as const;
+
+interface Props extends PlayerProps, Pick<ViewProps, 'style' | 'children'> {
+  /** For the F key. */
+  onFullScreen?: (() => void) | null;
+}
+
+/** Holds controls over a `Video`. They fade while it plays, and come back on a tap, a key or a move of the mouse. */
+export function ControlsLayer({ player, onFullScreen, style, children }: Props): ReactNode {
+  const { shown, show, hide, hold } = useAutoHide();
+  const stopped = usePlayerState(
+    player,
+    ({ paused, phase, hasPicture }) => paused || !hasPicture || phase === 'failed' || phase === 'retrying',
+  );
+  useEffect(() => (stopped ? hold() : undefined), [hold, stopped]);
+  useKeyboard(player, { onKey: show, onFullScreen });
+
+  const [opacity] = useState(() => new Animated.Value(1));
+  useEffect(() => {
+    const useNativeDriver = Platform.OS !== 'web';
+    Animated.timing(opacity, { toValue: shown ? 1 : 0, duration: 160, useNativeDriver }).start();
+  }, [opacity, shown]);
+
+  return (
+    <View
+      style={[StyleSheet.absoluteFill, styles.layer]}
+      onPointerMove={({ nativeEvent }) => nativeEvent.pointerType === 'mouse' && show()}
+      onTouchStart={() => shown && show()}
+    >
+      <Animated.View style={[StyleSheet.absoluteFill, { opacity }]}>
+        <LinearGradient colors={SHADE} style={styles.fill} />
+      </Animated.View>
+      <TapArea player={player} onTap={shown ? hide : show} covering={!shown}>
+        <Animated.View style={[styles.fill, { opacity }, style]}>
+          <HoldContext value={hold}>{children}</HoldContext>
+        </Animated.View>
+      </TapArea>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { userSelect: 'none' },
+  fill: { flex: 1 },
+});

@@ -1,0 +1,30 @@
+import LockOpen from 'lucide-react-native/icons/lock-open';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/ui/button';
+import { space } from '@/ui/tokens';
+import { useBackButton } from '../use-back-button';
+import { useAutoHide } from './use-auto-hide';
+
+/** Swallows touches and the back button. Unlocking takes two taps: one anywhere, and one on the button. */
+export function TouchLock({ onUnlock }: { onUnlock: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const { shown, show } = useAutoHide();
+  useBackButton(show);
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.lock]} onStartShouldSetResponder={() => true} onResponderRelease={show}>
+      <Button
+        icon={LockOpen}
+        label={t('player.unlock')}
+        style={!shown && styles.faded}
+        onPress={shown ? onUnlock : show}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  lock: { alignItems: 'center', justifyContent: 'flex-end', paddingBottom: 2 * space.xl },
+  faded: { opacity: 0 },
+});

@@ -1,0 +1,51 @@
+import Captions from 'lucide-react-native/icons/captions';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Column, Row } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import type { Tracks } from '../core/engine';
+import { usePlayerState, type PlayerProps } from '../use-player-state';
+import { SheetAction, type ActionLook } from './control-action';
+import { OptionList } from './option-list';
+
+export function TracksAction({ player, iconOnly }: PlayerProps & ActionLook): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <SheetAction icon={Captions} label={t('player.tracks')} iconOnly={iconOnly}>
+      {() => (
+        <Row gap="xl" style={styles.columns}>
+          <TrackList player={player} kind="audio" />
+          <TrackList player={player} kind="subtitles" />
+        </Row>
+      )}
+    </SheetAction>
+  );
+}
+
+function TrackList({ player, kind }: PlayerProps & { kind: keyof Tracks }): ReactNode {
+  const { t } = useTranslation();
+  const tracks = usePlayerState(player, (state) => state.tracks[kind]);
+  const selected = usePlayerState(player, (state) => state.selected[kind]);
+  const label = t(`player.${kind}`);
+  const named = tracks.map(({ name }, value) => ({ value, label: name }));
+  const options = {
+    audio: named.length > 1 ? named : [{ value: 0, label: t('player.originalAudio') }],
+    subtitles: [{ value: -1, label: t('player.off') }, ...named],
+  };
+  return (
+    <Column fill>
+      <Text variant="label" color="muted">
+        {label}
+      </Text>
+      <OptionList
+        label={label}
+        options={options[kind]}
+        value={selected}
+        onChoose={(index) => player.chooseTrack(kind, tracks[index] ?? null)}
+      />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ columns: { alignItems: 'flex-start' } });

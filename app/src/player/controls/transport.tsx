@@ -1,0 +1,49 @@
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Icon } from '@/ui/icon';
+import { Row } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { Touchable } from '@/ui/touchable';
+import { canSeek, SKIP_SEC } from '../core/state';
+import { usePlayerState, type PlayerProps } from '../use-player-state';
+import { PlayButton } from './buttons';
+
+/** Play or pause in the middle of the picture, between the skip buttons where the video can be sought in. */
+export function Transport({ player }: PlayerProps): ReactNode {
+  const troubled = usePlayerState(player, ({ phase }) => phase === 'failed' || phase === 'retrying');
+  const skips = usePlayerState(player, (state) => canSeek(state) && state.phase !== 'ended');
+  if (troubled) return null;
+  return (
+    <Row style={[StyleSheet.absoluteFill, styles.transport]}>
+      {skips && <SkipButton player={player} seconds={-SKIP_SEC} />}
+      <PlayButton player={player} size={48} />
+      {skips && <SkipButton player={player} seconds={SKIP_SEC} />}
+    </Row>
+  );
+}
+
+function SkipButton({ player, seconds }: PlayerProps & { seconds: number }): ReactNode {
+  const { t } = useTranslation();
+  const count = Math.abs(seconds);
+  return (
+    <Touchable
+      aria-label={t(seconds < 0 ? 'player.rewind' : 'player.forward', { count })}
+      style={styles.skip}
+      onPress={() => player.seekBy(seconds)}
+    >
+      <Icon icon={seconds < 0 ? RotateCcw : RotateCw} size={38} />
+      <Text variant="tag" allowFontScaling={false} style={styles.count}>
+        {count}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  transport: { justifyContent: 'center', columnGap: '11%', pointerEvents: 'box-none' },
+  skip: { alignItems: 'center', justifyContent: 'center' },
+  count: { position: 'absolute' },
+});

@@ -1,0 +1,57 @@
+import { createContext, use, useCallback, useEffect, useRef, useState } from 'react';
+import { AccessibilityInfo, Platform } from 'react-native';
+
+const SHOWN_MS = 4000;
+
+/** Keeps the controls on screen until the function that it gives is called. */
+type Hold = () => () => void;
+
+export const HoldContext = createContext<Hold | null>(null);
+
+/** Keeps the surrounding controls on screen, as during a drag or under an open sheet. */
+export function useHoldControls(holding: boolean): void {
+  const hold = use(HoldContext);
+  useEffect(() => (holding ? hold?.() : undefined), [hold, holding]);
+}
+
+interface AutoHide {
+  shown: boolean;
+  show: () => void;
+  hide: () => void;
+  hold: Hold;
+}
+
+/** Shown at first, and for a few seconds after each `show`. */
+export function useAutoHide(): AutoHide {
+  const [recent, setRecent] = useState(true);
+  const [holds, setHolds] = useState(0);
+  const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
+
+  const hide = useCallback(() => setRecent(false), []);
+  const hideLater = useCallback(() => {
+    clearTimeout(timer.current);
+    timer.current = setTimeout(() => void usesScreenReader().then(setRecent), SHOWN_MS);
+  }, []);
+  const show = useCallback(() => {
+    setRecent(true);
+    hideLater();
+  }, [hideLater]);
+  const hold = useCallback(() => {
+    setHolds((count) => count + 1);
+    return () => {
+      setHolds((count) => count - 1);
+      show();
+    };
+  }, [show]);
+
+  useEffect(() => {
+    hideLater();
+    return () => clearTimeout(timer.current);
+  }, [hideLater]);
+
+  return { shown: recent || holds > 0, show, hide, hold };
+}
+
+/** A browser cannot tell, and there a screen reader reaches the faded controls anyway. */
+const usesScreenReader = async (): Promise<boolean> =>
+  Platform.OS !== 'web' && (await AccessibilityInfo.isScreenReaderEnabled());

@@ -1,0 +1,75 @@
+import { endOf, isLive, rungFor, withoutAds, type Programme, type Range } from './programme';
+import { canSeek, isActive, type PlayerStore } from './state';
+
+/** Positions arrive about this far apart, so a range is left this early to show no frame beyond it. */
+const END_MARGIN_SEC = 0.1;
+
+export interface RangeList {
+  /** Begins `programme`, or loads it again at the present position. An ad that is over is not repeated. */
+  load: (programme: Programme) => void;
+  /** Goes to the start of a range, counted without ads. */
+  goTo: (index: number) => void;
+  seek: (positionSec: number) => void;
+  /** Moves on to the next range, or ends. */
+  finishRange: () => void;
+  onFrame: (positionSec: number, bufferedSec: number) => void;
+}
+
+/** Keeps the engine inside the programme's ranges, one after another. */
+export function createRangeList({ getState, setState }: PlayerStore): RangeList {
+  function loadRange(range: Range, positionSec = range.resumeSec ?? range.startSec): void {
+    setState({ range, positionSec, bufferedSec: 0, behindLiveSec: 0, phase: 'loading', hasPicture: false });
+    const { engine, quality } = getState();
+    const { source } = range;
+    const startSec = isLive(range) ? null : positionSec;
+    const { url } = rungFor(source, quality) ?? source;
+    engine?.load({ url, nowPlaying: source.nowPlaying, startSec });
+  }
+
+  function moveTo(range: Range, positionSec = range.resumeSec ?? range.startSec): void {
+    const { engine, phase, range: current } = getState();
+    if (phase === 'failed' || phase === 'retrying') return setState({ range, positionSec });
+    if (range.source !== current?.source) return loadRange(range, positionSec);
+    engine?.seek(positionSec);
+    setState({ range, positionSec, phase: 'loading' });
+  }
+
+  function finishRange(): void {
+    const { programme, range, detour, phase } = getState();
+    if (!programme || !range || phase === 'ended') return;
+    if (detour) return setState({ paused: true, detour: { ...detour, stopSec: null } });
+    const next = programme.ranges[programme.ranges.indexOf(range) + 1];
+    if (next) moveTo(next);
+    else setState({ phase: 'ended', paused: true });
+  }
+
+  return {
+    finishRange,
+    load(programme) {
+      const { programme: previous, range, positionSec } = getState();
+      setState({ programme, error: null });
+      if (range && programme === previous) return loadRange(range, positionSec);
+      const same = range && withoutAds(programme)[withoutAds(previous).indexOf(range)];
+      const [first] = range ? withoutAds(programme) : programme.ranges;
+      if (same) loadRange(same, positionSec);
+      else if (first) loadRange(first);
+      else setState({ phase: 'ended', paused: true });
+    },
+    goTo(index) {
+      const range = withoutAds(getState().programme)[index];
+      if (range && !getState().range?.isAd) moveTo(range, range.startSec);
+    },
+    seek(positionSec) {
+      const { range } = getState();
+      if (!range || !canSeek(getState())) return;
+      moveTo(range, Math.max(range.startSec, Math.min(positionSec, endOf(range) - END_MARGIN_SEC)));
+    },
+    onFrame(positionSec, bufferedSec) {
+      if (!isActive(getState())) return;
+      setState({ positionSec, bufferedSec, phase: 'ready', hasPicture: true });
+      const { range, detour, paused, speed } = getState();
+      const stopSec = detour?.stopSec ?? range?.endSec ?? Infinity;
+      if (!paused && positionSec >= stopSec - END_MARGIN_SEC * speed) finishRange();
+    },
+  };
+}

@@ -1,0 +1,99 @@
+import { BUFFER_SEC, type Engine, type EngineEvents, type Stream } from '../core/engine';
+import type { HlsStream } from './hls-stream';
+
+/** A video element fed by hls.js. It is made outside React, so that it can load before any screen shows it. */
+export function createEngine(events: EngineEvents): Engine {
+  const video = document.createElement('video');
+  video.playsInline = true;
+  video.style.cssText = 'position: absolute; width: 100%; height: 100%';
+  const released = new AbortController();
+  let wanted = false;
+  let bufferSec = BUFFER_SEC.prepared;
+  let latest: Stream | null = null;
+  let hls: HlsStream | null = null;
+
+  function applyPlaying(): void {
+    if (!wanted) return video.pause();
+    bufferSec = BUFFER_SEC.playing;
+    if (!hls) return;
+    hls.bufferAhead(bufferSec);
+    video.play().catch((error: DOMException) => {
+      // A browser plays sound only after a tap, which a page opened from a link has not had.
+      if (error.name === 'NotAllowedError') events.onSystemPlaying(false);
+    });
+  }
+
+  function unload(next: Stream | null): void {
+    latest = next;
+    hls?.destroy();
+    hls = null;
+    showNowPlaying(next);
+  }
+
+  async function load(stream: Stream): Promise<void> {
+    unload(stream);
+    const { attachHls } = await import('./hls-stream');
+    if (latest !== stream) return;
+    hls = attachHls(video, stream, events);
+    hls.bufferAhead(bufferSec);
+    applyPlaying();
+  }
+
+  function reportFrame(): void {
+    if (hls && !video.seeking && video.readyState >= video.HAVE_FUTURE_DATA)
+      events.onFrame(video.currentTime, hls.bufferedSec());
+  }
+
+  /** `timeupdate` comes only four times a second, which is too coarse for the end of a range. */
+  function followFrames(): void {
+    reportFrame();
+    if (!released.signal.aborted) video.requestVideoFrameCallback(followFrames);
+  }
+
+  function on(names: (keyof HTMLVideoElementEventMap)[], listener: () => void): void {
+    for (const name of names) video.addEventListener(name, () => hls && listener(), { signal: released.signal });
+  }
+
+  on(['timeupdate', 'canplay', 'seeked', 'playing'], reportFrame);
+  on(['timeupdate'], events.onTick);
+  on(['waiting'], events.onWaiting);
+  on(['ended'], events.onEnd);
+  on(['error'], () => events.onFailure(new Error(video.error?.message)));
+  on(['play', 'pause'], () => video.paused === wanted && !video.ended && events.onSystemPlaying(!video.paused));
+  followFrames();
+
+  return {
+    output: video,
+    load: (stream) => void load(stream).catch(events.onFailure),
+    setPlaying(playing) {
+      wanted = playing;
+      applyPlaying();
+    },
+    seek(positionSec) {
+      if (latest && video.readyState === video.HAVE_NOTHING) this.load({ ...latest, startSec: positionSec });
+      else video.currentTime = positionSec;
+    },
+    setVolume(volume) {
+      video.volume = volume;
+      // Safari on an iPhone ignores the volume.
+      video.muted = volume === 0;
+    },
+    setSpeed(speed) {
+      video.defaultPlaybackRate = video.playbackRate = speed;
+    },
+    selectTracks: (audio, subtitles) => hls?.selectTracks(audio, subtitles),
+    startPictureInPicture: document.pictureInPictureEnabled ? () => video.requestPictureInPicture() : null,
+    release() {
+      released.abort();
+      if (document.pictureInPictureElement === video) void document.exitPictureInPicture();
+      unload(null);
+    },
+  };
+}
+
+function showNowPlaying(stream: Stream | null): void {
+  if (!('mediaSession' in navigator)) return;
+  const { title, artist, artwork } = stream?.nowPlaying ?? {};
+  navigator.mediaSession.metadata =
+    stream && new MediaMetadata({ title, artist, artwork: artwork ? [{ src: artwork }] : [] });
+}
