@@ -9,11 +9,12 @@ export interface FullScreen {
   toggle: (() => void) | null;
 }
 
-/** Landscape, without the system's bars, until the screen closes. `byDefault` holds until the viewer toggles it. */
-export function useFullScreen(byDefault = false): FullScreen {
+/** Landscape, without the system's bars, until the screen closes. `atFirst` counts once, as soon as it is known. */
+export function useFullScreen(atFirst?: boolean): FullScreen {
   const navigation = useNavigation();
   const [chosen, setChosen] = useState<boolean>();
-  const on = chosen ?? byDefault;
+  if (chosen === undefined && atFirst !== undefined) setChosen(atFirst);
+  const on = chosen ?? false;
 
   useEffect(() => {
     navigation.setOptions({ navigationBarHidden: on, autoHideHomeIndicator: on, gestureEnabled: !on });

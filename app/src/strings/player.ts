@@ -12,7 +12,10 @@ export const player = {
   fullScreen: { en: 'Full screen', ko: '전체 화면' },
   exitFullScreen: { en: 'Exit full screen', ko: '전체 화면 나가기' },
   pictureInPicture: { en: 'Picture in picture', ko: '화면 속 화면' },
-  noPictureInPicture: { en: 'Picture in picture is not available now', ko: '지금은 화면 속 화면을 쓸 수 없어요' },
+  noPictureInPicture: {
+    en: 'Picture in picture is not available now',
+    ko: '지금은 화면 속 화면을 쓸 수 없어요',
+  },
   lock: { en: 'Lock screen', ko: '화면 잠금' },
   unlock: { en: 'Unlock screen', ko: '잠금 해제' },
   off: { en: 'Off', ko: '끄기' },
@@ -31,7 +34,10 @@ export const player = {
   adLeft: { en: 'Ad · {{left}}', ko: '광고 · {{left}}' },
   retrying: { en: 'Connection lost, retrying', ko: '연결이 끊겨 다시 시도하고 있어요' },
   failed: { en: 'This could not be played', ko: '재생하지 못했어요' },
-  failedHint: { en: 'Try again to go on from where you were.', ko: '다시 시도하면 보던 곳부터 이어서 재생해요.' },
+  failedHint: {
+    en: 'Try again to go on from where you were.',
+    ko: '다시 시도하면 보던 곳부터 이어서 재생해요.',
+  },
   trailer: { en: 'Trailer', ko: '예고편' },
   skipIntro: { en: 'Skip intro', ko: '오프닝 건너뛰기' },
   episodes: { en: 'Episodes', ko: '회차' },

@@ -62,6 +62,10 @@ export function FullScreenButton({ fullScreen: { on, toggle } }: { fullScreen: F
   const { t } = useTranslation();
   if (!toggle) return null;
   return (
-    <IconButton icon={on ? Minimize : Maximize} label={t(on ? 'player.exitFullScreen' : 'player.fullScreen')} onPress={toggle} />
+    <IconButton
+      icon={on ? Minimize : Maximize}
+      label={t(on ? 'player.exitFullScreen' : 'player.fullScreen')}
+      onPress={toggle}
+    />
   );
 }

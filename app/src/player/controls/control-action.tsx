@@ -19,7 +19,14 @@ interface Props extends ActionLook, Pick<IconProps, 'icon' | 'color'> {
 }
 
 /** An icon with a word, in the row under the timeline. */
-export function ControlAction({ icon, color, label, value, iconOnly, onPress }: Props & { onPress: () => void }): ReactNode {
+export function ControlAction({
+  icon,
+  color,
+  label,
+  value,
+  iconOnly,
+  onPress,
+}: Props & { onPress: () => void }): ReactNode {
   return (
     <Touchable aria-label={value ? `${label}: ${value}` : label} style={styles.action} onPress={onPress}>
       <Icon icon={icon} color={color} size={iconOnly ? 22 : 18} />
@@ -33,7 +40,10 @@ export function ControlAction({ icon, color, label, value, iconOnly, onPress }: 
 }
 
 /** An action that opens a sheet of options. */
-export function SheetAction({ children, ...action }: Props & { children: (close: () => void) => ReactNode }): ReactNode {
+export function SheetAction({
+  children,
+  ...action
+}: Props & { children: (close: () => void) => ReactNode }): ReactNode {
   const [open, setOpen] = useState(false);
   const close = (): void => setOpen(false);
   useHoldControls(open);

@@ -87,7 +87,11 @@ export function PlayerControls(props: Props): ReactNode {
                   {actions}
                 </Row>
               ) : (
-                <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.actions}>
+                <ScrollView
+                  horizontal
+                  showsHorizontalScrollIndicator={false}
+                  contentContainerStyle={styles.actions}
+                >
                   {actions}
                 </ScrollView>
               )}
@@ -110,5 +114,11 @@ const styles = StyleSheet.create({
   roomy: { padding: space.sm },
   timeline: { paddingLeft: space.sm },
   actions: { flexGrow: 1, justifyContent: 'center' },
-  prompts: { position: 'absolute', right: space.lg, alignItems: 'flex-end', gap: space.sm, pointerEvents: 'box-none' },
+  prompts: {
+    position: 'absolute',
+    right: space.lg,
+    alignItems: 'flex-end',
+    gap: space.sm,
+    pointerEvents: 'box-none',
+  },
 });

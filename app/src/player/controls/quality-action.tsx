@@ -17,9 +17,20 @@ export function QualityAction({ player, iconOnly }: PlayerProps & ActionLook): R
     ...(source?.rungs ?? []).map((rung) => ({ value: rung.height, label: `${rung.height}p` })).reverse(),
   ];
   return (
-    <SheetAction icon={Settings2} label={label} value={height ? `${height}p` : t('player.auto')} iconOnly={iconOnly}>
+    <SheetAction
+      icon={Settings2}
+      label={label}
+      value={height ? `${height}p` : t('player.auto')}
+      iconOnly={iconOnly}
+    >
       {(close) => (
-        <OptionList label={label} options={options} value={height} onChoose={player.setQuality} onDone={close} />
+        <OptionList
+          label={label}
+          options={options}
+          value={height}
+          onChoose={player.setQuality}
+          onDone={close}
+        />
       )}
     </SheetAction>
   );

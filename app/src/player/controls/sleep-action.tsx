@@ -19,7 +19,15 @@ export function SleepAction({ player, iconOnly }: PlayerProps & ActionLook): Rea
   ];
   return (
     <SheetAction icon={Moon} label={label} color={choice ? 'accent' : 'text'} iconOnly={iconOnly}>
-      {(close) => <OptionList label={label} options={options} value={choice} onChoose={player.setSleep} onDone={close} />}
+      {(close) => (
+        <OptionList
+          label={label}
+          options={options}
+          value={choice}
+          onChoose={player.setSleep}
+          onDone={close}
+        />
+      )}
     </SheetAction>
   );
 }

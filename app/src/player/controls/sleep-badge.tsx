@@ -11,7 +11,9 @@ import { Pill } from './pill';
 export function SleepBadge({ player }: PlayerProps): ReactNode {
   const { t } = useTranslation();
   const sleep = usePlayerState(player, (state) => state.sleep);
-  const toEndSec = usePlayerState(player, (state) => (state.sleep?.choice === 'end' ? Math.ceil(secondsToEnd(state)) : null));
+  const toEndSec = usePlayerState(player, (state) =>
+    state.sleep?.choice === 'end' ? Math.ceil(secondsToEnd(state)) : null,
+  );
   const toDeadlineSec = useCountdown(sleep?.endsAt ?? 0);
   if (!sleep || toEndSec === Infinity) return null;
   const left = formatClock(toEndSec ?? toDeadlineSec);

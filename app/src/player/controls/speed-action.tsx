@@ -14,7 +14,13 @@ export function SpeedAction({ player }: PlayerProps): ReactNode {
   return (
     <SheetAction icon={Gauge} label={label} value={`${current}×`}>
       {(close) => (
-        <OptionList label={label} options={SPEEDS} value={current} onChoose={(speed) => player.adjust({ speed })} onDone={close} />
+        <OptionList
+          label={label}
+          options={SPEEDS}
+          value={current}
+          onChoose={(speed) => player.adjust({ speed })}
+          onDone={close}
+        />
       )}
     </SheetAction>
   );

@@ -71,7 +71,9 @@ function RangeTimeline({ player, range }: PlayerProps & { range: Range }): React
         <View style={[styles.bar, { width: xOf(bufferedSec) }]} />
         <View style={[styles.bar, styles.played, { width: xOf(shownSec) }]} />
         <View style={[styles.knob, { left: xOf(shownSec) }]} />
-        {draggedSec !== null && <ScrubPreview range={range} offsetSec={draggedSec} x={xOf(draggedSec)} trackWidth={width} />}
+        {draggedSec !== null && (
+          <ScrubPreview range={range} offsetSec={draggedSec} x={xOf(draggedSec)} trackWidth={width} />
+        )}
       </View>
       <Text variant="caption" style={styles.time}>
         {formatClock(lengthSec)}

@@ -11,7 +11,12 @@ export interface TopBarProps {
   onBack: () => void;
 }
 
-export function TopBar({ title, subtitle, onBack, children }: TopBarProps & { children: ReactNode }): ReactNode {
+export function TopBar({
+  title,
+  subtitle,
+  onBack,
+  children,
+}: TopBarProps & { children: ReactNode }): ReactNode {
   const { t } = useTranslation();
   return (
     <Row>

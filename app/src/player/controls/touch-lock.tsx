@@ -13,7 +13,11 @@ export function TouchLock({ onUnlock }: { onUnlock: () => void }): ReactNode {
   const { shown, show } = useAutoHide();
   useBackButton(show);
   return (
-    <View style={[StyleSheet.absoluteFill, styles.lock]} onStartShouldSetResponder={() => true} onResponderRelease={show}>
+    <View
+      style={[StyleSheet.absoluteFill, styles.lock]}
+      onStartShouldSetResponder={() => true}
+      onResponderRelease={show}
+    >
       <Button
         icon={LockOpen}
         label={t('player.unlock')}

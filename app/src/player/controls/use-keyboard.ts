@@ -15,7 +15,8 @@ interface Handlers {
 export function useKeyboard(player: Player, { onKey, onFullScreen }: Handlers): void {
   const onKeyDown = useEffectEvent((event: KeyboardEvent) => {
     const target = event.target as Element;
-    if (event.ctrlKey || event.metaKey || event.altKey || target.closest('input, textarea, [aria-modal]')) return;
+    if (event.ctrlKey || event.metaKey || event.altKey || target.closest('input, textarea, [aria-modal]'))
+      return;
     onKey();
     if (event.code === 'Space' && target.closest('button')) return;
     // By position, so that the letters work with a Korean layout too.

@@ -15,7 +15,8 @@ export function createDetour({ getState, setState }: PlayerStore, { seek }: Rang
   return {
     beginDetour() {
       const { detour, positionSec, paused } = getState();
-      if (!detour) setState({ paused: true, detour: { returnSec: positionSec, wasPaused: paused, stopSec: null } });
+      if (!detour)
+        setState({ paused: true, detour: { returnSec: positionSec, wasPaused: paused, stopSec: null } });
     },
     preview(startSec, endSec) {
       const { detour } = getState();

@@ -3,7 +3,10 @@ import { isActive, type PlayerState, type PlayerStore } from './state';
 
 /** Makes the engine follow the state, so that the other parts only have to change the state. */
 export function driveEngine({ getState, subscribe }: PlayerStore): void {
-  function follow<Value>(read: (state: PlayerState) => Value, write: (engine: Engine, value: Value) => void): void {
+  function follow<Value>(
+    read: (state: PlayerState) => Value,
+    write: (engine: Engine, value: Value) => void,
+  ): void {
     let written: { engine: Engine; value: Value } | undefined;
     subscribe(() => {
       const { engine } = getState();

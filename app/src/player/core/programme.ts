@@ -1,11 +1,7 @@
-/** One video or live channel. */
-export interface Source {
-  url: string;
-  /** A master playlist for each single rung, lowest first. */
-  rungs: { height: number; url: string }[];
-  /** Null for a live channel. */
-  durationSec: number | null;
-  thumbnailsUrl: string | null;
+import type { PlaybackSource } from '@movietv/domain/playback/playback';
+
+/** One video or live channel, with addresses that a player can open. */
+export interface Source extends Omit<PlaybackSource, 'episode'> {
   /** What the lock screen shows. */
   nowPlaying: { title: string; artist?: string; artwork?: string };
 }

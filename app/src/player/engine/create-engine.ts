@@ -94,7 +94,10 @@ export function createEngine(events: EngineEvents): Engine {
       if (video.playing || !stoppedByItself) events.onSystemPlaying(video.playing);
     }),
     video.addListener('sourceLoad', ({ availableAudioTracks, availableSubtitleTracks }) =>
-      events.onTracks({ audio: availableAudioTracks.map(toTrack), subtitles: availableSubtitleTracks.map(toTrack) }),
+      events.onTracks({
+        audio: availableAudioTracks.map(toTrack),
+        subtitles: availableSubtitleTracks.map(toTrack),
+      }),
     ),
     video.addListener('playToEnd', () => !replacing && events.onEnd()),
   ];

@@ -51,7 +51,8 @@ export function createEngine(events: EngineEvents): Engine {
   }
 
   function on(names: (keyof HTMLVideoElementEventMap)[], listener: () => void): void {
-    for (const name of names) video.addEventListener(name, () => hls && listener(), { signal: released.signal });
+    for (const name of names)
+      video.addEventListener(name, () => hls && listener(), { signal: released.signal });
   }
 
   on(['timeupdate', 'canplay', 'seeked', 'playing'], reportFrame);
@@ -59,7 +60,10 @@ export function createEngine(events: EngineEvents): Engine {
   on(['waiting'], events.onWaiting);
   on(['ended'], events.onEnd);
   on(['error'], () => events.onFailure(new Error(video.error?.message)));
-  on(['play', 'pause'], () => video.paused === wanted && !video.ended && events.onSystemPlaying(!video.paused));
+  on(
+    ['play', 'pause'],
+    () => video.paused === wanted && !video.ended && events.onSystemPlaying(!video.paused),
+  );
   followFrames();
 
   return {

@@ -18,7 +18,11 @@ const failFast: LoadPolicy = {
 
 const toTrack = ({ lang = '', name }: MediaPlaylist): Track => ({ language: lang, name });
 
-export function attachHls(video: HTMLVideoElement, { url, startSec }: Stream, events: EngineEvents): HlsStream {
+export function attachHls(
+  video: HTMLVideoElement,
+  { url, startSec }: Stream,
+  events: EngineEvents,
+): HlsStream {
   const hls = new Hls({
     startPosition: startSec ?? -1,
     startLevel: 0,

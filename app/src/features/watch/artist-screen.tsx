@@ -1,0 +1,29 @@
+import { playbackApi } from '@movietv/domain/playback/api';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { call } from '@/data/call';
+import { usePlayback } from '@/panels/playback/use-playback';
+import { usePlayerState } from '@/player/use-player-state';
+import { joinFacts } from '@/strings/format';
+import { episodeLabel } from './episode-label';
+import { MomentStepper } from './moment-stepper';
+import { WatchStage } from './watch-stage';
+
+export function ArtistScreen(): ReactNode {
+  const { titleId: id, name = '' } = useLocalSearchParams<{ titleId: string; name?: string }>();
+  const player = usePlayback(`${id}/${name}`, () =>
+    call(playbackApi.playArtist, { params: { id }, body: { name } }),
+  );
+  const about = usePlayerState(player, (state) => state.programme?.about);
+  const index = usePlayerState(player, ({ programme, range }) =>
+    programme && range ? programme.ranges.indexOf(range) : 0,
+  );
+  const episode = about?.kind !== 'movie' && about?.sources[about.ranges[index]?.source ?? 0]?.episode;
+  return (
+    <WatchStage
+      player={player}
+      subtitle={joinFacts(name, episode && episodeLabel(episode))}
+      prompts={about && <MomentStepper index={index} total={about.ranges.length} onStep={player.goTo} />}
+    />
+  );
+}

@@ -1,0 +1,41 @@
+import SkipForward from 'lucide-react-native/icons/skip-forward';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ControlAction } from '@/player/controls/control-action';
+import { usePlayerState } from '@/player/use-player-state';
+import { episodeLabel } from './episode-label';
+import { EpisodesAction } from './episodes-action';
+import { NextEpisodePrompt } from './next-episode-prompt';
+import { SkipIntro } from './skip-intro';
+import { useEpisodePlayer } from './use-episode-player';
+import { useNextEpisode } from './use-next-episode';
+import { WatchStage } from './watch-stage';
+
+export function WatchScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { player, playEpisode } = useEpisodePlayer();
+  const next = useNextEpisode(player, playEpisode);
+  const about = usePlayerState(player, (state) => state.programme?.about);
+  const episode = about?.sources[0]?.episode;
+  const oneOfMany = episode && (next !== null || episode.number > 1);
+  return (
+    <WatchStage
+      player={player}
+      subtitle={oneOfMany ? episodeLabel(episode) : undefined}
+      lastActions={
+        <>
+          {oneOfMany && (
+            <EpisodesAction titleId={about.titleId} currentId={episode.id} onChoose={playEpisode} />
+          )}
+          {next && <ControlAction icon={SkipForward} label={t('player.next')} onPress={next.play} />}
+        </>
+      }
+      prompts={
+        <>
+          <SkipIntro player={player} />
+          {next && <NextEpisodePrompt player={player} next={next} />}
+        </>
+      }
+    />
+  );
+}

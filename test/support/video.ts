@@ -1,0 +1,81 @@
+import { expect } from '@playwright/test';
+
+/** A screen that lies under another keeps its video in the page. */
+export const videoOf = (page) => page.locator('video:visible');
+
+export const videoState = (page) =>
+  videoOf(page).evaluate(({ currentTime, duration, paused, volume, playbackRate, videoHeight }) => ({
+    currentTime,
+    duration,
+    paused,
+    volume,
+    playbackRate,
+    videoHeight,
+  }));
+
+/** Waits until Chromium presents frames whose media time rises. Gives the time of the last. */
+export async function expectFramesToAdvance(page) {
+  let times = [];
+  await expect(async () => {
+    times = await videoOf(page).evaluate(async (video) => {
+      const next = () =>
+        new Promise((resolve) => video.requestVideoFrameCallback((_, frame) => resolve(frame.mediaTime)));
+      return [await next(), await next(), await next()];
+    });
+    expect(times[1]).toBeGreaterThan(times[0]);
+    expect(times[2]).toBeGreaterThan(times[1]);
+  }).toPass({ timeout: 30_000 });
+  return times[2];
+}
+
+/** Call it before opening the app. Gives a function that lists each frame presented since the page loaded. */
+export async function recordFrames(page) {
+  await page.addInitScript(() => {
+    const frames = (globalThis.presentedFrames = []);
+    const followed = new WeakSet();
+    const follow = (video) =>
+      video.requestVideoFrameCallback((_, { mediaTime }) => {
+        frames.push({ mediaTime, duration: video.duration, load: video.currentSrc });
+        follow(video);
+      });
+    new MutationObserver(() => {
+      for (const video of document.querySelectorAll('video')) {
+        if (!followed.has(video)) follow(video);
+        followed.add(video);
+      }
+    }).observe(document, { childList: true, subtree: true });
+  });
+  return () => page.evaluate(() => globalThis.presentedFrames);
+}
+
+/** The controls fade while a video plays, and a move of the mouse brings them back. */
+export async function showControls(page) {
+  const { x, y, width, height } = await videoOf(page).boundingBox();
+  await page.mouse.move(x + width / 2, y + height / 3);
+  await page.mouse.move(x + width / 2 + 1, y + height / 3);
+}
+
+/** Presses a button of the player. */
+export async function pressControl(page, name) {
+  const control = page.getByRole('button', { name, exact: true });
+  await expect(control).toBeVisible();
+  await expect(async () => {
+    await showControls(page);
+    await control.hover({ timeout: 2000 });
+  }).toPass({ timeout: 20_000 });
+  await control.click();
+}
+
+/** Opens one of the player's sheets and picks from it. */
+export async function chooseOption(page, control, option) {
+  await pressControl(page, control);
+  await page.getByRole('radio', { name: option }).click();
+}
+
+/** Taps the timeline at a share of its length, from 0 to 1. */
+export async function seekToShare(page, share) {
+  const timeline = page.getByRole('slider', { name: 'Position' });
+  const { width, height } = await timeline.boundingBox();
+  await showControls(page);
+  await timeline.click({ position: { x: width * share, y: height / 2 } });
+}
