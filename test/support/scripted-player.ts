@@ -37,7 +37,7 @@ export async function scriptedPlayer({ ranges = [{}], leaseSec = 300, about = nu
     release: () => Object.assign(video, { playing: false, released: true }),
   };
   const player = createPlayer({
-    createEngine: (given) => ((events = given), engine),
+    createEngine: (given) => ((events = given), { ...engine }),
     trackChoice: createStore(() => ({ audio: null, subtitles: null })),
     now: () => clock.nowMs,
   });

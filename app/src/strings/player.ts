@@ -46,6 +46,8 @@ export const player = {
   next: { en: 'Next', ko: '다음 화' },
   nextEpisode: { en: 'Next episode', ko: '다음 화 보기' },
   nextEpisodeIn: { en: 'Next episode in {{count}}', ko: '{{count}}초 뒤 다음 화' },
+  showChat: { en: 'Show chat', ko: '채팅 보기' },
+  hideChat: { en: 'Hide chat', ko: '채팅 숨기기' },
   moment: { en: '{{number}} of {{total}}', ko: '{{number}} / {{total}}' },
   previousMoment: { en: 'Previous moment', ko: '이전 장면' },
   nextMoment: { en: 'Next moment', ko: '다음 장면' },

@@ -1,6 +1,8 @@
+import MessageSquare from 'lucide-react-native/icons/message-square';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ChatPanel } from '@/panels/chat/chat-panel';
 import { ControlAction } from '@/player/controls/control-action';
 import { usePlayerState } from '@/player/use-player-state';
 import { episodeLabel } from './episode-label';
@@ -16,14 +18,20 @@ export function WatchScreen(): ReactNode {
   const { player, playEpisode } = useEpisodePlayer();
   const next = useNextEpisode(player, playEpisode);
   const about = usePlayerState(player, (state) => state.programme?.about);
+  const [chatShown, setChatShown] = useState(true);
   const episode = about?.sources[0]?.episode;
   const oneOfMany = episode && (next !== null || episode.number > 1);
   return (
     <WatchStage
       player={player}
       subtitle={oneOfMany ? episodeLabel(episode) : undefined}
+      aside={about?.chatRoom && <ChatPanel room={about.chatRoom} />}
+      asideShown={chatShown}
       lastActions={
         <>
+          {about?.chatRoom && (
+            <ControlAction icon={MessageSquare} label={t(chatShown ? 'player.hideChat' : 'player.showChat')} onPress={() => setChatShown(!chatShown)} />
+          )}
           {oneOfMany && (
             <EpisodesAction titleId={about.titleId} currentId={episode.id} onChoose={playEpisode} />
           )}

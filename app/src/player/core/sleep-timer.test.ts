@@ -41,6 +41,7 @@ test('it lasts into the next episode, and closing the player clears it', async (
   const { player, video, clock, load, run } = await scriptedPlayer();
   player.setSleep(30);
   player.open(load);
+  await run(1);
   clock.nowMs += 1_800_000;
   await run(5);
   expect(video.playing).toBe(false);
@@ -48,6 +49,7 @@ test('it lasts into the next episode, and closing the player clears it', async (
   player.setSleep(15);
   player.close();
   player.open(load);
+  await run(1);
   clock.nowMs += 1_800_000;
   await run(1);
   expect(video.playing).toBe(true);
