@@ -30,7 +30,11 @@ export function WatchScreen(): ReactNode {
       lastActions={
         <>
           {about?.chatRoom && (
-            <ControlAction icon={MessageSquare} label={t(chatShown ? 'player.hideChat' : 'player.showChat')} onPress={() => setChatShown(!chatShown)} />
+            <ControlAction
+              icon={MessageSquare}
+              label={t(chatShown ? 'player.hideChat' : 'player.showChat')}
+              onPress={() => setChatShown(!chatShown)}
+            />
           )}
           {oneOfMany && (
             <EpisodesAction titleId={about.titleId} currentId={episode.id} onChoose={playEpisode} />

@@ -63,7 +63,13 @@ export function WatchStage({ player, overlay, aside, asideShown, ...controls }: 
         <PlaybackStatus player={player} />
       </Video>
       {split && (
-        <View style={[styles.aside, { paddingBottom: insets.bottom }, boxed ? styles.below : [styles.beside, { paddingRight: insets.right }]]}>
+        <View
+          style={[
+            styles.aside,
+            { paddingBottom: insets.bottom },
+            boxed ? styles.below : [styles.beside, { paddingRight: insets.right }],
+          ]}
+        >
           {aside}
         </View>
       )}

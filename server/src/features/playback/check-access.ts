@@ -22,7 +22,8 @@ export async function checkAccess(
   } else if (titleId) {
     const access = await accessToTitle(core.db, viewer.id, titleId, core.clock.now());
     // Trailers and ads are free to whoever can see the title.
-    if (access === 'not_found' || (access !== 'allowed' && purpose === 'episode')) throw new ApiError(access);
+    if (access === 'not_found' || (access !== 'allowed' && purpose === 'episode'))
+      throw new ApiError(access, { titleId });
   } else {
     await checkChannel(core, viewer.id, channelId ?? null);
   }
