@@ -1,4 +1,4 @@
-import { formatPhone } from '@movietv/domain/auth/phone';
+import { formatPhone } from '@movietv/domain/auth/rules';
 import { SettingsError } from '@movietv/server/settings';
 import { program } from 'commander';
 import pretty from 'pino-pretty';

@@ -1,4 +1,4 @@
-import { formatPhone } from '@movietv/domain/auth/phone';
+import { formatPhone } from '@movietv/domain/auth/rules';
 import { DEMO_EDITOR } from './demo/accounts';
 import type { DevEnvironment, DevOptions } from './environment';
 

@@ -5,3 +5,4 @@ create table deletion_requests (
   requested_at timestamptz not null,
   status text not null generated always as (case when user_id is null then 'done' else 'requested' end) stored
 );
+create index on deletion_requests (status, requested_at, id);

@@ -2,6 +2,7 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { MeContext } from '@/data/auth';
 import { isSettled, useSession } from '@/data/session';
+import { DeletionPendingScreen } from '@/features/profile/deletion-pending-screen';
 import { SetupScreen } from '@/features/profile/setup-screen';
 import { SignInScreen } from '@/features/sign-in/sign-in-screen';
 
@@ -15,7 +16,11 @@ export default function Entrance(): ReactNode {
   if (isSettled(user)) return <Redirect withAnchor href={OWN_PATH.test(next) ? next : '/'} />;
   return (
     <MeContext value={user}>
-      <SetupScreen />
+      {user.deletionRequestedAt ? (
+        <DeletionPendingScreen requestedAt={user.deletionRequestedAt} />
+      ) : (
+        <SetupScreen />
+      )}
     </MeContext>
   );
 }

@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, Platform, StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
-import { colors, radius, space } from './tokens';
+import { colors, radius, space, TOUCH } from './tokens';
 import { useReducedMotion } from './use-reduced-motion';
 
 /** Holds the `Bone`s that stand for a screen while it loads. */
@@ -37,7 +37,19 @@ export function Bone(
   return <View style={[styles.bone, size]} />;
 }
 
+/** For a list of plain rows. */
+export function RowsSkeleton({ padded }: { padded?: boolean }): ReactNode {
+  return (
+    <Skeleton style={padded && styles.padded}>
+      {[0, 1, 2].map((row) => (
+        <Bone key={row} height={TOUCH + space.md} />
+      ))}
+    </Skeleton>
+  );
+}
+
 const styles = StyleSheet.create({
   skeleton: { gap: space.md, overflow: 'hidden' },
+  padded: { padding: space.lg },
   bone: { minHeight: space.md, borderRadius: radius.md, backgroundColor: colors.raised },
 });

@@ -2,6 +2,11 @@ import { z } from 'zod';
 import { me } from '../auth/api';
 import { nickname } from '../auth/rules';
 import { endpoint } from '../endpoint';
+import { MAX_IMAGE_BYTES } from '../media/rules';
+import { id, timestamp } from '../values';
+
+const device = z.object({ id, name: z.string().nullable(), lastSeenAt: timestamp, current: z.boolean() });
+export type Device = z.input<typeof device>;
 
 export const accountApi = {
   service: endpoint({
@@ -22,6 +27,37 @@ export const accountApi = {
     role: 'viewer',
     body: z.object({ nickname }),
     output: me,
+  }),
+  setPhoto: endpoint({
+    summary: 'Set the profile photo',
+    method: 'PUT',
+    path: '/api/me/photo',
+    role: 'viewer',
+    file: { maxBytes: MAX_IMAGE_BYTES },
+    output: me,
+    errors: ['too_large', 'image_unreadable', 'image_too_many_pixels'],
+  }),
+  removePhoto: endpoint({
+    summary: 'Go back to the default avatar',
+    method: 'DELETE',
+    path: '/api/me/photo',
+    role: 'viewer',
+    output: me,
+  }),
+  devices: endpoint({
+    summary: 'The devices on which the account is signed in',
+    method: 'GET',
+    path: '/api/me/devices',
+    role: 'viewer',
+    output: z.array(device),
+  }),
+  signOutDevice: endpoint({
+    summary: 'Sign one device out',
+    method: 'DELETE',
+    path: '/api/me/devices/:id',
+    role: 'viewer',
+    params: z.object({ id }),
+    errors: ['not_found'],
   }),
   waitingWork: endpoint({
     summary: 'How much waits for an editor',

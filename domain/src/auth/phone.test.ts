@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { formatPhone, readPhone } from './phone';
+import { readPhone } from './phone';
+import { formatPhone } from './rules';
 
 const fullWidth = (text) =>
   text.replace(/[!-~]/g, (sign) => String.fromCharCode(sign.charCodeAt(0) + 0xfee0));

@@ -19,9 +19,3 @@ export function readPhone(typed: string, countries: readonly string[]): PhoneRea
   if (!isMobile || !number?.country || number.ext) return { problem: 'phone_invalid' };
   return countries.includes(number.country) ? { phone: number.number } : { problem: 'country_not_served' };
 }
-
-/** `010-1234-5678` for a Korean number, and the international form for any other. */
-export function formatPhone(phone: string): string {
-  const number = parsePhoneNumberFromString(phone);
-  return (number?.country === 'KR' ? number.formatNational() : number?.formatInternational()) ?? phone;
-}

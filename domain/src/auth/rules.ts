@@ -17,3 +17,6 @@ export const signInCode = z.string().max(100).overwrite(codeDigits).length(CODE_
 
 export const NICKNAME_LENGTH = { min: 2, max: 12 };
 export const nickname = characters(NICKNAME_LENGTH.min, NICKNAME_LENGTH.max);
+
+/** `010-1234-5678` for a Korean number. Any other stays in E.164. */
+export const formatPhone = (phone: string): string => phone.replace(/^\+8210(\d{4})(\d{4})$/, '010-$1-$2');

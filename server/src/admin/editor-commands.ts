@@ -1,4 +1,4 @@
-import { formatPhone } from '@movietv/domain/auth/phone';
+import { formatPhone } from '@movietv/domain/auth/rules';
 import { ApiError, type ErrorCode } from '@movietv/domain/errors';
 import { Command } from 'commander';
 import { requirePhone } from '../features/auth/codes';

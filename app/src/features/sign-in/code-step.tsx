@@ -1,5 +1,4 @@
-import { formatPhone } from '@movietv/domain/auth/phone';
-import { CODE_LENGTH, codeDigits } from '@movietv/domain/auth/rules';
+import { CODE_LENGTH, codeDigits, formatPhone } from '@movietv/domain/auth/rules';
 import { isApiError } from '@movietv/domain/errors';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -2,6 +2,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { HelpLine } from '@/panels/help-line/help-line';
 import { describeCode } from '@/strings/describe-error';
 import { formatClock } from '@/strings/format';
 import { Button } from '@/ui/button';
@@ -40,6 +41,7 @@ export function SignInScreen(): ReactNode {
               <Button label={t('common.retry')} onPress={signIn.retry} />
             </Notice>
           )}
+          <HelpLine look="quiet" />
         </Column>
       </ScrollBody>
     </Screen>

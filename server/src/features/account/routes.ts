@@ -1,11 +1,21 @@
 import { accountApi } from '@movietv/domain/account/api';
+import { deletionApi } from '@movietv/domain/account/deletion-api';
+import { notFound } from '@movietv/domain/errors';
 import { serve } from '../../infra/http/serve';
 import type { Feature } from '../../services';
-import { updateUser } from '../auth/users';
+import { endSessions } from '../auth/sessions';
+import { loadAccount, updateUser } from '../auth/users';
+import { storeImage } from '../media/images';
+import { completeDeletion, completeOverdueDeletions, requestDeletion, withdrawDeletion } from './deletion';
+import { listDeletionRequests } from './deletion-list';
+import { replacePhoto } from './photo';
 import { countWaitingWork } from './waiting-work';
 
 export const account: Feature = {
-  routes(http, { db, settings }) {
+  jobs: [completeOverdueDeletions],
+  routes(http, services) {
+    const { db, clock, settings } = services;
+
     serve(http, accountApi.service, () => ({
       countries: settings.SIGN_IN_COUNTRIES,
       helpLine: settings.HELP_LINE ?? null,
@@ -13,6 +23,36 @@ export const account: Feature = {
     }));
 
     serve(http, accountApi.setNickname, ({ viewer, body }) => updateUser(db, viewer.id, body));
+    serve(http, accountApi.setPhoto, async ({ viewer, file }) =>
+      replacePhoto(db, viewer.id, await storeImage(services, file)),
+    );
+    serve(http, accountApi.removePhoto, ({ viewer }) => replacePhoto(db, viewer.id, null));
+
+    serve(http, accountApi.devices, async ({ viewer }) => {
+      const sessions = await db
+        .selectFrom('sessions')
+        .where('userId', '=', viewer.id)
+        .select(['id', 'device as name', 'lastSeenAt'])
+        .orderBy('lastSeenAt', 'desc')
+        .execute();
+      return sessions.map((session) => ({ ...session, current: session.id === viewer.sessionId }));
+    });
+    serve(http, accountApi.signOutDevice, async ({ viewer, params }) => {
+      const ended = await db
+        .transaction()
+        .execute((transaction) => endSessions(transaction, viewer.id, params.id));
+      if (ended === 0) throw notFound();
+    });
+
+    serve(http, deletionApi.request, ({ viewer }) => requestDeletion(db, viewer.id, clock.now()));
+    serve(http, deletionApi.withdraw, async ({ viewer }) => {
+      await withdrawDeletion(db, viewer.id);
+      return loadAccount(db, viewer.id);
+    });
+    serve(http, deletionApi.list, ({ query }) => listDeletionRequests(services, query));
+    serve(http, deletionApi.complete, async ({ params }) => {
+      if (!(await completeDeletion(db, params.id))) throw notFound();
+    });
 
     serve(http, accountApi.waitingWork, () => countWaitingWork(db));
   },

@@ -4,6 +4,8 @@ import { notFound } from '@movietv/domain/errors';
 import { imageUrl } from '@movietv/domain/media/image-address';
 import type { Updateable } from 'kysely';
 import type { Database, Tables } from '../../infra/database';
+import { enqueue } from '../../infra/jobs';
+import { removeFiles } from '../../infra/storage/remove-files';
 
 export type Account = Result<typeof authApi.me>;
 
@@ -36,4 +38,15 @@ export async function updateUser(
 ): Promise<Account> {
   await db.updateTable('users').set(changes).where('id', '=', userId).execute();
   return loadAccount(db, userId);
+}
+
+/** Every other row about the viewer follows by foreign key. */
+export async function deleteUser(transaction: Database, userId: string): Promise<void> {
+  const { phone, photoKey } = await transaction
+    .deleteFrom('users')
+    .where('id', '=', userId)
+    .returning(['phone', 'photoKey'])
+    .executeTakeFirstOrThrow();
+  await transaction.deleteFrom('signInAttempts').where('phone', '=', phone).execute();
+  if (photoKey) await enqueue(transaction, removeFiles, { keys: [photoKey] });
 }

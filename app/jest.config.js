@@ -1,0 +1,19 @@
+const UNTRANSPILED =
+  'react-native|@react-native|expo|@expo|standard-navigation|@sentry|@shopify/flash-list|lucide-react-native';
+
+function project(platform) {
+  const { transform, moduleNameMapper } = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/src', '<rootDir>/../test/phone'],
+    testMatch: ['**/*.test.tsx'],
+    testEnvironment: '<rootDir>/../test/phone/support/environment.cjs',
+    setupFiles: ['<rootDir>/../test/phone/support/native-modules.ts'],
+    transform: { ...transform, '\\.mjs$': transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED})`],
+    moduleNameMapper: { ...moduleNameMapper, '^@/(.*)': '<rootDir>/src/$1' },
+  };
+}
+
+module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 120_000, maxWorkers: 2 };

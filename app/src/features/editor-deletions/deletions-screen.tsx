@@ -1,0 +1,61 @@
+import { deletionApi, type DeletionRequest } from '@movietv/domain/account/deletion-api';
+import UserX from 'lucide-react-native/icons/user-x';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAction } from '@/data/actions';
+import { usePages } from '@/data/queries';
+import { Chips } from '@/ui/choices';
+import { Confirm } from '@/ui/confirm';
+import { EmptyState } from '@/ui/empty-state';
+import { PagedList } from '@/ui/paged-list';
+import { Header, Screen } from '@/ui/screen';
+import { Sheet } from '@/ui/sheet';
+import { RowsSkeleton } from '@/ui/skeleton';
+import { RequestRow } from './request-row';
+
+export function DeletionsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const [status, setStatus] = useState<DeletionRequest['status']>('requested');
+  const [chosen, setChosen] = useState<DeletionRequest>();
+  const requests = usePages(deletionApi.list, { query: { status } });
+  const options = (['requested', 'done'] as const).map((value) => ({ value, label: t(`account.${value}`) }));
+  return (
+    <Screen>
+      <Header back={false} title={t('editor.deletions')} />
+      <Chips label={t('editor.deletions')} options={options} value={status} onChange={setStatus} />
+      <PagedList
+        query={requests}
+        skeleton={<RowsSkeleton padded />}
+        empty={<EmptyState icon={UserX} title={t('account.noRequests')} hint={t('account.noRequestsHint')} />}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <RequestRow request={item} onComplete={() => setChosen(item)} />}
+      />
+      {chosen && <CompleteSheet request={chosen} onClose={() => setChosen(undefined)} />}
+    </Screen>
+  );
+}
+
+function CompleteSheet({
+  request: { id, nickname },
+  onClose,
+}: {
+  request: DeletionRequest;
+  onClose: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const complete = useAction(deletionApi.complete, onClose);
+  return (
+    <Sheet
+      title={t('account.completeQuestion', { name: nickname ?? t('account.unnamed') })}
+      onClose={onClose}
+    >
+      <Confirm
+        message={t('account.completeWarning')}
+        confirmLabel={t('account.deleteAccount')}
+        action={complete}
+        onConfirm={() => complete.mutate({ params: { id } })}
+        onCancel={onClose}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,35 @@
+import { deletionApi } from '@movietv/domain/account/deletion-api';
+import { deletionDueAt } from '@movietv/domain/account/rules';
+import UserX from 'lucide-react-native/icons/user-x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAction } from '@/data/actions';
+import { signOut, useFreshAccount } from '@/data/auth';
+import { updateSessionUser } from '@/data/session';
+import { formatDate } from '@/strings/format';
+import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { Failure } from '@/ui/notice';
+import { Screen, ScrollBody } from '@/ui/screen';
+
+export function DeletionPendingScreen({ requestedAt }: { requestedAt: string }): ReactNode {
+  const { t } = useTranslation();
+  const withdraw = useAction(deletionApi.withdraw, updateSessionUser);
+  const dates = { requested: formatDate(requestedAt), due: formatDate(deletionDueAt(requestedAt)) };
+  useFreshAccount();
+  return (
+    <Screen>
+      <ScrollBody>
+        <EmptyState icon={UserX} title={t('account.pendingTitle')} hint={t('account.pendingHint', dates)} />
+        <Failure error={withdraw.error} />
+        <Button
+          look="primary"
+          label={t('account.withdraw')}
+          busy={withdraw.isPending}
+          onPress={() => withdraw.mutate({})}
+        />
+        <Button label={t('account.signOut')} onPress={() => void signOut()} />
+      </ScrollBody>
+    </Screen>
+  );
+}

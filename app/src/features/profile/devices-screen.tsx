@@ -1,0 +1,57 @@
+import { accountApi, type Device } from '@movietv/domain/account/api';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAction } from '@/data/actions';
+import { signOut } from '@/data/auth';
+import { useEndpoint } from '@/data/queries';
+import { formatDate } from '@/strings/format';
+import { Button } from '@/ui/button';
+import { Icon } from '@/ui/icon';
+import { Loaded } from '@/ui/loaded';
+import { Failure } from '@/ui/notice';
+import { Header, Screen, ScrollBody } from '@/ui/screen';
+import { RowsSkeleton } from '@/ui/skeleton';
+import { Column, Row } from '@/ui/stack';
+import { Text } from '@/ui/text';
+
+export function DevicesScreen(): ReactNode {
+  const { t } = useTranslation();
+  const query = useEndpoint(accountApi.devices, {});
+  return (
+    <Screen>
+      <Header title={t('account.devices')} />
+      <ScrollBody>
+        <Loaded query={query} skeleton={<RowsSkeleton />}>
+          {(devices) => devices.map((device) => <DeviceRow key={device.id} device={device} />)}
+        </Loaded>
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+function DeviceRow({ device: { id, name, current, lastSeenAt } }: { device: Device }): ReactNode {
+  const { t } = useTranslation();
+  const end = useAction(accountApi.signOutDevice);
+  const shownName = name ?? t('account.unknownDevice');
+  return (
+    <>
+      <Row gap="md">
+        <Icon icon={Smartphone} color={current ? 'accent' : 'muted'} />
+        <Column fill>
+          <Text variant="strong">{shownName}</Text>
+          <Text variant="caption" color="muted">
+            {current ? t('account.thisDevice') : t('account.lastUsed', { date: formatDate(lastSeenAt) })}
+          </Text>
+        </Column>
+        <Button
+          label={t('account.signOut')}
+          aria-label={t('account.signOutOf', { name: shownName })}
+          busy={end.isPending}
+          onPress={() => (current ? void signOut() : end.mutate({ params: { id } }))}
+        />
+      </Row>
+      <Failure error={end.error} />
+    </>
+  );
+}

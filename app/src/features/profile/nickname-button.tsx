@@ -1,0 +1,48 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useMe } from '@/data/auth';
+import { Icon } from '@/ui/icon';
+import { Sheet } from '@/ui/sheet';
+import { Text } from '@/ui/text';
+import { space } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
+import { NicknameForm } from './nickname-form';
+
+export function NicknameButton(): ReactNode {
+  const { t } = useTranslation();
+  const { nickname } = useMe();
+  const [open, setOpen] = useState(false);
+  const close = (): void => setOpen(false);
+  return (
+    <>
+      <Touchable
+        aria-label={`${nickname}, ${t('account.changeNickname')}`}
+        style={styles.name}
+        onPress={() => setOpen(true)}
+      >
+        <Text variant="title" role="none" numberOfLines={1} style={styles.text}>
+          {nickname}
+        </Text>
+        <Icon icon={Pencil} size={16} color="muted" />
+      </Touchable>
+      {open && (
+        <Sheet title={t('account.changeNickname')} onClose={close}>
+          <NicknameForm onSaved={close} />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  name: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    marginTop: space.sm,
+  },
+  text: { flexShrink: 1 },
+});

@@ -1,0 +1,58 @@
+import { authApi } from '@movietv/domain/auth/api';
+import sharp from 'sharp';
+import { button, expect, openAs, test } from '../support/browser-test';
+import { insertTitle } from '../support/rows';
+
+test.use({ env: { HELP_LINE: '02-0000-0000' } });
+
+test('a viewer changes their nickname, photo and language, and finds the help line', async ({
+  page,
+  server,
+}) => {
+  await openAs(page, await server.signIn(), '/profile');
+  await page.getByRole('button', { name: 'Change nickname' }).click();
+  await page.getByRole('textbox', { name: 'Nickname' }).fill('등대지기');
+  await button(page, 'Save').click();
+  await expect(button(page, '등대지기, Change nickname')).toBeVisible();
+
+  const buffer = await sharp({ create: { width: 300, height: 400, channels: 3, background: 'teal' } })
+    .jpeg()
+    .toBuffer();
+  await button(page, 'Change photo').click();
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Choose from gallery').click();
+  await (await chooser).setFiles({ name: 'me.jpg', mimeType: 'image/jpeg', buffer });
+  const photo = button(page, 'Change photo').locator('img[src*="/images/"]');
+  await expect.poll(() => photo.evaluate((image) => image.naturalWidth)).toBeGreaterThan(0);
+
+  await page.getByRole('button', { name: 'Language' }).click();
+  await page.getByRole('radio', { name: '한국어' }).click();
+  await expect(button(page, '로그아웃')).toBeVisible();
+  await page.reload();
+  await button(page, '고객센터 전화하기').click();
+  await expect(page.getByText('02-0000-0000')).toBeVisible();
+});
+
+test('signing out another device ends its sign-in, and signing out here leaves nothing behind', async ({
+  page,
+  server,
+}) => {
+  await insertTitle(server);
+  const viewer = await server.signIn();
+  const tablet = await server.signIn({ phone: viewer.phone });
+  await openAs(page, viewer, '/devices');
+  const signOuts = page.getByRole('button', { name: 'Sign out' });
+  await expect(signOuts).toHaveCount(2);
+  await signOuts.first().click();
+  await expect(signOuts).toHaveCount(1);
+  await expect(tablet.call(authApi.me)).rejects.toThrow('sign_in_required');
+
+  await page.goto('/');
+  await button(page, 'Like').click();
+  await page.getByRole('tab', { name: 'My', exact: true }).click();
+  await button(page, 'Profile').click();
+  await button(page, 'Sign out').click();
+  await expect(page.getByLabel('Mobile number')).toBeVisible();
+  await expect.poll(() => page.evaluate(() => Object.keys(localStorage))).toEqual(['service']);
+  await expect.poll(() => viewer.call(authApi.me).catch((error) => error.code)).toBe('sign_in_required');
+});

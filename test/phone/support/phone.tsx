@@ -1,0 +1,23 @@
+import { join } from 'node:path';
+import { authApi } from '@movietv/domain/auth/api';
+import { configure, render, screen, userEvent } from '@testing-library/react-native';
+import { getMockContext } from 'expo-router/testing-library';
+import { ExpoRoot } from 'expo-router';
+import { beginSession, forgetSession } from '@/data/session';
+
+configure({ asyncUtilTimeout: 30_000 });
+
+afterEach(forgetSession);
+
+/** Renders the whole app, with its real routes, on a phone where `account` is signed in or nobody is. */
+export async function openApp(account, path = '/') {
+  if (account) await beginSession({ token: account.token, user: await account.call(authApi.me) });
+  await render(
+    <ExpoRoot context={getMockContext(join(__dirname, '../../../app/src/app'))} location={path} />,
+  );
+}
+
+export const tap = async (name, role = 'button') =>
+  userEvent.press(await screen.findByRole(role, { name, disabled: false }));
+
+export const fill = async (label, text) => userEvent.paste(await screen.findByLabelText(label), text);
