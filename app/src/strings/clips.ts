@@ -4,6 +4,16 @@ import { MINUTE_SEC } from '@movietv/domain/time';
 import type { Phrases } from './phrases';
 
 export const clips = {
+  clip: { en: 'Clip', ko: '클립' },
+  new: { en: 'New clip', ko: '새 클립' },
+  startSec: { en: 'Start of the clip', ko: '클립 시작' },
+  endSec: { en: 'End of the clip', ko: '클립 끝' },
+  setStart: { en: 'Set start', ko: '시작 지정' },
+  setEnd: { en: 'Set end', ko: '끝 지정' },
+  preview: { en: 'Preview', ko: '미리 보기' },
+  name: { en: 'Clip name', ko: '클립 이름' },
+  suggestedName: { en: 'Clip at {{time}}', ko: '{{time}} 장면' },
+  saved: { en: 'Saved to My Clips', ko: '마이 클립에 저장했어요' },
   kept: { en: '{{total}} of {{limit}} clips', ko: '클립 {{total}}/{{limit}}개' },
   episode: { en: 'E{{number}}', ko: '{{number}}화' },
   none: { en: 'No clips yet', ko: '아직 만든 클립이 없어요' },

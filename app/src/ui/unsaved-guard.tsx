@@ -33,7 +33,13 @@ export function FormSheet({ unsaved, title, onClose, children }: Props & SheetPr
   );
 }
 
-function DiscardQuestion({ onDiscard, onKeep }: { onDiscard: () => void; onKeep: () => void }): ReactNode {
+export function DiscardQuestion({
+  onDiscard,
+  onKeep,
+}: {
+  onDiscard: () => void;
+  onKeep: () => void;
+}): ReactNode {
   const { t } = useTranslation();
   return (
     <Sheet title={t('common.discardTitle')} onClose={onKeep}>

@@ -3,8 +3,9 @@ import { characters } from '../characters';
 export const MIN_CLIP_SEC = 3;
 export const MAX_CLIP_SEC = 180;
 export const MAX_CLIPS = 200;
+export const CLIP_NAME_LENGTH = 60;
 
-export const clipName = characters(1, 60);
+export const clipName = characters(1, CLIP_NAME_LENGTH);
 
 export interface Marks {
   startSec: number;

@@ -3,6 +3,7 @@ import SkipForward from 'lucide-react-native/icons/skip-forward';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChatPanel } from '@/panels/chat/chat-panel';
+import { ClipAction, ClipMode } from '@/panels/clips/mode/clip-mode';
 import { ControlAction } from '@/player/controls/control-action';
 import { usePlayerState } from '@/player/use-player-state';
 import { episodeLabel } from './episode-label';
@@ -27,6 +28,8 @@ export function WatchScreen(): ReactNode {
       subtitle={oneOfMany ? episodeLabel(episode) : undefined}
       aside={about?.chatRoom && <ChatPanel room={about.chatRoom} />}
       asideShown={chatShown}
+      overlay={episode && <ClipMode player={player} episodeId={episode.id} />}
+      firstActions={<ClipAction player={player} />}
       lastActions={
         <>
           {about?.chatRoom && (

@@ -1,0 +1,68 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { Transport } from '@/player/controls/transport';
+import { useBackButton } from '@/player/use-back-button';
+import type { PlayerProps } from '@/player/use-player-state';
+import { IconButton } from '@/ui/button';
+import { Column, Row } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { space } from '@/ui/tokens';
+import { DiscardQuestion } from '@/ui/unsaved-guard';
+
+/** Lighter in the middle than under the usual controls, since marks are set by the picture. */
+const SHADE = [
+  'rgba(0, 0, 0, 0.7)',
+  'rgba(0, 0, 0, 0.15)',
+  'rgba(0, 0, 0, 0.55)',
+  'rgba(0, 0, 0, 0.9)',
+] as const;
+
+interface Props extends PlayerProps {
+  clock: string;
+  /** Closing asks first. */
+  unsaved: boolean;
+  children: ReactNode;
+}
+
+/** Holds its children at the bottom. When the keyboard leaves little room, the top gives way. */
+export function ClipOverlay({ player, clock, unsaved, children }: Props): ReactNode {
+  const { t } = useTranslation();
+  const [asking, setAsking] = useState(false);
+  const close = unsaved ? () => setAsking(true) : player.endDetour;
+  useBackButton(close);
+  return (
+    <LinearGradient colors={SHADE} style={StyleSheet.absoluteFill}>
+      <SafeAreaView style={styles.overlay}>
+        <Row style={styles.header}>
+          <IconButton icon={X} label={t('common.close')} onPress={close} />
+          <Text variant="heading" style={styles.title}>
+            {t('clips.new')}
+          </Text>
+          <Text role="timer" variant="caption" style={styles.clock}>
+            {clock}
+          </Text>
+        </Row>
+        <Column fill style={styles.picture} onTouchStart={() => Keyboard.dismiss()}>
+          <Transport player={player} />
+        </Column>
+        <Column gap="sm" style={styles.tools}>
+          {children}
+        </Column>
+      </SafeAreaView>
+      {asking && <DiscardQuestion onDiscard={player.endDetour} onKeep={() => setAsking(false)} />}
+    </LinearGradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { flex: 1, justifyContent: 'flex-end', padding: space.sm },
+  header: { paddingRight: space.sm },
+  title: { flex: 1 },
+  clock: { fontVariant: ['tabular-nums'] },
+  picture: { overflow: 'hidden' },
+  tools: { width: '100%', maxWidth: 960, alignSelf: 'center', padding: space.sm },
+});
