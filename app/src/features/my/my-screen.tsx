@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MyClips } from '@/panels/clips/my-clips';
 import { ListScreen } from '@/panels/titles/list-screen';
 import { TabStrip } from '@/ui/choices';
 import { Column } from '@/ui/stack';
@@ -14,6 +15,7 @@ const TABS = [
   { name: 'liked', List: LikedTitles },
   { name: 'purchased', List: PurchasedTitles },
   { name: 'watched', List: WatchedTitles },
+  { name: 'clips', List: MyClips },
 ] as const;
 
 export function MyScreen(): ReactNode {
