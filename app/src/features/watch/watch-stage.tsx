@@ -1,16 +1,14 @@
 import type { TitlePlayback } from '@movietv/domain/playback/playback';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet } from 'react-native';
 import { PlaybackStatus } from '@/player/controls/playback-status';
 import { PlayerControls, type ControlSlots } from '@/player/controls/player-controls';
+import { Stage, useUpright } from '@/player/stage';
 import { useBackButton } from '@/player/use-back-button';
 import { useFullScreen } from '@/player/use-full-screen';
 import { usePlayerState, type PlayerProps } from '@/player/use-player-state';
 import { Video } from '@/player/video';
-import { WIDESCREEN } from '@/ui/artwork';
 import { goBack } from '@/ui/go-back';
-import { colors } from '@/ui/tokens';
 import { useLeadToPayment } from './use-lead-to-payment';
 
 /** The least height at which the controls fit. */
@@ -30,24 +28,16 @@ interface Props extends PlayerProps<TitlePlayback>, ControlSlots {
 export function WatchStage({ player, overlay, aside, asideShown, ...controls }: Props): ReactNode {
   const about = usePlayerState(player, (state) => state.programme?.about);
   const onDetour = usePlayerState(player, (state) => state.detour !== null);
-  const { width, height } = useWindowDimensions();
-  const insets = useSafeAreaInsets();
+  const upright = useUpright();
   const fullScreen = useFullScreen(about && !aside);
   useBackButton(aside && fullScreen.on ? fullScreen.toggle : null);
   useLeadToPayment(player);
 
-  const upright = width < Math.max(height, 480);
   const split = !!aside && asideShown && !onDetour;
-  const boxed = split && upright;
-  const uprightShape = boxed ? 'boxed' : 'tall';
+  const uprightShape = split ? 'boxed' : 'tall';
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.stage, !upright && styles.sideBySide]}>
-      <Video
-        player={player}
-        style={
-          boxed ? { height: Math.max(LEAST_BOX, width / WIDESCREEN), marginTop: insets.top } : styles.stage
-        }
-      >
+    <Stage aside={split && aside} leastHeight={LEAST_BOX}>
+<Video player={player} style={StyleSheet.absoluteFill}>
         {onDetour ? (
           overlay
         ) : (
@@ -62,25 +52,6 @@ export function WatchStage({ player, overlay, aside, asideShown, ...controls }: 
         )}
         <PlaybackStatus player={player} />
       </Video>
-      {split && (
-        <View
-          style={[
-            styles.aside,
-            { paddingBottom: insets.bottom },
-            boxed ? styles.below : [styles.beside, { paddingRight: insets.right }],
-          ]}
-        >
-          {aside}
-        </View>
-      )}
-    </KeyboardAvoidingView>
+    </Stage>
   );
 }
-
-const styles = StyleSheet.create({
-  stage: { flex: 1, backgroundColor: colors.black },
-  sideBySide: { flexDirection: 'row' },
-  aside: { backgroundColor: colors.ground },
-  below: { flex: 1 },
-  beside: { width: '36%', maxWidth: 380 },
-});

@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { WIDESCREEN } from '@/ui/artwork';
+import { colors, TOUCH } from '@/ui/tokens';
+
+/** Whether an aside goes below the video. */
+export function useUpright(): boolean {
+  const { width, height } = useWindowDimensions();
+  return width < Math.max(height, 480);
+}
+
+interface Props {
+  /** Below the video in portrait, and beside it in landscape. */
+  aside?: ReactNode;
+  /** Of a video that has an aside below it. */
+  leastHeight?: number;
+  /** The video, which should fill the room that it is given. */
+  children: ReactNode;
+}
+
+/** Shares the screen between a video and an aside, and keeps the aside clear of the keyboard and the home bar. */
+export function Stage({ aside, leastHeight = 0, children }: Props): ReactNode {
+  const height = Math.max(leastHeight, useWindowDimensions().width / WIDESCREEN);
+  const { top, right, bottom } = useSafeAreaInsets();
+  const upright = useUpright();
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[styles.stage, !upright && styles.sideBySide]}>
+      <View style={aside && upright ? [styles.box, { height, marginTop: top }] : styles.stage}>{children}</View>
+      {!!aside && (
+        <View
+          style={[
+            styles.aside,
+            { paddingBottom: bottom },
+            upright ? styles.below : [styles.beside, { paddingTop: top, paddingRight: right }],
+          ]}
+        >
+          {aside}
+        </View>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { flex: 1, backgroundColor: colors.black },
+  sideBySide: { flexDirection: 'row' },
+  // Above the keyboard of a small phone, the video gives way to what is being typed.
+  box: { flexShrink: 1 },
+  aside: { backgroundColor: colors.ground },
+  below: { flex: 1, minHeight: 4 * TOUCH },
+  beside: { width: '36%', maxWidth: 380 },
+});
