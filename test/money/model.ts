@@ -11,7 +11,7 @@ function monthsAfter(time, months) {
 /** One viewer's money and access as the rules state them, with no database, provider or code of the server. */
 export class Model {
   now;
-  /** By id: `{ item, renews, retryAt, money }`. `money` is `none` until word of a payment arrives, then `kept` or `returned`. */
+  /** By id. An order's `money` is `none` until word of a payment arrives, then `kept` or `returned`. */
   orders = new Map();
   /** The paid months of the pass, in order: `{ orderId, start, end, origin, count }`. */
   months = [];
@@ -48,7 +48,7 @@ export class Model {
 
   tryRenewal(orderId, declined) {
     const retryAt = this.now + (declined ? 4 * HOUR_MS : HOUR_MS / 6);
-    this.orders.set(orderId, { item: 'renewal', renews: this.passEnd, retryAt, money: 'none' });
+    this.orders.set(orderId, { item: 'renewal', renews: this.passEnd, declined, retryAt, money: 'none' });
   }
 
   resume() {
@@ -57,11 +57,14 @@ export class Model {
     if (renewal?.money === 'returned') renewal.renews = undefined;
   }
 
+  awaits({ renews, declined }) {
+    return this.renewing && renews === this.passEnd && (this.holds('pass') || !declined);
+  }
+
   hearOfPayment(orderId, inFull) {
     const order = this.orders.get(orderId);
     if (order.money !== 'none') return;
-    const wanted =
-      order.item === 'renewal' ? this.renewing && order.renews === this.passEnd : !this.holds(order.item);
+    const wanted = order.item === 'renewal' ? this.awaits(order) : !this.holds(order.item);
     order.money = inFull && wanted ? 'kept' : 'returned';
     if (order.money === 'kept' && ['pass', 'renewal'].includes(order.item)) {
       this.addMonth(orderId);

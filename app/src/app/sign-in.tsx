@@ -5,15 +5,14 @@ import { isSettled, useSession } from '@/data/session';
 import { DeletionPendingScreen } from '@/features/profile/deletion-pending-screen';
 import { SetupScreen } from '@/features/profile/setup-screen';
 import { SignInScreen } from '@/features/sign-in/sign-in-screen';
-
-const OWN_PATH = /^(\/[\w-]+)+$/;
+import { isOwnPath } from '@/ui/own-path';
 
 /** Every step between opening the app and using it, and then on to where the viewer was going. */
 export default function Entrance(): ReactNode {
   const user = useSession((session) => session?.user);
   const { next = '/' } = useLocalSearchParams<{ next?: string }>();
   if (!user) return <SignInScreen />;
-  if (isSettled(user)) return <Redirect withAnchor href={OWN_PATH.test(next) ? next : '/'} />;
+  if (isSettled(user)) return <Redirect withAnchor href={isOwnPath(next) ? next : '/'} />;
   return (
     <MeContext value={user}>
       {user.deletionRequestedAt ? (

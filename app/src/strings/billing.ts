@@ -23,7 +23,7 @@ export const billing = {
   benefitNoAds: { en: 'No ads', ko: '광고 없이 감상' },
   newReleasesApart: { en: 'New releases are sold separately.', ko: '최신 개봉작은 따로 구매해요.' },
   passTerms: {
-    en: 'Renews every month at {{price}} until you cancel. Cancel at any time, and watch until the month ends.',
+    en: 'Renews every month at {{price}} until you cancel. Cancel at any time, and watch to the end of the month you paid for.',
     ko: '해지할 때까지 매달 {{price}}이 자동 결제돼요. 언제든 해지할 수 있고, 남은 기간은 그대로 볼 수 있어요.',
   },
   subscribe: { en: 'Subscribe for {{price}} a month', ko: '월 {{price}}에 구독하기' },

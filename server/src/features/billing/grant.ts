@@ -17,7 +17,11 @@ export function canGrant(order: OrderRow, entitlement: Entitlement, now: Date): 
     case 'pass':
       return !isHeld(passStateAt(entitlement, now));
     case 'renewal':
-      return isDueRenewal(order, entitlement);
+      // Only a charge that was still under way when the period ended can revive the pass.
+      return (
+        isDueRenewal(order, entitlement) &&
+        (order.status === 'pending' || isHeld(passStateAt(entitlement, now)))
+      );
   }
 }
 
