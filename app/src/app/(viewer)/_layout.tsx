@@ -2,11 +2,23 @@ import { Redirect, usePathname } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { isSettled, useSession } from '@/data/session';
 import { SignedInApp } from '@/features/shell/signed-in-app';
+import { usePreloaded } from '@/platform/use-preloaded';
 
 export const unstable_settings = { anchor: '(tabs)' };
 
+const OFFLINE_SCREENS = [
+  () => import('./(tabs)/_layout'),
+  () => import('./(tabs)/index'),
+  () => import('./(tabs)/live'),
+  () => import('./(tabs)/search'),
+  () => import('./(tabs)/my'),
+  () => import('./title/[titleId]'),
+  () => import('./browse/[kind]'),
+];
+
 export default function ViewerGuard(): ReactNode {
   const user = useSession((session) => session?.user);
+  usePreloaded(OFFLINE_SCREENS);
   const pathname = usePathname();
   // A link is followed after signing in. The screen from which someone signed out is not.
   const [link] = useState(() => ((user && isSettled(user)) || pathname === '/' ? {} : { next: pathname }));
