@@ -11,13 +11,23 @@ create table titles (
   price int check (price > 0),
   discount_eligible boolean not null default false,
   trailer_key text references videos,
+  pending_trailer_key text references videos,
   published boolean not null default false,
   -- Deleted by an editor, and kept only for the viewers who bought it.
   withdrawn boolean not null default false,
   ready_episodes int not null default 0,
   visible boolean not null generated always as (published and not withdrawn and ready_episodes > 0) stored,
+  -- Counts the editors' saves, so that one made from an older copy can be refused.
+  version int not null default 1,
   created_at timestamptz not null,
   check (not is_new_release or (kind = 'movie' and price is not null))
+);
+create index on titles (created_at, id);
+
+-- Posters that were chosen in a form that has not been saved.
+create table poster_drafts (
+  key text primary key,
+  created_at timestamptz not null
 );
 
 create table episodes (
@@ -32,7 +42,8 @@ create table episodes (
   intro_start_sec int,
   intro_end_sec int,
   credits_start_sec int,
-  unique (title_id, number)
+  -- Deferrable, so that one statement can move several episodes over.
+  unique (title_id, number) deferrable
 );
 create index on episodes (video_key);
 
@@ -65,6 +76,7 @@ create table artist_moments (
   artist_name text not null,
   start_sec int not null,
   end_sec int not null,
+  position int generated always as identity,
   check (0 <= start_sec and start_sec < end_sec)
 );
 create index on artist_moments (title_id, artist_name);

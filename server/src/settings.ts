@@ -40,6 +40,7 @@ export const serverSettings = coreSettings.extend({
   PRIVATE_HOSTS: list
     .default([])
     .describe('Private or loopback hosts from which feeds, guides and posters may come'),
+  METADATA_FILE: z.string().optional().describe('Title records for the lookup, in place of the bundled ones'),
   HELP_LINE: z.string().optional().describe('The number that "Call help line" dials'),
   SENTRY_DSN: z.url().optional().describe("Where the server's errors are reported"),
   APP_SENTRY_DSN: z.url().optional().describe("Where the app's crashes and player errors are reported"),

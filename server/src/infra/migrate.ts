@@ -1,15 +1,13 @@
 import { readdir, readFile } from 'node:fs/promises';
-import { createRequire } from 'node:module';
-import { basename, dirname, join } from 'node:path';
+import { basename, join } from 'node:path';
 import { runMigrations } from 'graphile-worker';
 import { Migrator, sql, type Migration } from 'kysely';
 import type { Core } from './core';
 import { takeTurn } from './database';
+import { SERVER_FOLDER } from './server-folder';
 import { workerLogger } from './worker';
 
-const serverFolder = dirname(createRequire(import.meta.url).resolve('@movietv/server/package.json'));
-
-export const MIGRATIONS_DIR = join(serverFolder, 'migrations');
+export const MIGRATIONS_DIR = join(SERVER_FOLDER, 'migrations');
 
 /** Brings the job queue's schema and ours up to date. Processes that start together take turns. */
 export async function migrate({ db, pool, log }: Core): Promise<void> {

@@ -1,12 +1,11 @@
 import UploadIcon from 'lucide-react-native/icons/upload';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { acceptDrops } from '@/platform/file-drop';
 import { Icon } from '@/ui/icon';
 import { Spinner } from '@/ui/spinner';
 import { Text } from '@/ui/text';
 import { colors, radius, space } from '@/ui/tokens';
-import { useWide } from '@/ui/use-wide';
+import { useAtDesk } from '@/ui/use-wide';
 import { FileTarget, type FileTargetProps } from './file-target';
 
 interface Props extends FileTargetProps {
@@ -18,7 +17,7 @@ interface Props extends FileTargetProps {
 }
 
 export function DropZone({ label, dropLabel, busy, ...target }: Props): ReactNode {
-  const atDesk = useWide() && acceptDrops !== undefined;
+  const atDesk = useAtDesk();
   return (
     <FileTarget aria-busy={busy} style={styles.zone} {...target}>
       {busy ? <Spinner /> : <Icon icon={UploadIcon} size={18} color="muted" />}

@@ -1,10 +1,11 @@
 import { ApiError, errorBody } from '@movietv/domain/errors';
+import { uploadIdOf, UPLOADS_PATH } from '@movietv/domain/media/rules';
+import { Platform } from 'react-native';
 import { Upload, type DetailedError } from 'tus-js-client';
 import { z } from 'zod';
 import { storedForAccount, useSession } from '@/data/session';
 import type { PickedFile } from '@/platform/picked-file';
 import { serverUrl } from '@/platform/server-address';
-import { Platform } from 'react-native';
 
 /** A browser streams from the disk. A phone holds each chunk in memory. */
 const CHUNK_BYTES = (Platform.OS === 'web' ? 64 : 4) * 2 ** 20;
@@ -29,7 +30,7 @@ export async function sendFile(file: PickedFile, { signal, onProgress, attach }:
   const url = await new Promise<string | null>((resolve, reject) => {
     // tus hands its first argument only to the reader below, which has the file already.
     const upload = new Upload(new Blob(), {
-      endpoint: serverUrl('/api/editor/uploads'),
+      endpoint: serverUrl(UPLOADS_PATH),
       uploadUrl,
       headers: { authorization: `Bearer ${session.token}` },
       metadata: { filename: file.name },
@@ -52,7 +53,7 @@ export async function sendFile(file: PickedFile, { signal, onProgress, attach }:
     });
     upload.start();
   });
-  if (url) await attach(url.slice(url.lastIndexOf('/') + 1));
+  if (url) await attach(uploadIdOf(url));
   await address.remove();
 }
 

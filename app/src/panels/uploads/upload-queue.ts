@@ -22,8 +22,10 @@ export interface QueuedUpload {
 /** Videos on their way to the server. They go one at a time, so the first can be encoded while the rest wait. */
 export const useUploads = create<QueuedUpload[]>(() => []);
 
-export const useUpload = (slot: string): QueuedUpload | undefined =>
-  useUploads((uploads) => uploads.find((upload) => upload.slot === slot));
+export const findUpload = (slot: string): QueuedUpload | undefined =>
+  useUploads.getState().find((upload) => upload.slot === slot);
+
+export const useUpload = (slot: string): QueuedUpload | undefined => useUploads(() => findUpload(slot));
 
 /** `attach` gets the id of the finished upload. Whatever is on screen is then fetched again. */
 export function startUpload(slot: string, file: PickedFile, attach: QueuedUpload['attach']): void {
@@ -33,7 +35,7 @@ export function startUpload(slot: string, file: PickedFile, attach: QueuedUpload
 }
 
 export function cancelUpload(slot: string): void {
-  const upload = useUploads.getState().find((each) => each.slot === slot);
+  const upload = findUpload(slot);
   upload?.cancelling.abort();
   if (upload) remove(upload);
 }

@@ -1,14 +1,13 @@
-import { notFound } from '@movietv/domain/errors';
-import type { Selectable } from 'kysely';
 import type { Core } from '../../infra/core';
-import { inTransaction, type Database, type Tables } from '../../infra/database';
+import { inTransaction, type Database } from '../../infra/database';
 import type { Job } from '../../infra/jobs';
 import { requireVideo } from '../media/find-videos';
 import { retireVideo } from '../media/retire-video';
 import { carrySubtitlesOver } from '../media/subtitle-tracks';
 import { queueVideo, type VideoOrder } from '../media/videos';
+import { lockEpisode, lockTitle, requireEpisode } from './locks';
+import type { EpisodeRow } from './tables';
 
-type Episode = Selectable<Tables['episodes']>;
 type Order = Pick<VideoOrder<unknown>, 'source' | 'inline'>;
 
 /** Adds an episode, by default after the title's last. Viewers see it once its video is ready. */
@@ -17,12 +16,7 @@ export function addEpisode(
   { titleId, name, number, ...order }: Order & { titleId: string; name: string; number?: number },
 ): Promise<{ episodeId: string; videoKey: string }> {
   return inTransaction(core.db, async (db) => {
-    await db
-      .selectFrom('titles')
-      .select('id')
-      .where('id', '=', titleId)
-      .forNoKeyUpdate()
-      .executeTakeFirstOrThrow(notFound);
+    await lockTitle(db, titleId);
     const { last } = await numbersOf(db, titleId);
     const { id: episodeId } = await db
       .insertInto('episodes')
@@ -36,8 +30,7 @@ export function addEpisode(
 /** Queues an episode's next video, and gives its key. The present one plays until that is ready. */
 export function replaceEpisodeVideo(core: Core, episodeId: string, order: Order): Promise<string> {
   return inTransaction(core.db, async (db) => {
-    const episode = await lockEpisode(db, episodeId);
-    if (!episode) throw notFound();
+    const episode = await requireEpisode(db, episodeId);
     const whenReady = { job: swapEpisodeVideo, payload: { episodeId } };
     const key = await queueVideo({ ...core, db }, { ...order, whenReady });
     await db.updateTable('episodes').set({ pendingVideoKey: key }).where('id', '=', episodeId).execute();
@@ -71,19 +64,10 @@ async function succeed(core: Core, oldKey: string | null, newKey: string): Promi
   await retireVideo(core, oldKey);
 }
 
-/** The title is locked first, as it is when it is deleted, or the two would deadlock. */
-async function lockEpisode(db: Database, id: string): Promise<Episode | undefined> {
-  const episode = db.selectFrom('episodes').where('id', '=', id);
-  await db
-    .selectFrom('titles')
-    .select('id')
-    .where('id', '=', episode.select('titleId'))
-    .forNoKeyUpdate()
-    .execute();
-  return episode.selectAll().forNoKeyUpdate().executeTakeFirst();
-}
-
-function numbersOf(db: Database, titleId: string): Promise<{ first: number | null; last: number | null }> {
+export function numbersOf(
+  db: Database,
+  titleId: string,
+): Promise<{ first: number | null; last: number | null }> {
   return db
     .selectFrom('episodes')
     .select(({ fn }) => [fn.min('number').as('first'), fn.max('number').as('last')])
@@ -92,7 +76,7 @@ function numbersOf(db: Database, titleId: string): Promise<{ first: number | nul
 }
 
 /** A mark that the new video does not reach would skip or end it, so it is dropped. */
-function marksWithin({ introEndSec, creditsStartSec }: Episode, durationSec: number): Partial<Episode> {
+function marksWithin({ introEndSec, creditsStartSec }: EpisodeRow, durationSec: number): Partial<EpisodeRow> {
   return {
     ...((introEndSec ?? 0) > durationSec && { introStartSec: null, introEndSec: null }),
     ...((creditsStartSec ?? 0) >= durationSec && { creditsStartSec: null }),
@@ -101,7 +85,7 @@ function marksWithin({ introEndSec, creditsStartSec }: Episode, durationSec: num
 
 async function fitMoments(
   db: Database,
-  { id, titleId, number }: Episode,
+  { id, titleId, number }: EpisodeRow,
   durationSec: number,
 ): Promise<void> {
   const { first } = await numbersOf(db, titleId);

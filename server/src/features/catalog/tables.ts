@@ -1,5 +1,9 @@
 import type { TitleKind } from '@movietv/domain/catalog/kinds';
-import type { Generated, GeneratedAlways } from 'kysely';
+import type { Generated, GeneratedAlways, Selectable } from 'kysely';
+import type { Tables } from '../../infra/database';
+
+export type TitleRow = Selectable<Tables['titles']>;
+export type EpisodeRow = Selectable<Tables['episodes']>;
 
 declare module '../../infra/database' {
   interface Tables {
@@ -16,10 +20,16 @@ declare module '../../infra/database' {
       price: number | null;
       discountEligible: Generated<boolean>;
       trailerKey: string | null;
+      pendingTrailerKey: string | null;
       published: Generated<boolean>;
       withdrawn: Generated<boolean>;
       readyEpisodes: GeneratedAlways<number>;
       visible: GeneratedAlways<boolean>;
+      version: Generated<number>;
+      createdAt: Date;
+    };
+    posterDrafts: {
+      key: string;
       createdAt: Date;
     };
     episodes: {
@@ -47,6 +57,7 @@ declare module '../../infra/database' {
       artistName: string;
       startSec: number;
       endSec: number;
+      position: GeneratedAlways<number>;
     };
   }
 }

@@ -1,0 +1,1 @@
+export { TitlesScreen as default } from '@/features/editor-catalog/list/titles-screen';

@@ -1,0 +1,1 @@
+export { TitleScreen as default } from '@/features/editor-catalog/title/title-screen';

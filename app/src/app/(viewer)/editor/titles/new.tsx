@@ -1,0 +1,1 @@
+export { NewTitleScreen as default } from '@/features/editor-catalog/title/title-screen';

@@ -1,0 +1,82 @@
+import { episodesApi } from '@movietv/domain/catalog/episodes-api';
+import { router, useLocalSearchParams } from 'expo-router';
+import Pencil from 'lucide-react-native/icons/pencil';
+import SkipBack from 'lucide-react-native/icons/skip-back';
+import SkipForward from 'lucide-react-native/icons/skip-forward';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useEndpoint } from '@/data/queries';
+import { joinFacts } from '@/strings/format';
+import { IconButton } from '@/ui/button';
+import { Loaded } from '@/ui/loaded';
+import { MediaRowsSkeleton } from '@/ui/media-row';
+import { Notice } from '@/ui/notice';
+import { Header, Screen, ScrollBody } from '@/ui/screen';
+import { MarkingDesk } from '../timeline/marking-desk';
+import { pollWhileEncoding } from '../videos/poll-while-encoding';
+import { DeleteEpisode } from './delete-episode';
+import { EpisodeSheet } from './episode-sheet';
+import { SubtitlesSection } from './subtitles-section';
+import { VideoSection } from './video-section';
+
+export function EpisodeScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { id: titleId, episodeId: id } = useLocalSearchParams<{ id: string; episodeId: string }>();
+  const query = useEndpoint(
+    episodesApi.get,
+    { params: { id } },
+    { refetchInterval: ({ state: { data } }) => pollWhileEncoding(data ? [data] : []) },
+  );
+  const [renaming, setRenaming] = useState(false);
+  const { number, name, previousId, nextId } = query.data ?? {};
+  return (
+    <Screen>
+      <Header title={joinFacts(number, name)} parent={`/editor/titles/${titleId}`}>
+        <IconButton
+          icon={Pencil}
+          size={18}
+          label={t('catalog.editEpisode')}
+          onPress={() => setRenaming(true)}
+        />
+        {(previousId ?? nextId) && (
+          <>
+            <IconButton
+              icon={SkipBack}
+              size={18}
+              label={t('catalog.previousEpisode')}
+              disabled={!previousId}
+              onPress={() => router.setParams({ episodeId: previousId })}
+            />
+            <IconButton
+              icon={SkipForward}
+              size={18}
+              label={t('catalog.nextEpisode')}
+              disabled={!nextId}
+              onPress={() => router.setParams({ episodeId: nextId })}
+            />
+          </>
+        )}
+      </Header>
+      <Loaded query={query} skeleton={<MediaRowsSkeleton />}>
+        {(episode) => {
+          const playable = [episode.pendingVideo, episode.video].find(
+            (video) => video?.previewQuality && !video.failure,
+          );
+          return (
+            <ScrollBody wide key={episode.id}>
+              {playable ? (
+                <MarkingDesk episode={episode} video={playable} />
+              ) : (
+                <Notice text={t('timeline.notYet')} />
+              )}
+              <VideoSection episode={episode} />
+              <SubtitlesSection episode={episode} />
+              <DeleteEpisode episode={episode} />
+              {renaming && <EpisodeSheet episode={episode} onClose={() => setRenaming(false)} />}
+            </ScrollBody>
+          );
+        }}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,47 @@
+import type { MarkedEpisode } from '@movietv/domain/catalog/episodes-api';
+import { subtitlesApi } from '@movietv/domain/catalog/subtitles-api';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { call } from '@/data/call';
+import { joinFacts } from '@/strings/format';
+import { Column, Row } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { DeleteButton } from '../delete-button';
+import { ReviewedDropZone } from '../episodes/reviewed-drop-zone';
+import { Section } from '../section';
+import { readSubtitles } from '../videos/subtitle-preview';
+
+export function SubtitlesSection({ episode }: { episode: MarkedEpisode }): ReactNode {
+  const { t } = useTranslation();
+  const video = episode.video ?? episode.pendingVideo;
+  if (!video) return null;
+  return (
+    <Section title={t('catalog.subtitles')}>
+      {video.subtitleTracks.map(({ id: trackId, name, cueCount, embedded }) => (
+        <Row key={trackId}>
+          <Column fill>
+            <Text>{name}</Text>
+            <Text variant="caption" color="muted">
+              {joinFacts(t('catalog.cueCount', { count: cueCount }), embedded && t('catalog.embedded'))}
+            </Text>
+          </Column>
+          <DeleteButton
+            iconOnly
+            label={t('catalog.deleteNamed', { name })}
+            onDelete={() => call(subtitlesApi.remove, { params: { id: episode.id, trackId } })}
+          />
+        </Row>
+      ))}
+      <ReviewedDropZone
+        titleId={episode.titleId}
+        label={t('catalog.chooseSubtitles')}
+        dropLabel={t('catalog.dropSubtitles')}
+        plan={async (files) => ({
+          additions: [{ name: episode.name, episodeId: episode.id, subtitles: await readSubtitles(files) }],
+          repeats: [],
+          leftovers: [],
+        })}
+      />
+    </Section>
+  );
+}

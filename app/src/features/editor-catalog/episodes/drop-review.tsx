@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/ui/button';
+import { Failure, Notice } from '@/ui/notice';
+import { Sheet } from '@/ui/sheet';
+import { Column } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { SubtitlePreview, usableFiles } from '../videos/subtitle-preview';
+import type { DropPlan } from './plan-drop';
+
+interface Props {
+  plan: DropPlan;
+  action: { isPending: boolean; error: unknown };
+  onConfirm: () => void;
+  onClose: () => void;
+}
+
+export function DropReview({
+  plan: { additions, repeats, leftovers },
+  action,
+  onConfirm,
+  onClose,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const count = additions.filter(({ video }) => video).length;
+  const hasSubtitles = additions.some(({ subtitles }) => usableFiles(subtitles).length > 0);
+  const footer = (count > 0 || hasSubtitles) && (
+    <>
+      <Failure error={action.error} />
+      <Button
+        look="primary"
+        label={count > 0 ? t('catalog.uploadVideos', { count }) : t('catalog.saveSubtitles')}
+        busy={action.isPending}
+        onPress={onConfirm}
+      />
+    </>
+  );
+  return (
+    <Sheet title={t('catalog.review')} footer={footer} onClose={onClose}>
+      {leftovers.length > 0 && (
+        <Notice color="accent" text={t('catalog.leftovers', { names: leftovers.join(', ') })} />
+      )}
+      {repeats.length > 0 && <Notice text={t('catalog.repeats', { names: repeats.join(', ') })} />}
+      {additions.map(({ name, video, subtitles }, index) => (
+        <Column key={index} gap="xs">
+          <Text variant="strong">{name}</Text>
+          {video && (
+            <Text variant="caption" color="muted">
+              {video.name}
+            </Text>
+          )}
+          {subtitles.map((read, file) => (
+            <SubtitlePreview key={file} {...read} />
+          ))}
+        </Column>
+      ))}
+    </Sheet>
+  );
+}

@@ -1,0 +1,54 @@
+import type { EditedTitle } from '@movietv/domain/catalog/titles-api';
+import { cleanText } from '@movietv/domain/characters';
+import { PAGE_SIZE } from '@movietv/domain/values';
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { joinFacts } from '@/strings/format';
+import { Button } from '@/ui/button';
+import { Column } from '@/ui/stack';
+import { SearchField } from '../search-field';
+import { Section } from '../section';
+import { sendVideo } from '../videos/send-episode-files';
+import { VideoRow } from '../videos/video-row';
+import { planDrop } from './plan-drop';
+import { ReviewedDropZone } from './reviewed-drop-zone';
+
+/** A long list shows its end first, where the new episodes are. */
+export function EpisodesSection({ title }: { title: EditedTitle }): ReactNode {
+  const { t } = useTranslation();
+  const [typed, setTyped] = useState('');
+  const [shown, setShown] = useState(PAGE_SIZE);
+  const sought = cleanText(typed).toLowerCase();
+  const found = title.episodes.filter(({ number, name }) =>
+    joinFacts(number, name).toLowerCase().includes(sought),
+  );
+  return (
+    <Section title={t(title.fields.kind === 'movie' ? 'catalog.video' : 'catalog.episodes')}>
+      {title.episodes.length > PAGE_SIZE && (
+        <SearchField label={t('catalog.searchEpisodes')} value={typed} onChangeText={setTyped} />
+      )}
+      {found.length > shown && (
+        <Button label={t('catalog.showEarlier')} onPress={() => setShown(shown + PAGE_SIZE)} />
+      )}
+      <Column>
+        {found.slice(-shown).map((episode) => (
+          <VideoRow
+            key={episode.id}
+            title={joinFacts(episode.number, episode.name)}
+            slot={episode}
+            fact={episode.momentCount > 0 && t('catalog.momentCount', { count: episode.momentCount })}
+            onPress={() => router.push(`/editor/titles/${title.id}/episodes/${episode.id}`)}
+            onFile={(file) => sendVideo(episode.id, file)}
+          />
+        ))}
+      </Column>
+      <ReviewedDropZone
+        titleId={title.id}
+        label={t('catalog.chooseEpisodeFiles')}
+        dropLabel={t('catalog.dropEpisodeFiles')}
+        plan={(files) => planDrop(title, files)}
+      />
+    </Section>
+  );
+}

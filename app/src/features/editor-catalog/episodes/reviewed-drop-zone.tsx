@@ -1,0 +1,48 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { queryClient } from '@/data/query-client';
+import { DropZone } from '@/panels/uploads/drop-zone';
+import type { PickedFile } from '@/platform/picked-file';
+import { Failure } from '@/ui/notice';
+import { DropReview } from './drop-review';
+import { carryOut, type DropPlan } from './plan-drop';
+
+interface Props {
+  titleId: string;
+  label: string;
+  dropLabel: string;
+  plan: (files: PickedFile[]) => Promise<DropPlan>;
+}
+
+/** Shows what the files would become before anything is saved. A lone video needs no such check. */
+export function ReviewedDropZone({ titleId, plan, ...labels }: Props): ReactNode {
+  const planning = useMutation({
+    async mutationFn(files: PickedFile[]) {
+      const planned = await plan(files);
+      if (files.length > 1 || !planned.additions[0]?.video) return planned;
+      await send(planned);
+    },
+  });
+  const sending = useMutation({ mutationFn: send, onSuccess: planning.reset });
+  const toReview = planning.data;
+
+  async function send(planned: DropPlan): Promise<void> {
+    await carryOut(titleId, planned);
+    await queryClient.invalidateQueries();
+  }
+
+  return (
+    <>
+      <DropZone multiple busy={planning.isPending} onFiles={planning.mutate} {...labels} />
+      <Failure error={planning.error} />
+      {toReview && (
+        <DropReview
+          plan={toReview}
+          action={sending}
+          onConfirm={() => sending.mutate(toReview)}
+          onClose={planning.reset}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,69 @@
+import { titleKind, type TitleKind } from '@movietv/domain/catalog/kinds';
+import { titlesApi } from '@movietv/domain/catalog/titles-api';
+import { router } from 'expo-router';
+import Film from 'lucide-react-native/icons/film';
+import Plus from 'lucide-react-native/icons/plus';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { usePages } from '@/data/queries';
+import { Button } from '@/ui/button';
+import { Chips } from '@/ui/choices';
+import { EmptyState } from '@/ui/empty-state';
+import { PagedList } from '@/ui/paged-list';
+import { Header, Screen } from '@/ui/screen';
+import { space } from '@/ui/tokens';
+import { useSettled } from '@/ui/use-settled';
+import { SearchField } from '../search-field';
+import { TitleRow, TitleRowsSkeleton } from './title-row';
+
+const REFRESH_MS = 10_000;
+
+export function TitlesScreen(): ReactNode {
+  const { t } = useTranslation();
+  const [typed, setTyped] = useState('');
+  const [kind, setKind] = useState<TitleKind>();
+  const q = useSettled(typed);
+  const titles = usePages(titlesApi.list, { query: { q, kind } }, { refetchInterval: REFRESH_MS });
+  const kinds = titleKind.options.map((value) => ({ value, label: t(`kind.${value}`) }));
+  return (
+    <Screen>
+      <Header back={false} title={t('editor.titles')}>
+        <Button
+          look="primary"
+          icon={Plus}
+          label={t('catalog.newTitle')}
+          onPress={() => router.push('/editor/titles/new')}
+        />
+      </Header>
+      <SearchField
+        label={t('catalog.searchTitles')}
+        value={typed}
+        onChangeText={setTyped}
+        containerStyle={styles.search}
+      />
+      <Chips
+        label={t('catalog.filter')}
+        options={[{ value: undefined, label: t('catalog.allKinds') }, ...kinds]}
+        value={kind}
+        onChange={setKind}
+      />
+      <PagedList
+        query={titles}
+        skeleton={<TitleRowsSkeleton />}
+        empty={
+          q || kind ? (
+            <EmptyState icon={SearchX} title={t('catalog.noneFound')} hint={t('catalog.noneFoundHint')} />
+          ) : (
+            <EmptyState icon={Film} title={t('catalog.noTitles')} hint={t('catalog.noTitlesHint')} />
+          )
+        }
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <TitleRow title={item} />}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ search: { marginHorizontal: space.lg, marginVertical: space.xs } });

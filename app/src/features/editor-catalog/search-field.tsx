@@ -1,0 +1,19 @@
+import { NAME_LENGTH } from '@movietv/domain/catalog/limits';
+import Search from 'lucide-react-native/icons/search';
+import type { ReactNode } from 'react';
+import { Icon } from '@/ui/icon';
+import { TextField, type TextFieldProps } from '@/ui/text-field';
+
+export function SearchField(props: TextFieldProps): ReactNode {
+  return (
+    <TextField
+      labelHidden
+      placeholder={props.label}
+      leading={<Icon icon={Search} size={18} color="muted" />}
+      inputMode="search"
+      autoCorrect={false}
+      maxLength={NAME_LENGTH}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,61 @@
+import type { MarkedEpisode } from '@movietv/domain/catalog/episodes-api';
+import type { Video } from '@movietv/domain/media/video';
+import { playbackApi } from '@movietv/domain/playback/api';
+import { useEffect, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { call } from '@/data/call';
+import { usePlayback } from '@/panels/playback/use-playback';
+import { usePlayerState } from '@/player/use-player-state';
+import { space } from '@/ui/tokens';
+import { lanesOf } from './lanes';
+import { MarkingPanel } from './marking-panel';
+import { MarksList } from './marks-list';
+import { Preview } from './preview';
+import { Timeline } from './timeline';
+import { useMarking } from './use-marking';
+
+/** Where an episode's artist moments, intro and credits are marked while it plays. */
+export function MarkingDesk({ episode, video }: { episode: MarkedEpisode; video: Video }): ReactNode {
+  const start = () => call(playbackApi.previewEpisode, { params: { id: episode.id } });
+  const player = usePlayback(video.key, start, { paused: true });
+  const durationSec = video.durationSec ?? 0;
+  const positionSec = usePlayerState(player, (state) => Math.min(durationSec, Math.round(state.positionSec)));
+  const marking = useMarking(episode.id, positionSec);
+  const { width, height } = useWindowDimensions();
+  const sideBySide = width > Math.max(height, 720);
+
+  // A player reads its list of tracks once, so it loads again to learn of a new one.
+  const trackCount = video.subtitleTracks.length;
+  useEffect(() => {
+    const { programme, paused } = player.getState();
+    if (programme) player.reload();
+    if (paused) player.pause();
+  }, [player, trackCount]);
+
+  const panel = <MarkingPanel titleId={episode.titleId} marking={marking} />;
+  return (
+    <>
+      <View style={styles.top}>
+        <View style={styles.preview}>
+          <Preview player={player} positionSec={positionSec} />
+        </View>
+        {sideBySide && <View style={styles.panel}>{panel}</View>}
+      </View>
+      <Timeline
+        durationSec={durationSec}
+        positionSec={positionSec}
+        lanes={lanesOf(episode, durationSec)}
+        selection={marking.span}
+        onSeek={player.seek}
+      />
+      {!sideBySide && panel}
+      <MarksList episode={episode} onSeek={player.seek} onEdit={marking.edit} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { flexDirection: 'row', gap: space.lg, marginVertical: -space.sm },
+  preview: { flex: 3 },
+  panel: { flex: 2 },
+});

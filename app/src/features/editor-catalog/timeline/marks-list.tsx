@@ -1,0 +1,100 @@
+import { episodesApi, type MarkedEpisode } from '@movietv/domain/catalog/episodes-api';
+import { momentsApi, type Moment } from '@movietv/domain/catalog/moments-api';
+import type { Span } from '@movietv/domain/catalog/spans';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { call } from '@/data/call';
+import { formatClock, joinFacts } from '@/strings/format';
+import { ListRow } from '@/ui/list-row';
+import { Column, Row } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { DeleteButton } from '../delete-button';
+import { Section } from '../section';
+import { overlapsOf } from './lanes';
+
+interface Props {
+  episode: MarkedEpisode;
+  onSeek: (seconds: number) => void;
+  onEdit: (moment: Moment) => void;
+}
+
+const formatSpan = ({ startSec, endSec }: Span): string =>
+  `${formatClock(startSec)} – ${formatClock(endSec)}`;
+
+export function MarksList({
+  episode: { id, intro, creditsStartSec, moments },
+  onSeek,
+  onEdit,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const params = { id };
+  return (
+    <Section title={t('timeline.marked')}>
+      {moments.length === 0 && <Text color="muted">{t('timeline.noMoments')}</Text>}
+      <Column>
+        {intro && (
+          <MarkRow
+            label={t('timeline.intro')}
+            time={formatSpan(intro)}
+            onPress={() => onSeek(intro.startSec)}
+            onDelete={() => call(episodesApi.mark, { params, body: { intro: null } })}
+          />
+        )}
+        {moments.map((moment) => {
+          const { own, others } = overlapsOf(moment, moments);
+          return (
+            <MarkRow
+              key={moment.id}
+              label={moment.artistName}
+              time={formatSpan(moment)}
+              note={others.length > 0 && t('timeline.overlaps', { other: others.join(', ') })}
+              warning={own && t('timeline.overlaps', { other: formatSpan(own) })}
+              onPress={() => {
+                onSeek(moment.startSec);
+                onEdit(moment);
+              }}
+              onDelete={() => call(momentsApi.remove, { params: { id: moment.id } })}
+            />
+          );
+        })}
+        {creditsStartSec !== null && (
+          <MarkRow
+            label={t('timeline.credits')}
+            time={t('timeline.from', { time: formatClock(creditsStartSec) })}
+            onPress={() => onSeek(creditsStartSec)}
+            onDelete={() => call(episodesApi.mark, { params, body: { creditsStartSec: null } })}
+          />
+        )}
+      </Column>
+    </Section>
+  );
+}
+
+interface MarkProps {
+  label: string;
+  time: string;
+  note?: string | false;
+  warning?: string;
+  onPress: () => void;
+  onDelete: () => Promise<void>;
+}
+
+function MarkRow({ label, time, note, warning, onPress, onDelete }: MarkProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Row gap="sm">
+      <Column fill>
+        <ListRow label={label} detail={joinFacts(time, note)} onPress={onPress}>
+          <Text variant="caption" color="accent">
+            {warning}
+          </Text>
+        </ListRow>
+      </Column>
+      <DeleteButton
+        iconOnly
+        label={t('catalog.deleteNamed', { name: joinFacts(label, time) })}
+        onDelete={onDelete}
+      />
+    </Row>
+  );
+}

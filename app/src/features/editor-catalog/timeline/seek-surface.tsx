@@ -1,0 +1,70 @@
+import type { Span } from '@movietv/domain/catalog/spans';
+import { useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { SKIP_SEC } from '@/player/core/state';
+import { formatClock } from '@/strings/format';
+
+export interface Seeking {
+  durationSec: number;
+  positionSec: number;
+  onSeek: (seconds: number) => void;
+}
+
+interface Props extends Seeking {
+  /** The stretch that its width stands for. */
+  shown: Span;
+  children: ReactNode;
+}
+
+/** Moves the playhead to the whole second that is tapped or dragged over. */
+export function SeekSurface({
+  shown: { startSec, endSec },
+  durationSec,
+  positionSec,
+  onSeek,
+  children,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const [width, setWidth] = useState(0);
+  const left = useRef(0);
+
+  function follow({ nativeEvent }: GestureResponderEvent): void {
+    const under = Math.round(startSec + ((nativeEvent.pageX - left.current) / width) * (endSec - startSec));
+    // Reaching the next stretch would turn the page under the finger, again and again.
+    const last = Math.round(endSec) < durationSec ? Math.ceil(endSec) - 1 : durationSec;
+    const second = Math.max(Math.ceil(startSec), Math.min(last, under));
+    if (second !== positionSec) onSeek(second);
+  }
+
+  return (
+    <View
+      accessible
+      role="slider"
+      tabIndex={0}
+      aria-label={t('timeline.timeline')}
+      aria-valuemin={0}
+      aria-valuemax={durationSec}
+      aria-valuenow={positionSec}
+      aria-valuetext={formatClock(positionSec)}
+      accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+      onAccessibilityAction={({ nativeEvent: { actionName } }) =>
+        onSeek(positionSec + (actionName === 'increment' ? SKIP_SEC : -SKIP_SEC))
+      }
+      style={styles.surface}
+      onLayout={({ nativeEvent: { layout } }) => setWidth(layout.width)}
+      onStartShouldSetResponder={() => width > 0}
+      onResponderGrant={(event) => {
+        left.current = event.nativeEvent.pageX - event.nativeEvent.locationX;
+        follow(event);
+      }}
+      onResponderMove={follow}
+    >
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  surface: { flex: 1, overflow: 'hidden', pointerEvents: 'box-only', cursor: 'pointer', userSelect: 'none' },
+});

@@ -1,0 +1,68 @@
+import { titleKind, type TitleKind } from '@movietv/domain/catalog/kinds';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useState, type ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, type ViewProps } from 'react-native';
+import { Icon } from '@/ui/icon';
+import { ChoiceRow } from '@/ui/list-row';
+import { Sheet } from '@/ui/sheet';
+import { Column } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { colors, radius, space, TOUCH } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
+import { setNewRelease } from './offer-fields';
+import type { TitleForm } from './use-title-form';
+
+export function KindField({ form, style }: { form: TitleForm } & Pick<ViewProps, 'style'>): ReactNode {
+  const { t } = useTranslation();
+  const { value, onChange } = useController({ control: form.control, name: 'kind' }).field;
+  const [open, setOpen] = useState(false);
+  const [label, chosen] = [t('catalog.kind'), t(`kind.${value}`)];
+
+  function choose(kind: TitleKind): void {
+    onChange(kind);
+    if (kind !== 'movie') setNewRelease(form, false);
+    setOpen(false);
+  }
+
+  return (
+    <Column gap="xs" style={style}>
+      <Text variant="caption" color="muted" aria-hidden>
+        {label}
+      </Text>
+      <Touchable aria-label={`${label}: ${chosen}`} style={styles.box} onPress={() => setOpen(true)}>
+        <Text numberOfLines={1}>{chosen}</Text>
+        <Icon icon={ChevronDown} size={18} color="muted" />
+      </Touchable>
+      {open && (
+        <Sheet title={label} onClose={() => setOpen(false)}>
+          <Column role="radiogroup" aria-label={label}>
+            {titleKind.options.map((kind) => (
+              <ChoiceRow
+                key={kind}
+                label={t(`kind.${kind}`)}
+                chosen={kind === value}
+                onPress={() => choose(kind)}
+              />
+            ))}
+          </Column>
+        </Sheet>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    minHeight: TOUCH + 2,
+    paddingHorizontal: space.md,
+    borderRadius: radius.lg,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.surface,
+  },
+});

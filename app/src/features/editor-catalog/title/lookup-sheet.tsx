@@ -1,0 +1,73 @@
+import { metadataApi, type MetadataMatch } from '@movietv/domain/catalog/metadata-api';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useEndpoint } from '@/data/queries';
+import { joinFacts } from '@/strings/format';
+import { LinkRow } from '@/ui/list-row';
+import { Loaded } from '@/ui/loaded';
+import { Notice } from '@/ui/notice';
+import { Sheet } from '@/ui/sheet';
+import { Spinner } from '@/ui/spinner';
+import { useSettled } from '@/ui/use-settled';
+import { SearchField } from '../search-field';
+import type { TitleForm } from './use-title-form';
+
+interface Props {
+  form: TitleForm;
+  onPoster: (record: { externalId: string }) => void;
+  onClose: () => void;
+}
+
+export function LookupSheet({ form, onPoster, onClose }: Props): ReactNode {
+  const { t } = useTranslation();
+  const [typed, setTyped] = useState(() => form.getValues('name'));
+  const q = useSettled(typed).trim();
+  const matches = useEndpoint(metadataApi.lookUp, { query: { q } });
+
+  function choose(match: MetadataMatch): void {
+    fill(form, match);
+    if (match.hasPoster) onPoster({ externalId: match.externalId });
+    onClose();
+  }
+
+  return (
+    <Sheet title={t('catalog.lookUp')} onClose={onClose}>
+      <SearchField autoFocus label={t('catalog.lookUpBy')} value={typed} onChangeText={setTyped} />
+      <Loaded query={matches} skeleton={<Spinner />}>
+        {(found) =>
+          q && found.length === 0 ? (
+            <Notice text={t('catalog.noMatch')} />
+          ) : (
+            found.map((match) => (
+              <LinkRow
+                key={match.externalId}
+                label={joinFacts(match.name, match.year, match.rating && `★ ${match.rating}`)}
+                detail={match.synopsis ?? undefined}
+                onPress={() => choose(match)}
+              />
+            ))
+          )
+        }
+      </Loaded>
+    </Sheet>
+  );
+}
+
+/** What a record does not know stays as it was typed, unless it came from another record. */
+function fill(form: TitleForm, { externalId, name, year, synopsis, rating }: MetadataMatch): void {
+  const typed = form.getValues();
+  const fromAnother = typed.externalId && typed.externalId !== externalId;
+  const kept = fromAnother ? { year: undefined, synopsis: '', rating: null, posterKey: null } : typed;
+  form.reset(
+    {
+      ...typed,
+      externalId,
+      name,
+      year: year ?? kept.year,
+      synopsis: synopsis ?? kept.synopsis,
+      rating: rating ?? kept.rating,
+      posterKey: kept.posterKey,
+    },
+    { keepDefaultValues: true },
+  );
+}

@@ -1,0 +1,46 @@
+import { titlesApi, type EditedTitle } from '@movietv/domain/catalog/titles-api';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { call } from '@/data/call';
+import { DropZone } from '@/panels/uploads/drop-zone';
+import { startUpload, useUpload } from '@/panels/uploads/upload-queue';
+import type { PickedFile } from '@/platform/picked-file';
+import { DeleteButton } from '../delete-button';
+import { Section } from '../section';
+import { VideoRow } from '../videos/video-row';
+
+export function TrailerSection({ title: { id, trailer, standing } }: { title: EditedTitle }): ReactNode {
+  const { t } = useTranslation();
+  const params = { id };
+  const upload = useUpload(id);
+  const send = (file: PickedFile): void =>
+    startUpload(id, file, (uploadId) => call(titlesApi.setTrailer, { params, body: { uploadId } }));
+  const newest = trailer.pendingVideo ?? trailer.video;
+  const plays = trailer.video && standing === 'visible';
+  return (
+    <Section title={t('catalog.trailer')}>
+      {upload || newest ? (
+        <VideoRow
+          replaceable
+          title={t('catalog.trailer')}
+          slot={{ id, ...trailer }}
+          onPress={plays ? () => router.push(`/trailer/${id}`) : undefined}
+          onFile={send}
+        >
+          <DeleteButton
+            iconOnly
+            label={t('catalog.deleteNamed', { name: newest?.fileName ?? '' })}
+            onDelete={() => call(titlesApi.removeTrailer, { params })}
+          />
+        </VideoRow>
+      ) : (
+        <DropZone
+          label={t('catalog.chooseTrailer')}
+          dropLabel={t('catalog.dropTrailer')}
+          onFiles={([file]) => send(file)}
+        />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,36 @@
+import { episodesApi } from '@movietv/domain/catalog/episodes-api';
+import { subtitlesApi } from '@movietv/domain/catalog/subtitles-api';
+import { call } from '@/data/call';
+import { callWithFile } from '@/panels/uploads/file-action';
+import { findUpload, startUpload } from '@/panels/uploads/upload-queue';
+import type { PickedFile } from '@/platform/picked-file';
+
+/** Subtitles are stored with a video, so they wait here for as long as theirs is uploading. */
+const followers = new WeakMap<PickedFile, PickedFile[]>();
+
+/** So that trying again after a failure adds nothing twice. */
+const saved = new WeakSet<PickedFile>();
+
+export function sendVideo(episodeId: string, video: PickedFile, subtitles: PickedFile[] = []): void {
+  followers.set(video, subtitles);
+  startUpload(episodeId, video, async (uploadId) => {
+    if (!saved.has(video))
+      await call(episodesApi.setVideo, { params: { id: episodeId }, body: { uploadId } });
+    saved.add(video);
+    await saveSubtitles(episodeId, subtitles);
+  });
+}
+
+export async function sendSubtitles(episodeId: string, files: PickedFile[]): Promise<void> {
+  const video = findUpload(episodeId)?.file;
+  if (video && !saved.has(video)) followers.get(video)?.push(...files);
+  else await saveSubtitles(episodeId, files);
+}
+
+async function saveSubtitles(episodeId: string, files: PickedFile[]): Promise<void> {
+  for (const file of files) {
+    if (saved.has(file)) continue;
+    await callWithFile(subtitlesApi.add, { params: { id: episodeId }, query: { fileName: file.name }, file });
+    saved.add(file);
+  }
+}

@@ -1,0 +1,129 @@
+import { z } from 'zod';
+import { characters } from '../characters';
+import { endpoint } from '../endpoint';
+import { MAX_IMAGE_BYTES } from '../media/rules';
+import { uploadId } from '../media/video';
+import { cursor, id, pageOf } from '../values';
+import { editedEpisode, videoSlot } from './episodes-api';
+import { titleKind } from './kinds';
+import { NAME_LENGTH } from './limits';
+import { standing } from './standing';
+import { titleFields, validTitleFields } from './title-fields';
+
+const params = z.object({ id });
+const imageRefusals = ['image_unreadable', 'image_too_many_pixels', 'too_large'] as const;
+
+const listedTitle = titleFields
+  .pick({ kind: true, name: true, year: true, isNewRelease: true, price: true })
+  .extend({ id, posterUrl: z.string().nullable(), episodeCount: z.int(), standing });
+export type ListedTitle = z.output<typeof listedTitle>;
+
+const savedTitle = z.object({ id, version: z.int(), fields: titleFields });
+export type SavedTitle = z.output<typeof savedTitle>;
+
+const editedTitle = savedTitle.extend({
+  standing,
+  buyers: z.int(),
+  episodes: z.array(editedEpisode),
+  trailer: videoSlot,
+  stills: z.array(z.object({ id, url: z.string() })),
+});
+export type EditedTitle = z.output<typeof editedTitle>;
+
+export const titlesApi = {
+  list: endpoint({
+    summary: 'Every title, published or not, newest first',
+    method: 'GET',
+    path: '/api/editor/titles',
+    role: 'editor',
+    query: z.object({ q: characters(0, NAME_LENGTH).default(''), kind: titleKind.optional(), cursor }),
+    output: pageOf(listedTitle),
+  }),
+  create: endpoint({
+    summary: 'Create a title',
+    method: 'POST',
+    path: '/api/editor/titles',
+    role: 'editor',
+    body: validTitleFields,
+    output: savedTitle,
+    errors: ['poster_expired'],
+  }),
+  get: endpoint({
+    summary: 'A title with its episodes, trailer and stills',
+    method: 'GET',
+    path: '/api/editor/titles/:id',
+    role: 'editor',
+    params,
+    output: editedTitle,
+    errors: ['not_found'],
+  }),
+  save: endpoint({
+    summary: 'Save a title, unless someone else has saved it since `version` was read',
+    method: 'PUT',
+    path: '/api/editor/titles/:id',
+    role: 'editor',
+    params,
+    body: validTitleFields.safeExtend({ version: z.int() }),
+    output: savedTitle,
+    errors: ['not_found', 'title_changed', 'poster_expired'],
+  }),
+  remove: endpoint({
+    summary: 'Delete a title and its files or, if someone has bought it, withdraw it from everyone else',
+    method: 'DELETE',
+    path: '/api/editor/titles/:id',
+    role: 'editor',
+    params,
+    output: z.object({ withdrawn: z.boolean() }),
+    errors: ['not_found'],
+  }),
+  restore: endpoint({
+    summary: 'Bring back a withdrawn title',
+    method: 'DELETE',
+    path: '/api/editor/titles/:id/withdrawal',
+    role: 'editor',
+    params,
+    errors: ['not_found'],
+  }),
+  draftPoster: endpoint({
+    summary: 'Store a poster. It is removed after a day unless a title is saved with its key',
+    method: 'POST',
+    path: '/api/editor/posters',
+    role: 'editor',
+    file: { maxBytes: MAX_IMAGE_BYTES },
+    output: z.object({ posterKey: z.string() }),
+    errors: imageRefusals,
+  }),
+  addStill: endpoint({
+    summary: 'Add a still to a title',
+    method: 'POST',
+    path: '/api/editor/titles/:id/stills',
+    role: 'editor',
+    params,
+    file: { maxBytes: MAX_IMAGE_BYTES },
+    errors: ['not_found', 'too_many_stills', ...imageRefusals],
+  }),
+  removeStill: endpoint({
+    summary: 'Delete a still',
+    method: 'DELETE',
+    path: '/api/editor/stills/:id',
+    role: 'editor',
+    params,
+  }),
+  setTrailer: endpoint({
+    summary: "Make a finished upload a title's trailer, once it is encoded",
+    method: 'PUT',
+    path: '/api/editor/titles/:id/trailer',
+    role: 'editor',
+    params,
+    body: z.object({ uploadId }),
+    errors: ['not_found', 'upload_incomplete'],
+  }),
+  removeTrailer: endpoint({
+    summary: "Delete a title's unfinished trailer or, if it has none, the one that viewers get",
+    method: 'DELETE',
+    path: '/api/editor/titles/:id/trailer',
+    role: 'editor',
+    params,
+    errors: ['not_found'],
+  }),
+};

@@ -1,0 +1,69 @@
+import { readFile } from 'node:fs/promises';
+import type { MetadataMatch } from '@movietv/domain/catalog/metadata-api';
+import { rating, year } from '@movietv/domain/catalog/title-fields';
+import { z } from 'zod';
+
+const MAX_MATCHES = 10;
+
+export interface MetadataRecord extends MetadataMatch {
+  /** An address, or the name of a file in the `posters` folder beside the records. */
+  poster: string | null;
+  comparableName: string;
+}
+
+/** The format writes "N/A" for whatever it does not know. */
+const known = z
+  .union([z.string(), z.number()])
+  .transform((value) => String(value).trim())
+  .refine((text) => !/^(n\/a)?$/i.test(text));
+const maybe = known.nullable().catch(null);
+
+const entry = z.object({
+  Title: known,
+  imdbID: known,
+  Year: maybe,
+  Plot: maybe,
+  Poster: maybe,
+  imdbRating: maybe,
+  Response: maybe.refine((response) => response?.toLowerCase() !== 'false'),
+});
+
+/** Letters and digits alone, without case or accents. */
+const comparable = (text: string): string =>
+  text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[^\p{L}\p{N}]/gu, '');
+
+/** Entries that describe no title, such as a `Response` of "False", are left out. */
+export async function readRecords(file: string): Promise<MetadataRecord[]> {
+  const entries = z.array(z.unknown()).parse(JSON.parse(new TextDecoder().decode(await readFile(file))));
+  return entries.flatMap((each) => entry.safeParse(each).data ?? []).map(toRecord);
+}
+
+function toRecord({ Title, imdbID, Year, Plot, Poster, imdbRating }: z.output<typeof entry>): MetadataRecord {
+  return {
+    externalId: imdbID,
+    name: Title,
+    comparableName: comparable(Title),
+    // A series gives its run, as in "2019–2023".
+    year: year.safeParse(parseInt(Year ?? '')).data ?? null,
+    synopsis: Plot,
+    rating: rating.safeParse(parseFloat(imdbRating ?? '')).data ?? null,
+    poster: Poster,
+    hasPoster: Poster !== null,
+  };
+}
+
+/** An id may come inside a pasted link. Of the names that hold the text, the shortest is the closest. */
+export function matchRecords(records: MetadataRecord[], typed: string): MetadataRecord[] {
+  const text = comparable(typed);
+  if (text === '') return [];
+  const id = /tt\d+/.exec(text)?.[0] ?? text;
+  return records
+    .filter(
+      ({ externalId, comparableName }) => externalId.toLowerCase() === id || comparableName.includes(text),
+    )
+    .sort((a, b) => a.comparableName.length - b.comparableName.length)
+    .slice(0, MAX_MATCHES);
+}
