@@ -17,6 +17,7 @@ import type { Language, Phrases } from './phrases';
 import { playbackRefusals } from './playback';
 import { player } from './player';
 import { search } from './search';
+import { timeline } from './timeline';
 import { uploads } from './uploads';
 
 const error = {
@@ -55,6 +56,7 @@ const subjects = {
   player,
   editor,
   uploads,
+  timeline,
   moderation,
 };
 

@@ -1,3 +1,4 @@
+import type { Href } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -27,15 +28,19 @@ interface HeaderProps {
   title: string;
   /** False on a screen that a tab or the side bar leads to. */
   back?: boolean;
+  /** Where Back leads when the screen was opened from a link. */
+  parent?: Href;
   /** Actions, at its end. */
   children?: ReactNode;
 }
 
-export function Header({ title, back = true, children }: HeaderProps): ReactNode {
+export function Header({ title, back = true, parent, children }: HeaderProps): ReactNode {
   const { t } = useTranslation();
   return (
     <Row gap="xs" style={[styles.header, back && styles.headerWithBack]}>
-      {back && <IconButton icon={ChevronLeft} size={26} label={t('common.back')} onPress={() => goBack()} />}
+      {back && (
+        <IconButton icon={ChevronLeft} size={26} label={t('common.back')} onPress={() => goBack(parent)} />
+      )}
       <Text variant={back ? 'heading' : 'title'} numberOfLines={1} style={styles.title}>
         {title}
       </Text>

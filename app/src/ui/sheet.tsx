@@ -14,15 +14,18 @@ export interface SheetProps {
   title: string;
   onClose: () => void;
   children: ReactNode;
+  /** Stays in sight under a long list. */
+  footer?: ReactNode;
 }
 
 /**
  * A bottom sheet, or a dialog in a wide window. It is open while it is rendered.
  * iOS presents one modal from each parent: for a second step, change what the sheet holds or nest another in it.
  */
-export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
+export function Sheet({ title, onClose, children, footer }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const aboveHomeBar = { paddingBottom: insets.bottom + space.lg };
   const wide = useWide();
   const still = useReducedMotion() || wide;
   const [translateY] = useState(() => new Animated.Value(still ? 0 : 2 * space.xxl));
@@ -64,10 +67,11 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
           </Row>
           <ScrollView
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.body, { paddingBottom: insets.bottom + space.lg }]}
+            contentContainerStyle={[styles.body, !footer && aboveHomeBar]}
           >
             {children}
           </ScrollView>
+          {!!footer && <View style={[styles.body, styles.footer, aboveHomeBar]}>{footer}</View>}
         </Animated.View>
       </KeyboardAvoidingView>
     </Modal>
@@ -88,5 +92,6 @@ const styles = StyleSheet.create({
   dialog: { borderRadius: radius.xl, marginBottom: space.xl },
   header: { padding: space.sm, paddingLeft: space.lg },
   title: { flex: 1 },
+  footer: { paddingTop: space.md },
   body: { gap: space.md, paddingHorizontal: space.lg },
 });

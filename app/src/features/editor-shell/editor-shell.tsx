@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { UploadsSummary } from '@/panels/uploads/uploads-summary';
 import { Button, IconButton } from '@/ui/button';
 import { Logo } from '@/ui/logo';
 import { Row } from '@/ui/stack';
@@ -29,6 +30,7 @@ export function EditorShell(): ReactNode {
             </Text>
           </Row>
           <SectionLinks />
+          <UploadsSummary />
           <Button look="quiet" label={t('editor.leave')} onPress={leave} />
         </SafeAreaView>
       ) : (
@@ -37,7 +39,8 @@ export function EditorShell(): ReactNode {
           <SectionLinks horizontal />
         </SafeAreaView>
       )}
-      <View style={styles.shell}>
+      {!wide && <UploadsSummary />}
+      <View style={[styles.shell, wide && styles.roomy]}>
         <Stack screenOptions={{ headerShown: false }} />
       </View>
     </View>
@@ -45,8 +48,9 @@ export function EditorShell(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  shell: { flex: 1 },
+  shell: { flex: 1, backgroundColor: colors.ground },
+  roomy: { paddingTop: space.lg, paddingHorizontal: space.md },
   sideBar: { width: 212, gap: space.md, padding: space.md, backgroundColor: colors.frame },
   brand: { padding: space.sm },
-  bottomBar: { flexDirection: 'row', gap: space.xs, padding: space.xs, backgroundColor: colors.frame },
+  bottomBar: { flexDirection: 'row', alignItems: 'center', padding: space.xs, backgroundColor: colors.frame },
 });

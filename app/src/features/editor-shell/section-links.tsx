@@ -26,7 +26,7 @@ export function SectionLinks({ horizontal }: { horizontal?: boolean }): ReactNod
       aria-label={t('editor.sections')}
       horizontal={horizontal}
       showsHorizontalScrollIndicator={false}
-      contentContainerStyle={styles.links}
+      contentContainerStyle={horizontal ? styles.tabs : styles.links}
     >
       {SECTIONS.map((section) => {
         const { name, path, icon } = section;
@@ -35,12 +35,14 @@ export function SectionLinks({ horizontal }: { horizontal?: boolean }): ReactNod
           <Touchable
             key={name}
             role="link"
-            style={[styles.link, section === current && styles.current]}
+            style={[horizontal ? styles.tab : styles.link, section === current && styles.current]}
             onPress={() => router.dismissTo(path)}
           >
             <Icon icon={icon} size={18} color={color} />
-            <Text color={color}>{t(`editor.${name}`)}</Text>
-            {!!waiting[name] && <Badge label={String(waiting[name])} />}
+            <Text variant={horizontal ? 'tag' : 'body'} color={color}>
+              {t(`editor.${name}`)}
+            </Text>
+            {!!waiting[name] && <Badge label={String(waiting[name])} style={horizontal && styles.corner} />}
           </Touchable>
         );
       })}
@@ -55,7 +57,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.sm,
     paddingHorizontal: space.md,
-    borderRadius: radius.md,
   },
-  current: { backgroundColor: colors.raised },
+  tabs: { flexGrow: 1 },
+  tab: { flexGrow: 1, alignItems: 'center', gap: 2, paddingHorizontal: space.xs, paddingVertical: 6 },
+  corner: { position: 'absolute', top: 0, left: '56%' },
+  current: { borderRadius: radius.md, backgroundColor: colors.raised },
 });
