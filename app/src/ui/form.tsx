@@ -16,7 +16,7 @@ import { TextField, type TextFieldProps } from './text-field';
 /** A form that is checked by the schema that the server uses. */
 export function useSchemaForm<Typed extends FieldValues, Valid>(
   schema: z.ZodType<Valid, Typed>,
-  defaultValues: DefaultValues<Typed>,
+  defaultValues: NoInfer<DefaultValues<Typed>>,
 ): UseFormReturn<Typed, unknown, Valid> {
   return useForm({ resolver: zodResolver(schema, { error: describeIssue }), defaultValues });
 }

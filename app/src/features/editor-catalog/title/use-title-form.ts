@@ -50,7 +50,7 @@ const BLANK: Partial<TitleFields> = {
 
 /** The form of a title, or of a new one. While nothing is typed, it follows what others save. */
 export function useTitleForm(title?: SavedTitle): TitleEditing {
-  const form: TitleForm = useSchemaForm(validTitleFields, title?.fields ?? BLANK);
+  const form = useSchemaForm(validTitleFields, title?.fields ?? BLANK);
   const { isDirty } = form.formState;
   const base = useRef(title);
   const [conflict, setConflict] = useState<Conflict>();
