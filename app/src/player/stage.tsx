@@ -26,7 +26,9 @@ export function Stage({ aside, leastHeight = 0, children }: Props): ReactNode {
   const upright = useUpright();
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.stage, !upright && styles.sideBySide]}>
-      <View style={aside && upright ? [styles.box, { height, marginTop: top }] : styles.stage}>{children}</View>
+      <View style={aside && upright ? [styles.box, { height, marginTop: top }] : styles.stage}>
+        {children}
+      </View>
       {!!aside && (
         <View
           style={[

@@ -1,6 +1,7 @@
 import type { TitlePlayback } from '@movietv/domain/playback/playback';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useLeadToPayment } from '@/panels/playback/use-lead-to-payment';
 import { PlaybackStatus } from '@/player/controls/playback-status';
 import { PlayerControls, type ControlSlots } from '@/player/controls/player-controls';
 import { Stage, useUpright } from '@/player/stage';
@@ -9,7 +10,6 @@ import { useFullScreen } from '@/player/use-full-screen';
 import { usePlayerState, type PlayerProps } from '@/player/use-player-state';
 import { Video } from '@/player/video';
 import { goBack } from '@/ui/go-back';
-import { useLeadToPayment } from './use-lead-to-payment';
 
 /** The least height at which the controls fit. */
 const LEAST_BOX = 232;
@@ -37,7 +37,7 @@ export function WatchStage({ player, overlay, aside, asideShown, ...controls }: 
   const uprightShape = split ? 'boxed' : 'tall';
   return (
     <Stage aside={split && aside} leastHeight={LEAST_BOX}>
-<Video player={player} style={StyleSheet.absoluteFill}>
+      <Video player={player} style={StyleSheet.absoluteFill}>
         {onDetour ? (
           overlay
         ) : (
