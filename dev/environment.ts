@@ -7,6 +7,7 @@ import { readSettings, serverSettings, type Settings } from '@movietv/server/set
 import getPort, { portNumbers } from 'get-port';
 import { databaseUrl, dropDatabase } from './databases';
 import { SetupError } from './preflight';
+import { BROADCASTER_HOST } from './stand-ins/broadcaster';
 
 const DATA_DIR = join(import.meta.dirname, '../.data');
 const RAISED_CAP = '1000000';
@@ -27,7 +28,7 @@ export interface DevEnvironment {
 
 /** The defaults of development. Whatever is set in the environment wins. */
 export async function devEnvironment({ empty, lan }: DevOptions): Promise<DevEnvironment> {
-  const { DATABASE_URL, MEDIA_DIR, PORT } = process.env;
+  const { DATABASE_URL, MEDIA_DIR, PORT, PRIVATE_HOSTS } = process.env;
   const name = empty ? `movietv_empty_${randomBytes(4).toString('hex')}` : 'movietv_dev';
   const hostname = lan ? lanAddress() : 'localhost';
   const port = PORT || '4000';
@@ -47,6 +48,7 @@ export async function devEnvironment({ empty, lan }: DevOptions): Promise<DevEnv
     ...process.env,
     HOST: lan ? '0.0.0.0' : '127.0.0.1',
     PORT: port,
+    PRIVATE_HOSTS: [BROADCASTER_HOST, PRIVATE_HOSTS].join(),
     DATABASE_URL: DATABASE_URL || databaseUrl(name),
     MEDIA_DIR: resolve(MEDIA_DIR || join(DATA_DIR, name)),
   });

@@ -3,6 +3,7 @@ import { SettingsError } from '@movietv/server/settings';
 import { program } from 'commander';
 import pretty from 'pino-pretty';
 import { addDemoEditor } from './demo/accounts';
+import { startDemoChannels } from './demo/channels';
 import { devEnvironment, type DevOptions } from './environment';
 import { serveApp } from './expo';
 import { requireDatabase, requireFfmpeg, requireFreePort, SetupError } from './preflight';
@@ -49,6 +50,7 @@ async function run(): Promise<void> {
     await addDemoEditor(server.services);
     await server.listen();
     await server.work();
+    if (!options.empty) await startDemoChannels(server.services, stopping.signal);
     console.log(welcome(environment, options));
     await (options.apiOnly ? stopped : serveApp(appUrl, settings.PUBLIC_URL, stopping.signal));
   } finally {

@@ -2,6 +2,7 @@ import { EventEmitter, once } from 'node:events';
 import fastify from 'fastify';
 import { runEncoder, type Encoding } from './broadcaster-encoder';
 
+export const BROADCASTER_HOST = '127.0.0.1';
 const MASTER = '/live.m3u8';
 
 interface Options extends Encoding {
@@ -34,7 +35,7 @@ export async function startBroadcaster({ guide, signal, ...encoding }: Options):
   http.get('/*', ({ url }, reply) => reply.code(files.has(url) ? 200 : 404).send(files.get(url)));
   if (guide) http.get('/guide.xml', guide);
   signal.throwIfAborted();
-  const origin = await http.listen({ host: '127.0.0.1', port: 0, signal });
+  const origin = await http.listen({ host: BROADCASTER_HOST, port: 0, signal });
 
   let encoder = { stopping: new AbortController(), ended: Promise.resolve() };
   const broadcaster: Broadcaster = {

@@ -6,6 +6,7 @@ export const live = {
   broadcast: { en: 'Live broadcast', ko: '실시간 방송' },
   progress: { en: 'How far the programme has run', ko: '방송 진행률' },
   next: { en: 'Next {{time}} {{title}}', ko: '다음 {{time}} {{title}}' },
+  backToLive: { en: 'Back to live', ko: '실시간 보기' },
   watching: { en: '{{viewers}} watching', ko: '{{viewers}}명 시청 중' },
   empty: { en: 'No channel is live', ko: '방송 중인 채널이 없어요' },
   emptyHint: {

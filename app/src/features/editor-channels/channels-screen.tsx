@@ -1,0 +1,63 @@
+import type { ChannelCard } from '@movietv/domain/live/api';
+import { channelEditorApi } from '@movietv/domain/live/editor-api';
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import Tv from 'lucide-react-native/icons/tv';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlashList } from '@shopify/flash-list';
+import { useEndpoint } from '@/data/queries';
+import { titleOf } from '@/panels/channels/programme-text';
+import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { Loaded } from '@/ui/loaded';
+import { MediaRow, MediaRowsSkeleton } from '@/ui/media-row';
+import { Header, Screen } from '@/ui/screen';
+import { Status } from '@/ui/status';
+import { NewChannelSheet } from './new-channel-sheet';
+import { useFeedHealth } from './use-feed-health';
+
+const open = (id: string): void => router.push(`/editor/channels/${id}`);
+
+export function ChannelsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const query = useEndpoint(channelEditorApi.list, {});
+  const [adding, setAdding] = useState(false);
+  return (
+    <Screen>
+      <Header back={false} title={t('editor.channels')}>
+        <Button look="primary" icon={Plus} label={t('channels.new')} onPress={() => setAdding(true)} />
+      </Header>
+      <Loaded query={query} skeleton={<MediaRowsSkeleton />}>
+        {(channels) =>
+          channels.length === 0 ? (
+            <EmptyState icon={Tv} title={t('channels.empty')} hint={t('channels.emptyHint')} />
+          ) : (
+            <FlashList
+              data={channels}
+              keyExtractor={({ id }) => id}
+              renderItem={({ item }) => <ChannelRow {...item} />}
+            />
+          )
+        }
+      </Loaded>
+      {adding && <NewChannelSheet onCreated={open} onClose={() => setAdding(false)} />}
+    </Screen>
+  );
+}
+
+function ChannelRow({ id, name, imageUrl, isLive, now }: ChannelCard & { isLive: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const { status } = useFeedHealth(id);
+  const showing = now ? titleOf(now) : t('channels.noProgramme');
+  return (
+    <MediaRow
+      imageUrl={imageUrl}
+      title={name}
+      detail={isLive ? showing : t('channels.hidden')}
+      onPress={() => open(id)}
+    >
+      <Status {...status} />
+    </MediaRow>
+  );
+}

@@ -1,0 +1,49 @@
+import { playbackApi } from '@movietv/domain/playback/api';
+import Play from 'lucide-react-native/icons/play';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { ChannelVideo } from '@/panels/channels/channel-video';
+import { useChannelPlayer } from '@/panels/channels/use-channel-player';
+import { WIDESCREEN } from '@/ui/artwork';
+import { Button } from '@/ui/button';
+import { Column, Row } from '@/ui/stack';
+import { Status } from '@/ui/status';
+import { Text } from '@/ui/text';
+import { radius } from '@/ui/tokens';
+import { useFeedHealth } from './use-feed-health';
+
+export function FeedSection({ channelId }: { channelId: string }): ReactNode {
+  const { t } = useTranslation();
+  const { status, detail } = useFeedHealth(channelId);
+  const [previewing, setPreviewing] = useState(false);
+  return (
+    <Column gap="sm">
+      <Text variant="heading">{t('channels.feed')}</Text>
+      <Row gap="md">
+        <Column fill role="status">
+          <Status {...status} />
+          {!!detail && (
+            <Text variant="caption" color="muted">
+              {detail}
+            </Text>
+          )}
+        </Column>
+        <Button
+          icon={previewing ? X : Play}
+          label={t(previewing ? 'channels.closePreview' : 'channels.preview')}
+          onPress={() => setPreviewing(!previewing)}
+        />
+      </Row>
+      {previewing && <Preview id={channelId} />}
+    </Column>
+  );
+}
+
+function Preview({ id }: { id: string }): ReactNode {
+  const playing = useChannelPlayer(id, playbackApi.previewChannel);
+  return <ChannelVideo {...playing} style={styles.preview} />;
+}
+
+const styles = StyleSheet.create({ preview: { aspectRatio: WIDESCREEN, borderRadius: radius.md } });

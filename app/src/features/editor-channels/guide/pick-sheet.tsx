@@ -1,0 +1,45 @@
+import type { GuideChannel } from '@movietv/domain/live/guide-api';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { joinFacts } from '@/strings/format';
+import { LinkRow } from '@/ui/list-row';
+import { Sheet } from '@/ui/sheet';
+import { Column } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { TextField } from '@/ui/text-field';
+
+const SHOWN = 30;
+
+interface Props {
+  choices: GuideChannel[];
+  /** Choices with this name come first. */
+  likely: string;
+  onPick: (id: string) => void;
+  onClose: () => void;
+}
+
+const fold = (name: string): string => name.normalize('NFKC').toLowerCase().replace(/\s/g, '');
+
+const named = (choices: GuideChannel[], part: string): GuideChannel[] =>
+  choices.filter(({ names }) => fold(names.join()).includes(fold(part)));
+
+export function PickSheet({ choices, likely, onPick, onClose }: Props): ReactNode {
+  const { t } = useTranslation();
+  const [typed, setTyped] = useState('');
+  const matches = named(choices, typed);
+  const shown = [...new Set([...named(matches, likely), ...matches])].slice(0, SHOWN);
+  return (
+    <Sheet title={t('channels.whichChannel')} onClose={onClose}>
+      <TextField label={t('channels.searchGuide')} inputMode="search" value={typed} onChangeText={setTyped} />
+      <Column>
+        {shown.map(({ id, names: [name = id, ...others] }) => (
+          <LinkRow key={id} label={name} detail={joinFacts(...others)} onPress={() => onPick(id)} />
+        ))}
+      </Column>
+      {matches.length === 0 && <Text color="muted">{t('channels.noMatch')}</Text>}
+      {matches.length > SHOWN && (
+        <Text color="muted">{t('channels.moreMatches', { count: matches.length - SHOWN })}</Text>
+      )}
+    </Sheet>
+  );
+}

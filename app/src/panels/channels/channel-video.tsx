@@ -1,0 +1,66 @@
+import Moon from 'lucide-react-native/icons/moon';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
+import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
+import { FullScreenButton, MuteButton } from '@/player/controls/buttons';
+import { ControlsLayer } from '@/player/controls/controls-layer';
+import { Pill } from '@/player/controls/pill';
+import { PlaybackStatus } from '@/player/controls/playback-status';
+import { QualityAction } from '@/player/controls/quality-action';
+import { SleepAction } from '@/player/controls/sleep-action';
+import { TracksAction } from '@/player/controls/tracks-action';
+import { Transport } from '@/player/controls/transport';
+import type { FullScreen } from '@/player/use-full-screen';
+import { usePlayerState } from '@/player/use-player-state';
+import { Video } from '@/player/video';
+import { Row } from '@/ui/stack';
+import { space } from '@/ui/tokens';
+import { LiveEdge } from './live-edge';
+import { OffAir } from './off-air';
+import type { ChannelPlayer } from './use-channel-player';
+
+interface Props extends ChannelPlayer, Pick<ViewProps, 'style'> {
+  topBar?: ReactNode;
+  fullScreen?: FullScreen;
+  /** The edges of the screen that it touches. */
+  edges?: Edge[];
+}
+
+/** A channel's picture with its controls. */
+export function ChannelVideo({ player, offAir, topBar, fullScreen, edges = [], style }: Props): ReactNode {
+  const { t } = useTranslation();
+  const asleep = usePlayerState(player, (state) => state.asleep);
+  const hasTracks = usePlayerState(
+    player,
+    ({ tracks }) => tracks.audio.length > 1 || tracks.subtitles.length > 0,
+  );
+  return (
+    <Video player={player} style={style}>
+      {offAir && <OffAir />}
+      <ControlsLayer player={player} onFullScreen={fullScreen?.toggle}>
+        <SafeAreaView edges={edges} style={styles.bars}>
+          <View>
+            {topBar}
+            {asleep && <Pill role="status" icon={Moon} text={t('player.asleep')} style={styles.asleep} />}
+          </View>
+          <Row>
+            <Row fill>{!offAir && <LiveEdge player={player} />}</Row>
+            {Platform.OS === 'web' && <MuteButton player={player} />}
+            {hasTracks && <TracksAction iconOnly player={player} />}
+            <SleepAction iconOnly player={player} />
+            <QualityAction iconOnly player={player} />
+            {fullScreen && <FullScreenButton fullScreen={fullScreen} />}
+          </Row>
+        </SafeAreaView>
+        {!offAir && <Transport player={player} />}
+      </ControlsLayer>
+      {!offAir && <PlaybackStatus player={player} />}
+    </Video>
+  );
+}
+
+const styles = StyleSheet.create({
+  bars: { flex: 1, justifyContent: 'space-between' },
+  asleep: { alignSelf: 'flex-end', marginRight: space.md },
+});

@@ -1,0 +1,51 @@
+import { gzipSync } from 'node:zlib';
+import { drawArt } from '../../dev/demo/artwork';
+import { button, expect, openAs, test } from '../support/browser-test';
+import { guideOf, LIVE_ENV, startFeed } from '../support/live';
+import { expectFramesToAdvance } from '../support/video';
+
+test.use({ env: LIVE_ENV, viewport: { width: 1280, height: 800 } });
+
+async function chooseFile(page, control, name, buffer) {
+  const choosing = page.waitForEvent('filechooser');
+  await button(page, control).click();
+  await (await choosing).setFiles({ name, buffer, mimeType: 'application/octet-stream' });
+}
+
+test('an editor creates a channel, gives it a picture and a guide, previews it and deletes it', async ({
+  page,
+  server,
+}) => {
+  const { streamUrl } = await startFeed(server);
+  await openAs(page, await server.signIn({ role: 'editor' }), '/editor/channels');
+  await button(page, 'New channel').click();
+  await page.getByLabel('Name').fill('Stage 24');
+  await page.getByLabel('Feed address').fill(streamUrl.replace('127.0.0.1', 'localhost'));
+  await button(page, 'Save').click();
+  await expect(page.getByText('That address leads to a private network.')).toBeVisible();
+  await page.getByLabel('Feed address').fill(streamUrl);
+  await button(page, 'Save').click();
+  await expect(page.getByRole('status').filter({ hasText: 'Healthy' })).toContainText('90p · 180p');
+
+  const picture = await drawArt({ scene: 'stage', palette: 'neon', seed: 'test' }, 320, 180);
+  await chooseFile(page, 'Choose a picture', 'stage.jpg', picture);
+  await expect(button(page, 'Choose a picture').locator('img[src*="/images/"]')).toBeVisible();
+
+  const guide = guideOf(server, { 'Sports One': ['Cup final'], 'STAGE24 HD': ['Countdown', 'Encore'] });
+  await chooseFile(page, 'Or drop an XMLTV file here', 'epg.xml.gz', gzipSync(guide));
+  await expect(page.getByRole('dialog').getByRole('button')).toHaveText(['', 'STAGE24 HD', 'Sports One']);
+  await button(page, 'STAGE24 HD').click();
+  await expect(page.getByText('Encore')).toBeVisible();
+
+  await button(page, 'Preview').click();
+  await expectFramesToAdvance(page);
+
+  await page.getByLabel('Name').fill('Stage 25');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('heading', { name: 'Stage 25' })).toBeVisible();
+
+  await page.getByLabel('Name').fill('Never saved');
+  await button(page, 'Delete channel').click();
+  await button(page, 'Delete').click();
+  await expect(page.getByText('No channels yet')).toBeVisible();
+});
