@@ -4,18 +4,11 @@ import { moderationApi } from '@movietv/domain/chat/moderation-api';
 import { socketAddress, socketProtocols } from '@movietv/domain/chat/protocol';
 import { MESSAGE_WAIT_SEC } from '@movietv/domain/chat/rules';
 import WebSocket from 'ws';
+import { insertChannel } from './live';
 import { signInWithPass } from './rows';
 
 /** The room of a new channel, whose feed is never fetched. */
-export async function insertRoom({ db, clock }) {
-  const chatRoom = randomUUID();
-  const channel = { name: 'Sports One', streamUrl: 'https://feed.invalid/live.m3u8', isLive: true };
-  await db
-    .insertInto('channels')
-    .values({ ...channel, chatRoom, createdAt: clock.now() })
-    .execute();
-  return chatRoom;
-}
+export const insertRoom = async (server) => (await insertChannel(server)).chatRoom;
 
 /** As rows only: nobody in the room hears of them. */
 export function insertMessages({ db, clock }, { id: userId, nickname }, room, texts) {

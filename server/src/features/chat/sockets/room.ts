@@ -1,9 +1,13 @@
+import { setImmediate } from 'node:timers/promises';
 import type { ChatMessage } from '@movietv/domain/chat/api';
 import type { ChatEvent } from '@movietv/domain/chat/protocol';
 import { encode, type Member } from './member';
 
 /** Under a quarter of a second, even when the timer is a little late. */
-const BATCH_MS = 240;
+export const BATCH_MS = 240;
+
+/** A few milliseconds of writing. Between them, the process saves messages and serves video. */
+const WRITES_A_TURN = 250;
 
 /**
  * The members of one room on this process. A write costs about the same whether it holds one message or
@@ -14,36 +18,44 @@ export class Room {
   /** On all processes, at the last count. */
   viewers = 1;
   #batch: ChatMessage[] = [];
-  #gathering = false;
+  #delivering = false;
 
   post(message: ChatMessage): void {
     this.#batch.push(message);
-    if (!this.#gathering) this.#flush();
+    if (!this.#delivering) void this.#deliver();
   }
 
   hide(messageId: string): void {
     this.#batch = this.#batch.filter(({ id }) => id !== messageId);
-    this.#broadcast({ type: 'hide', messageId });
+    void this.#broadcast({ type: 'hide', messageId });
   }
 
   announceViewers(viewers: number): void {
     this.viewers = viewers;
-    this.#broadcast({ type: 'viewers', viewers });
+    void this.#broadcast({ type: 'viewers', viewers });
   }
 
   countAccounts(): number {
     return new Set(Array.from(this.members, (member) => member.admission.userId)).size;
   }
 
-  #broadcast(event: ChatEvent): void {
-    const encoded = encode(event);
-    for (const member of this.members) member.send(encoded);
+  /** A batch waits for the one before it, so an overloaded process sends larger ones and keeps up. */
+  async #deliver(): Promise<void> {
+    this.#delivering = true;
+    while (this.#batch.length > 0) {
+      const gathered = new Promise((resolve) => setTimeout(resolve, BATCH_MS));
+      await this.#broadcast({ type: 'messages', messages: this.#batch.splice(0) });
+      await gathered;
+    }
+    this.#delivering = false;
   }
 
-  #flush(): void {
-    this.#gathering = this.#batch.length > 0;
-    if (!this.#gathering) return;
-    setTimeout(() => this.#flush(), BATCH_MS);
-    this.#broadcast({ type: 'messages', messages: this.#batch.splice(0) });
+  async #broadcast(event: ChatEvent): Promise<void> {
+    const encoded = encode(event);
+    let written = 0;
+    for (const member of [...this.members]) {
+      member.send(encoded);
+      if (++written % WRITES_A_TURN === 0) await setImmediate();
+    }
   }
 }
