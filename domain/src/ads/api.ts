@@ -1,8 +1,9 @@
 import { z } from 'zod';
+import { characters } from '../characters';
 import { endpoint } from '../endpoint';
 import { uploadId, video } from '../media/video';
 import { cursor, id, pageOf } from '../values';
-import { adName } from './rules';
+import { AD_NAME_LENGTH, adName } from './rules';
 
 const ad = z.object({ id, name: z.string(), enabled: z.boolean(), plays: z.int(), video });
 export type Ad = z.input<typeof ad>;
@@ -15,7 +16,7 @@ export const adsApi = {
     method: 'GET',
     path: '/api/editor/ads',
     role: 'editor',
-    query: z.object({ cursor }),
+    query: z.object({ q: characters(0, AD_NAME_LENGTH).default(''), cursor }),
     output: pageOf(ad),
   }),
   create: endpoint({

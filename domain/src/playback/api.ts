@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { ARTIST_NAME_LENGTH } from '../catalog/limits';
 import { characters } from '../characters';
 import { endpoint } from '../endpoint';
 import { id } from '../values';
@@ -41,7 +42,7 @@ export const playbackApi = {
     path: '/api/titles/:id/artist-playback',
     role: 'viewer',
     params,
-    body: z.object({ name: characters(1, 200) }),
+    body: z.object({ name: characters(1, ARTIST_NAME_LENGTH) }),
     output: titlePlayback,
     errors: refusals,
   }),

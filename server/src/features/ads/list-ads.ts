@@ -4,15 +4,17 @@ import { id, timestamp, type Page } from '@movietv/domain/values';
 import { z } from 'zod';
 import type { Database } from '../../infra/database';
 import { PAGE_LIMIT, readCursor, toPage } from '../../infra/paging';
+import { looselyHolds } from '../catalog/sql-fragments';
 import { toVideo } from '../media/find-videos';
 
 export async function listAds(
   db: Database,
-  { cursor }: ValidInput<typeof adsApi.list>['query'],
+  { q, cursor }: ValidInput<typeof adsApi.list>['query'],
 ): Promise<Page<Ad>> {
   let query = db
     .selectFrom('ads')
     .innerJoin('videos', 'videos.key', 'ads.videoKey')
+    .where((eb) => looselyHolds(eb.ref('name'), q))
     .selectAll('videos')
     .select(['id', 'name', 'enabled', 'plays', 'ads.createdAt as addedAt'])
     .orderBy('ads.createdAt', 'desc')

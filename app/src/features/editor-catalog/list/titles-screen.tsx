@@ -13,9 +13,9 @@ import { Chips } from '@/ui/choices';
 import { EmptyState } from '@/ui/empty-state';
 import { PagedList } from '@/ui/paged-list';
 import { Header, Screen } from '@/ui/screen';
+import { SearchField } from '@/ui/search-field';
 import { space } from '@/ui/tokens';
 import { useSettled } from '@/ui/use-settled';
-import { SearchField } from '../search-field';
 import { TitleRow, TitleRowsSkeleton } from './title-row';
 
 const REFRESH_MS = 10_000;

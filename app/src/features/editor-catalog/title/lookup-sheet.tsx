@@ -6,10 +6,10 @@ import { joinFacts } from '@/strings/format';
 import { LinkRow } from '@/ui/list-row';
 import { Loaded } from '@/ui/loaded';
 import { Notice } from '@/ui/notice';
+import { SearchField } from '@/ui/search-field';
 import { Sheet } from '@/ui/sheet';
 import { Spinner } from '@/ui/spinner';
 import { useSettled } from '@/ui/use-settled';
-import { SearchField } from '../search-field';
 import type { TitleForm } from './use-title-form';
 
 interface Props {
