@@ -17,11 +17,11 @@ export interface Attempt {
   /** Aborts once the attempt is lost, or the worker is stopping. */
   signal: AbortSignal;
   setProgress(share: number): void;
-  /** Changes the row and runs `alongside` in one transaction. Does neither if the attempt is lost. */
+  /** Changes the row and runs `alongside` in one transaction. A lost attempt does neither, and gives false. */
   save(
     changes: Changes,
     alongside?: (transaction: Database, video: VideoRow) => Promise<void>,
-  ): Promise<void>;
+  ): Promise<boolean>;
   end(): void;
 }
 
@@ -46,6 +46,7 @@ export async function startAttempt(
         .executeTakeFirst();
       if (saved) await alongside?.(transaction, saved);
       else lost.abort();
+      return saved !== undefined;
     });
 
   let progress = 0;

@@ -1,11 +1,12 @@
-import { readFile, rm } from 'node:fs/promises';
+import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { ffmpeg, flags } from '../ffmpeg';
 import { inputArgs } from '../source/input';
 import type { Source } from '../source/inspect';
-import type { NewSubtitleTrack } from '../subtitle-tracks';
+import { addSubtitleTracks, type NewSubtitleTrack } from '../subtitle-tracks';
 import { readAss } from '../subtitles/ass';
 import { readSrtOrVtt } from '../subtitles/srt-and-vtt';
+import type { Packaging } from './package-video';
 import type { Workspace } from './workspace';
 
 const SRT = { format: 'srt', read: readSrtOrVtt };
@@ -19,10 +20,19 @@ const EXTRACTIONS = new Map([
   ['text', { codec: 'srt', ...SRT }],
 ]);
 
-export async function readEmbeddedSubtitles(
-  source: Source,
-  workspace: Workspace,
-): Promise<NewSubtitleTrack[]> {
+export async function publishEmbeddedSubtitles({
+  core,
+  attempt,
+  source,
+  workspace,
+}: Packaging): Promise<void> {
+  if (attempt.video.subtitleTracks.some(({ embedded }) => embedded)) return;
+  const tracks = await extract(source, workspace);
+  if (tracks.length > 0)
+    await attempt.save({}, (db, { key }) => addSubtitleTracks({ ...core, db }, key, tracks));
+}
+
+async function extract(source: Source, workspace: Workspace): Promise<NewSubtitleTrack[]> {
   const streams = source.subtitles.flatMap(({ index, codec_name, tags }) => {
     const extraction = EXTRACTIONS.get(codec_name);
     return extraction ? [{ ...extraction, index, tags, file: `embedded-${index}` }] : [];
@@ -39,7 +49,6 @@ export async function readEmbeddedSubtitles(
   for (const { file, read, tags } of streams) {
     const path = join(workspace.cwd, file);
     const cues = read((await readFile(path, 'utf8')).replaceAll('\r', '')).filter(({ text }) => text);
-    await rm(path);
     if (cues.length > 0) tracks.push({ name: tags.title, language: tags.language, cues, embedded: true });
   }
   return tracks;

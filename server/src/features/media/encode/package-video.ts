@@ -1,87 +1,56 @@
-import { ApiError } from '@movietv/domain/errors';
-import type { Rung } from '@movietv/domain/media/video';
 import type { Core } from '../../../infra/core';
-import { audioName, rungName } from '../hls/files';
-import { saveRenditions } from '../hls/renditions';
-import { labelTrack } from '../hls/track-label';
-import { storeImage } from '../images';
 import type { Source } from '../source/inspect';
-import { addSubtitleTracks } from '../subtitle-tracks';
-import type { StoredAudioTrack, StoredRung } from '../tables';
 import type { Attempt } from './attempt';
-import { readEmbeddedSubtitles } from './embedded-subtitles';
+import { publishEmbeddedSubtitles } from './embedded-subtitles';
 import { ladderFor } from './ladder';
-import { codecOf, measure } from './measure';
-import { makeSheets, takeStill } from './pictures';
 import { planPasses, workOf, type Pass } from './plan';
+import { publishPass } from './publish-pass';
 import { runPass } from './run-pass';
-import { addToPackage } from './workspace';
+import { publishSheets } from './sheets';
+import { publishStill } from './still';
+import { inWorkspace, type Workspace } from './workspace';
 
-/** Makes and stores a video's package. What a pass made plays at once, and a later attempt keeps it. */
-export async function packageVideo(core: Core, attempt: Attempt, source: Source): Promise<void> {
-  const passes = planPasses(source);
-  const allWork = passes.reduce((work, pass) => work + workOf(pass, source), 0);
-  const kept = new Set(attempt.video.rungs.map(rungName));
-  let workDone = 0;
-  for (const pass of passes) {
-    const work = workOf(pass, source);
-    const onProgress = (share: number): void => attempt.setProgress((workDone + share * work) / allWork);
-    if (!pass.rungs.every((rung) => kept.has(rungName(rung)))) {
-      await packagePass(core, attempt, source, pass, pass === passes[0], onProgress);
-    }
-    workDone += work;
-  }
+/** What every step of packaging works with. Each step is safe to repeat in a later attempt. */
+export interface Packaging {
+  core: Core;
+  attempt: Attempt;
+  source: Source;
+  workspace: Workspace;
 }
 
-async function packagePass(
-  core: Core,
-  attempt: Attempt,
-  source: Source,
-  pass: Pass,
-  isFirst: boolean,
-  onProgress: (share: number) => void,
-): Promise<void> {
+/** Makes and stores a video's package. Each part is published as soon as it is done. */
+export function packageVideo(core: Core, attempt: Attempt, source: Source): Promise<void> {
+  const [preview, rest] = planPasses(source);
   const [top] = ladderFor(source.size);
-  const [largest = top] = pass.rungs;
-  const [rungs, audioTracks, thumbnails, subtitles, still] = await addToPackage(
-    core,
-    attempt.video,
-    async (cwd) => {
-      const workspace = { cwd, signal: attempt.signal };
-      await runPass(source, pass, workspace, onProgress);
-      return Promise.all([
-        Promise.all(pass.rungs.map((rung) => describeRung(cwd, rung, source))),
-        describeSounds(cwd, pass),
-        isFirst ? makeSheets(largest, source.seconds, workspace) : undefined,
-        isFirst ? readEmbeddedSubtitles(source, workspace) : [],
-        largest.quality === top.quality ? takeStill(top, workspace) : undefined,
-      ]);
-    },
-  );
+  const [previewRung = top] = preview.rungs;
+  const copies = preview.method === 'copy';
 
-  const stillKey = still && (await storeImage(core, still));
-  await attempt.save({ stillKey, thumbnails: JSON.stringify(thumbnails) }, async (db, video) => {
-    await saveRenditions(db, core.storage, {
-      ...video,
-      durationSec: Math.max(1, Math.round(source.seconds)),
-      rungs: [...video.rungs, ...rungs].sort((a, b) => a.quality - b.quality),
-      audioTracks: [...video.audioTracks, ...audioTracks],
-    });
-    await addSubtitleTracks({ ...core, db }, video.key, subtitles);
+  const done = new Map<Pass, number>();
+  const total = (share: (pass: Pass) => number): number =>
+    share(preview) * workOf(preview, source) + share(rest) * workOf(rest, source);
+
+  return inWorkspace(core, attempt, (workspace) => {
+    const packaging = { core, attempt, source, workspace };
+
+    async function make(pass: Pass, publishAfter?: Promise<void>): Promise<void> {
+      if (pass.rungs.length === 0) return;
+      await runPass(source, pass, workspace, (share) => {
+        done.set(pass, share);
+        attempt.setProgress(total((each) => done.get(each) ?? 0) / total(() => 1));
+      });
+      await publishAfter;
+      await publishPass(packaging, pass);
+    }
+
+    const previewable = make(preview);
+    // Copying leaves the cores idle, while an encoded preview needs them all.
+    const whole = copies ? make(rest, previewable) : previewable.then(() => make(rest));
+    return [
+      previewable,
+      whole,
+      previewable.then(() => publishEmbeddedSubtitles(packaging)),
+      previewable.then(() => publishSheets(packaging, previewRung)),
+      (copies ? previewable : whole).then(() => publishStill(packaging, top)),
+    ];
   });
-}
-
-async function describeRung(folder: string, rung: Rung, source: Source): Promise<StoredRung> {
-  const { seconds, rates } = await measure(folder, rungName(rung));
-  if (seconds < source.seconds * 0.99 - 2) throw new ApiError('video_damaged');
-  return { ...rung, ...rates, frameRate: source.frameRate, codec: await codecOf(folder, rungName(rung)) };
-}
-
-async function describeSounds(folder: string, { sounds }: Pass): Promise<StoredAudioTrack[]> {
-  const tracks: StoredAudioTrack[] = [];
-  for (const [position, { tags }] of sounds.entries()) {
-    const { rates } = await measure(folder, audioName(position));
-    tracks.push({ ...labelTrack({ name: tags.title, language: tags.language }, 'Audio', tracks), ...rates });
-  }
-  return tracks;
 }

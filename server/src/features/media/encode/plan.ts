@@ -16,22 +16,22 @@ export interface Pass {
   sounds: Source['sounds'];
 }
 
-/** The first pass is the quickest way to something that an editor can watch. The second makes the rest. */
-export function planPasses(source: Source): Pass[] {
+/** The first pass is the quickest way to something that an editor can watch. The second makes any other rungs. */
+export function planPasses(source: Source): [preview: Pass, rest: Pass] {
   const ladder = ladderFor(source.size);
   const copies = canCopy(source, ladder[0]);
   const first = copies ? ladder[0] : previewRung(ladder);
-  const passes: Pass[] = [
+  return [
     { rungs: [first], method: copies ? 'copy' : 'encode', sounds: source.sounds },
     { rungs: ladder.filter((rung) => rung !== first), method: copies ? 'match' : 'encode', sounds: [] },
   ];
-  return passes.filter(({ rungs }) => rungs.length > 0);
 }
 
 const pixels = ({ width, height }: Size): number => width * height;
 
 /** A guess at how long a pass takes beside the others, for the progress bar. */
 export function workOf({ rungs, method }: Pass, source: Source): number {
+  if (rungs.length === 0) return 0;
   if (method === 'copy') return pixels(source.size) * COPYING_WORK;
   return rungs.reduce((work, rung) => work + pixels(rung), pixels(source.size) * DECODING_WORK);
 }

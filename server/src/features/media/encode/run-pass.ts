@@ -11,6 +11,9 @@ import type { Pass } from './plan';
 const AT_EVERY_KEYFRAME = 0.001;
 const H264_SEI = 6;
 
+const X264_TUNING =
+  'keyint=infinite:scenecut=0:aq-mode=2:rc-lookahead=30:partitions=i8x8,i4x4:me=dia:b-adapt=0';
+
 /** Writes a pass's renditions into the working folder, and tells what share of it is done. */
 export async function runPass(
   source: Source,
@@ -38,10 +41,10 @@ function encoded(source: Source, pass: Pass): string[] {
       fps_mode: 'cfr',
       c: 'libx264',
       preset: 'veryfast',
-      crf: 23,
+      crf: 24,
       maxrate: rateLimit(rung, source.frameRate),
       bufsize: 2 * rateLimit(rung, source.frameRate),
-      'x264-params': 'keyint=infinite:scenecut=0',
+      'x264-params': X264_TUNING,
       force_key_frames: pass.method === 'match' ? cutsOfCopy(source) : REGULAR_CUTS,
       'forced-idr': 1,
     }),

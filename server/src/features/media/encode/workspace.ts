@@ -1,40 +1,51 @@
-import { mkdir, readdir, readFile, rm, rmdir } from 'node:fs/promises';
+import { mkdir, readFile, rm, rmdir } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
 import type { Core } from '../../../infra/core';
 import { videoFile } from '../hls/files';
+import type { Attempt } from './attempt';
 
 const FILES_AT_ONCE = 8;
 
-/** The local folder in which ffmpeg runs, and the signal that stops it. */
+/** The local folder in which ffmpeg runs. */
 export interface Workspace {
   cwd: string;
   signal: AbortSignal;
+  /** Copies files from the folder into the video's stored package. */
+  store(files: string[]): Promise<void>;
 }
 
 const scratchOf = ({ settings }: Core, key: string): string => resolve(settings.MEDIA_DIR, 'scratch', key);
+const remove = (folder: string): Promise<void> => rm(folder, { recursive: true, force: true, maxRetries: 3 });
 
 /** Removes whatever a killed run left behind. */
-export const clearScratch = (core: Core, key: string): Promise<void> =>
-  rm(scratchOf(core, key), { recursive: true, force: true, maxRetries: 3 });
+export const clearScratch = (core: Core, key: string): Promise<void> => remove(scratchOf(core, key));
 
-/** Lends `work` an empty folder. If it succeeds, the files that it left there join the video's package. */
-export async function addToPackage<Result>(
+/** Lends some tasks an empty folder until all have ended. The first to fail stops the others. */
+export async function inWorkspace(
   core: Core,
-  { key, attempt }: { key: string; attempt: number },
-  work: (cwd: string) => Promise<Result>,
-): Promise<Result> {
-  const cwd = join(scratchOf(core, key), String(attempt));
+  { video, signal }: Attempt,
+  startTasks: (workspace: Workspace) => Promise<void>[],
+): Promise<void> {
+  const cwd = join(scratchOf(core, video.key), String(video.attempt));
+  const storeFile = async (file: string): Promise<void> =>
+    core.storage.put(videoFile(video.key, file), await readFile(join(cwd, file)));
+  async function store(files: string[]): Promise<void> {
+    for (let next = 0; next < files.length; next += FILES_AT_ONCE) {
+      signal.throwIfAborted();
+      await Promise.all(files.slice(next, next + FILES_AT_ONCE).map(storeFile));
+    }
+  }
+
   await mkdir(cwd, { recursive: true });
+  const ending = new AbortController();
+  const tasks = startTasks({ cwd, store, signal: AbortSignal.any([signal, ending.signal]) });
   try {
-    const result = await work(cwd);
-    const files = await readdir(cwd);
-    const store = async (file: string): Promise<void> =>
-      core.storage.put(videoFile(key, file), await readFile(join(cwd, file)));
-    while (files.length > 0) await Promise.all(files.splice(-FILES_AT_ONCE).map(store));
-    return result;
+    await Promise.all(tasks);
   } finally {
-    await rm(cwd, { recursive: true, force: true, maxRetries: 3 });
+    ending.abort();
+    await Promise.allSettled(tasks);
+    await remove(cwd);
     // It is not empty if a later attempt has taken over.
-    await rmdir(scratchOf(core, key)).catch(() => {});
+    await rmdir(scratchOf(core, video.key)).catch(() => {});
   }
 }

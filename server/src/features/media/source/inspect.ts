@@ -2,10 +2,10 @@ import { ApiError } from '@movietv/domain/errors';
 import { steadyFrameRate } from './frame-rate';
 import { probe, rotationOf, type Stream } from './probe';
 import { emptySpan, scan, type Scan, type Span } from './scan';
+import { isTruncated } from './truncation';
 
 /** Sound may outlast the picture by this much before the last frame is held for it. */
 const SOUND_OVERHANG_SEC = 0.5;
-const CUT_SHORT = /partial file|ended prematurely/i;
 
 export interface Size {
   width: number;
@@ -47,7 +47,7 @@ export async function inspect(path: string, signal: AbortSignal): Promise<Source
     .filter(({ packets }) => packets > 0);
 
   const end = Math.max(picture.end, ...sounds.map((sound) => sound.end));
-  if (CUT_SHORT.test(log) && end < format.duration) throw new ApiError('video_truncated');
+  if (isTruncated(format, picture, end, log)) throw new ApiError('video_truncated');
   if (picture.packets === 0) throw new ApiError('video_damaged');
   if (picture.packets === 1 && sounds.length === 0) throw new ApiError('video_is_image');
 

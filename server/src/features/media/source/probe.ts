@@ -12,6 +12,8 @@ const ratio = z
     return below > 0 ? above / below : 0;
   });
 
+const figure = z.coerce.number().default(0);
+
 const stream = z.object({
   index: z.number(),
   codec_type: z.string().default(''),
@@ -29,6 +31,9 @@ const stream = z.object({
   color_primaries: z.string().default(''),
   r_frame_rate: ratio,
   avg_frame_rate: ratio,
+  time_base: ratio,
+  nb_frames: figure,
+  duration: figure,
   channels: z.number().default(0),
   disposition: z.record(z.string(), z.number()).default({}),
   tags: z.record(z.string(), z.string()).default({}),
@@ -37,7 +42,7 @@ const stream = z.object({
 export type Stream = z.output<typeof stream>;
 
 const headers = z.object({
-  format: z.object({ format_name: z.string(), duration: z.coerce.number().default(0) }),
+  format: z.object({ format_name: z.string(), start_time: figure, duration: figure }),
   streams: z.array(stream),
 });
 export type Headers = z.output<typeof headers>;

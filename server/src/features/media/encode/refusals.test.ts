@@ -1,0 +1,48 @@
+import { readFile, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { describe, expect } from 'vitest';
+import { test } from '../../../../../test/support/api-test';
+import { madeByFfmpeg, sampleVideo } from '../../../../../test/support/films';
+import { ingest } from '../../../../../test/support/packages';
+
+const made = async (args, extension) => readFile(await madeByFfmpeg(args, extension));
+const withCover = (extension) =>
+  made(
+    '-f lavfi -i sine=d=1 -f lavfi -i color=d=0.04 -map 0 -map 1 -c:v png -disposition:v attached_pic',
+    extension,
+  );
+
+async function firstHalfOf(extension, options = '') {
+  const whole = await made(`-f lavfi -i testsrc2=160x90:d=8 -f lavfi -i sine=d=8 ${options}`, extension);
+  return whole.subarray(0, whole.length / 2);
+}
+
+describe.concurrent('a file that is not a whole video', () => {
+  test.for([
+    ['notes.mp4', 'video_unreadable', () => 'These are notes, not a film.\n'.repeat(40)],
+    ['empty.mp4', 'video_unreadable', () => ''],
+    ['song.mp3', 'video_is_sound', () => withCover('mp3')],
+    ['song.mp4', 'video_is_sound', () => withCover('m4a')],
+    ['poster.mp4', 'video_is_image', () => made('-f lavfi -i color=d=0.04', 'png')],
+    ['index-last.mp4', 'video_truncated', () => firstHalfOf('mp4')],
+    ['index-first.mp4', 'video_truncated', () => firstHalfOf('mp4', '-movflags +faststart')],
+    ['half.mkv', 'video_truncated', () => firstHalfOf('mkv')],
+    ['half.avi', 'video_truncated', () => firstHalfOf('avi')],
+    ['half.flv', 'video_truncated', () => firstHalfOf('flv')],
+    ['script.mp4', 'video_is_playlist', () => 'ffconcat version 1.0\nfile other.mp4\n'],
+    [
+      'list.mp4',
+      'video_is_playlist',
+      () => '#EXTM3U\n#EXT-X-TARGETDURATION:6\n#EXTINF:6,\nother.mp4\n#EXT-X-ENDLIST\n',
+    ],
+  ])('%s fails with %s', async ([name, code, content], { server }) => {
+    const path = join(server.services.settings.MEDIA_DIR, name);
+    await writeFile(path, await content());
+    expect(await ingest(server, path)).toMatchObject({ status: 'failed', failure: { code }, rungs: [] });
+  });
+});
+
+test('a video over its limit fails with both lengths', async ({ server }) => {
+  const { failure } = await ingest(server, await sampleVideo({ seconds: 6 }), { maxSeconds: 5 });
+  expect(failure).toEqual({ code: 'video_too_long', details: { seconds: 6, maxSeconds: 5 } });
+});
