@@ -12,10 +12,15 @@ export interface Like {
   liked: boolean;
 }
 
-const NO_PAGES: InfiniteData<Page<TitleCard>> = {
-  pages: [{ items: [], next: null }],
-  pageParams: [undefined],
-};
+type LikedList = InfiniteData<Page<TitleCard>>;
+
+const LIKED = keyOf(libraryApi.liked, { query: {} });
+const NONE: LikedList = { pages: [{ items: [], next: null }], pageParams: [undefined] };
+
+const cachedList = (): LikedList => queryClient.getQueryData(LIKED) ?? NONE;
+
+export const isCachedAsLiked = (titleId: string): boolean =>
+  cachedList().pages.some(({ items }) => items.some(({ id }) => id === titleId));
 
 export function withLike(titles: TitleCard[], { title, liked }: Like): TitleCard[] {
   const others = titles.filter(({ id }) => id !== title.id);
@@ -31,11 +36,10 @@ export function cacheLike({ title, liked }: Like): void {
   queryClient.setQueryData<Answer<typeof browseApi.home>>(keyOf(browseApi.home), (home) =>
     home?.featured?.id === title.id ? { ...home, featured: { ...home.featured, liked } } : undefined,
   );
-  queryClient.setQueryData<typeof NO_PAGES>(keyOf(libraryApi.liked, { query: {} }), (list = NO_PAGES) => ({
-    ...list,
-    pages: list.pages.map((page, index) => ({
-      ...page,
-      items: withLike(page.items, { title, liked: liked && index === 0 }),
-    })),
+  if (liked === isCachedAsLiked(title.id)) return;
+  const pages = cachedList().pages.map((page, index) => ({
+    ...page,
+    items: withLike(page.items, { title, liked: liked && index === 0 }),
   }));
+  queryClient.setQueryData(LIKED, { ...cachedList(), pages });
 }

@@ -1,9 +1,8 @@
-import type { TitleSummary } from '@movietv/domain/browse/api';
 import { libraryApi } from '@movietv/domain/library/api';
 import { titleCard, type TitleCard } from '@movietv/domain/library/title-card';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useStore } from 'zustand';
-import { withLike, type Like } from './cached-likes';
+import { isCachedAsLiked, withLike, type Like } from './cached-likes';
 import { outbox } from './outbox';
 import { usePages } from './queries';
 
@@ -14,8 +13,11 @@ export function setLiked(title: TitleCard, liked: boolean): void {
 
 const useWaitingLikes = (): Like[] => useStore(outbox.waiting).filter((change) => change.type === 'like');
 
-export const useLiked = ({ id, liked }: TitleSummary): boolean =>
-  useWaitingLikes().find(({ title }) => title.id === id)?.liked ?? liked;
+/** A bare card does not say whether it is liked, so it is looked up in what the device has of Liked. */
+export function useLiked({ id, liked }: { id: string; liked?: boolean }): boolean {
+  const waiting = useWaitingLikes().find(({ title }) => title.id === id);
+  return waiting?.liked ?? liked ?? isCachedAsLiked(id);
+}
 
 type LikedTitles = Omit<UseInfiniteQueryResult, 'data'> & { data: TitleCard[] | undefined };
 

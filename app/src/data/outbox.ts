@@ -27,8 +27,11 @@ async function send(sent: Change): Promise<void> {
     const body = { positionSec, ageMs: Math.max(0, Date.now() - watchedAt) };
     await call(libraryApi.saveProgress, { params: { episodeId }, body, keepalive: true });
   }
-  for (const endpoint of [browseApi.home, browseApi.title, libraryApi.liked, libraryApi.watched])
-    void queryClient.invalidateQueries({ queryKey: keyOf(endpoint) });
+  for (const endpoint of [browseApi.home, browseApi.title, libraryApi.liked, libraryApi.watched]) {
+    // An answer that is already on its way may be from before the change.
+    const answers = { queryKey: keyOf(endpoint) };
+    void queryClient.cancelQueries(answers).then(() => queryClient.invalidateQueries(answers));
+  }
 }
 
 /** The likes and positions of the signed-in account that are on their way to the server. */

@@ -10,7 +10,6 @@ import { cursor, id, pageOf } from '../values';
 /** Enough to present a title, with its main action and its Like button. */
 const titleSummary = titleCard.extend({
   synopsis: z.string(),
-  stillUrls: z.array(z.string()),
   access,
   fullPrice: z.int().nullable().describe('What a new release costs without a membership'),
   liked: z.boolean(),
@@ -21,6 +20,7 @@ export type TitleSummary = z.output<typeof titleSummary>;
 
 const titleDetail = titleSummary.extend({
   episodes: z.array(episodeCard),
+  stillUrls: z.array(z.string()),
   artists: z.array(z.object({ name: z.string(), scenes: z.int() })),
   similar: z.array(titleCard),
 });

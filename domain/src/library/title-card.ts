@@ -12,6 +12,7 @@ export const titleCard = z.object({
   episodeCount: z.int(),
   posterUrl: z.string().nullable(),
   stillUrl: z.string().nullable().describe('A wide picture: the first still, or else a frame of the video'),
+  hasStills: z.boolean(),
   price: z.int().nullable().describe('What a new release costs this viewer, in won. Null in the pass.'),
   owned: z.boolean(),
 });

@@ -27,7 +27,7 @@ export function FeaturedTitle({ title }: { title: TitleSummary }): ReactNode {
         <Backdrop title={title} height={heroHeight} />
       </Touchable>
       <Column gap="sm" style={[styles.column, styles.words]}>
-        <TitleHeading title={title} />
+        <TitleHeading title={title} durationSec={title.upNext?.durationSec} />
         {sideways && !!title.synopsis && <Text numberOfLines={3}>{title.synopsis}</Text>}
       </Column>
       <Row gap="sm" wrap style={[styles.column, sideways && styles.lifted]}>
@@ -44,7 +44,7 @@ export function FeaturedTitle({ title }: { title: TitleSummary }): ReactNode {
 
 const styles = StyleSheet.create({
   hero: { justifyContent: 'flex-end', gap: space.lg },
-  column: { maxWidth: 440 },
+  column: { maxWidth: 460 },
   words: { pointerEvents: 'none' },
   lifted: { marginBottom: space.xl },
   main: { flexGrow: 3 },

@@ -12,6 +12,7 @@ import { Shelf } from '@/panels/titles/shelf';
 import { usePageLayout } from '@/panels/titles/use-page-layout';
 import { Loaded } from '@/ui/loaded';
 import { Logo } from '@/ui/logo';
+import { useWide } from '@/ui/use-wide';
 import { ContinueShelf } from './continue-shelf';
 import { EmptyHome } from './empty-home';
 import { FeaturedTitle } from './featured-title';
@@ -19,9 +20,11 @@ import { FeaturedTitle } from './featured-title';
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
   const { barBottom, stillWidth } = usePageLayout();
+  // A wide window has the logo beside the tabs.
+  const wide = useWide();
   const home = useEndpoint(browseApi.home, {});
   return (
-    <HeroPage bar={<Logo />} onRefresh={home.refetch}>
+    <HeroPage bar={!wide && <Logo />} onRefresh={home.refetch}>
       <Loaded query={home} skeleton={<HeroSkeleton />}>
         {({ featured, continueWatching, channels, rows }) => (
           <>

@@ -5,9 +5,12 @@ import Tv from 'lucide-react-native/icons/tv';
 import User from 'lucide-react-native/icons/user';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/ui/icon';
-import { colors } from '@/ui/tokens';
+import { Logo } from '@/ui/logo';
+import { colors, space, typeScale } from '@/ui/tokens';
+import { useWide } from '@/ui/use-wide';
 
 const BAR_HEIGHT = 58;
 
@@ -18,16 +21,31 @@ const TABS = [
   { route: 'my', label: 'tabs.my', icon: User },
 ] as const;
 
+/** In a wide window the tabs stand at the top, after the logo. */
+const TOP_BAR = {
+  tabBarPosition: 'top',
+  tabBarLabelStyle: typeScale.strong,
+  tabBarItemStyle: { maxWidth: 120 },
+  tabBarBackground: (): ReactNode => (
+    <View style={styles.logo}>
+      <Logo />
+    </View>
+  ),
+} as const;
+
 export function MainTabs(): ReactNode {
   const { t } = useTranslation();
-  const height = BAR_HEIGHT + useSafeAreaInsets().bottom;
+  const { top, bottom } = useSafeAreaInsets();
+  const bar = useWide()
+    ? { ...TOP_BAR, tabBarStyle: [styles.topBar, { height: BAR_HEIGHT + top }] }
+    : { tabBarStyle: { height: BAR_HEIGHT + bottom } };
   return (
     <Tabs
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: colors.text,
         tabBarInactiveTintColor: colors.muted,
-        tabBarStyle: { height },
+        ...bar,
       }}
     >
       {TABS.map(({ route, label, icon }) => (
@@ -43,3 +61,8 @@ export function MainTabs(): ReactNode {
     </Tabs>
   );
 }
+
+const styles = StyleSheet.create({
+  topBar: { paddingLeft: 176 },
+  logo: { flex: 1, justifyContent: 'center', paddingLeft: 2 * space.xl, backgroundColor: colors.ground },
+});

@@ -1,59 +1,53 @@
-import type { TitleDetail } from '@movietv/domain/browse/api';
+import type { TitleSummary } from '@movietv/domain/browse/api';
+import type { TitleCard } from '@movietv/domain/library/title-card';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Backdrop, backdropOf } from '@/panels/titles/backdrop';
+import { LikeButton } from '@/panels/titles/like-button';
 import { Poster } from '@/panels/titles/poster';
 import { TitleHeading } from '@/panels/titles/title-heading';
 import { usePageLayout } from '@/panels/titles/use-page-layout';
+import { Bone, Skeleton } from '@/ui/skeleton';
 import { Column, Row } from '@/ui/stack';
-import { space } from '@/ui/tokens';
+import { COLUMN, TOUCH } from '@/ui/tokens';
 import { Synopsis } from './synopsis';
 import { TitleActions } from './title-actions';
 
-const SMALL_POSTER = 76;
-
-export function TitleHero({ title }: { title: TitleDetail }): ReactNode {
-  return usePageLayout().sideways ? <SidewaysHero title={title} /> : <UprightHero title={title} />;
+interface Props {
+  card: TitleCard;
+  /** Missing until the server has answered. Without it the title can still be liked. */
+  title?: TitleSummary;
+  loading: boolean;
 }
 
-function UprightHero({ title }: { title: TitleDetail }): ReactNode {
-  const { gutter, barBottom, heroHeight } = usePageLayout();
-  const height = Math.round(heroHeight * 0.8);
-  const showsPoster = title.posterUrl !== null && title.posterUrl !== backdropOf(title, false);
+export function TitleHero({ card, title, loading }: Props): ReactNode {
+  const { gutter, barBottom, heroHeight, posterWidth, sideways } = usePageLayout();
+  const nameBottom = Math.round(heroHeight * (sideways ? 0.55 : 0.8));
+  const showsPoster = card.posterUrl !== null && card.posterUrl !== backdropOf(card, sideways);
   return (
-    <Column gap="lg" style={{ paddingHorizontal: gutter }}>
-      <Backdrop title={title} height={height} />
-      <Row gap="md" style={[styles.low, { minHeight: height, paddingTop: barBottom }]}>
-        {showsPoster && <Poster title={title} width={SMALL_POSTER} />}
-        <TitleHeading title={title} />
-      </Row>
-      <TitleActions title={title} />
-      <Synopsis text={title.synopsis} />
-    </Column>
-  );
-}
-
-function SidewaysHero({ title }: { title: TitleDetail }): ReactNode {
-  const { gutter, barBottom, heroHeight, posterWidth } = usePageLayout();
-  return (
-    <View
-      style={[styles.sideways, { minHeight: heroHeight, paddingTop: barBottom, paddingHorizontal: gutter }]}
-    >
-      <Backdrop title={title} height={heroHeight} />
-      <Row gap="xxl" style={styles.low}>
-        <Poster title={title} width={posterWidth * 1.5} />
-        <Column fill gap="lg" style={styles.column}>
-          <TitleHeading title={title} />
-          <Synopsis text={title.synopsis} />
-          <TitleActions title={title} />
-        </Column>
-      </Row>
+    <View style={{ paddingHorizontal: gutter, minHeight: sideways ? heroHeight : 0 }}>
+      <Backdrop title={card} height={sideways ? heroHeight : nameBottom} />
+      <Column gap="lg" style={[styles.column, sideways && styles.beside]}>
+        <Row gap="lg" style={[styles.name, { minHeight: nameBottom, paddingTop: barBottom }]}>
+          {showsPoster && <Poster title={card} width={Math.round(posterWidth * 0.7)} />}
+          <TitleHeading title={card} durationSec={title?.upNext?.durationSec} />
+        </Row>
+        {loading && (
+          <Skeleton>
+            <Bone height={TOUCH} />
+            <Bone height={TOUCH} />
+            <Bone width="80%" />
+          </Skeleton>
+        )}
+        {title ? <TitleActions title={title} /> : !loading && <LikeButton title={card} />}
+        {title && <Synopsis text={title.synopsis} />}
+      </Column>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  low: { alignItems: 'flex-end' },
-  sideways: { justifyContent: 'flex-end', paddingBottom: space.sm },
-  column: { maxWidth: 460 },
+  column: { maxWidth: COLUMN },
+  beside: { width: '43%', minWidth: 340 },
+  name: { alignItems: 'flex-end' },
 });

@@ -1,19 +1,29 @@
 import { browseApi } from '@movietv/domain/browse/api';
+import { isApiError, notFound } from '@movietv/domain/errors';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useEndpoint } from '@/data/queries';
+import { tappedCard } from '@/data/tapped-card';
 import { HeroPage } from '@/panels/titles/hero-page';
 import { HeroSkeleton } from '@/panels/titles/hero-skeleton';
 import { Loaded } from '@/ui/loaded';
 import { TitleBar } from './title-bar';
+import { TitleHero } from './title-hero';
 import { TitleSections } from './title-sections';
 
 export function TitleScreen(): ReactNode {
   const { titleId } = useLocalSearchParams<{ titleId: string }>();
   const query = useEndpoint(browseApi.title, { params: { titleId } });
+  // A shared link that was cut short names no title either.
+  const missing = isApiError(query.error, 'not_found', 'invalid_input');
+  const card = missing ? undefined : (query.data ?? tappedCard(titleId));
   return (
-    <HeroPage bar={<TitleBar title={query.data} />} onRefresh={query.refetch}>
-      <Loaded query={query} skeleton={<HeroSkeleton />}>
+    <HeroPage bar={<TitleBar title={card} />} onRefresh={query.refetch}>
+      {card && <TitleHero card={card} title={query.data} loading={query.isLoading} />}
+      <Loaded
+        query={{ ...query, error: missing ? notFound() : query.error }}
+        skeleton={!card && <HeroSkeleton />}
+      >
         {(title) => <TitleSections title={title} />}
       </Loaded>
     </HeroPage>

@@ -6,13 +6,11 @@ import { hasEpisodes } from '@/panels/titles/title-text';
 import { ArtistShelf } from './artist-shelf';
 import { EpisodeList } from './episode-list';
 import { StillShelf } from './still-shelf';
-import { TitleHero } from './title-hero';
 
 export function TitleSections({ title }: { title: TitleDetail }): ReactNode {
   const { t } = useTranslation();
   return (
     <>
-      <TitleHero title={title} />
       <ArtistShelf title={title} />
       {hasEpisodes(title) && <EpisodeList title={title} />}
       <StillShelf urls={title.stillUrls} />

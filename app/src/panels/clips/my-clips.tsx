@@ -5,6 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useMyClips } from '@/data/clips';
+import { usePageLayout } from '@/panels/titles/use-page-layout';
 import { EmptyState } from '@/ui/empty-state';
 import { MediaRowsSkeleton } from '@/ui/media-row';
 import { PagedList } from '@/ui/paged-list';
@@ -21,6 +22,7 @@ export function MyClips(): ReactNode {
     <>
       <PagedList
         query={clips}
+        numColumns={usePageLayout().rowColumns}
         skeleton={<MediaRowsSkeleton />}
         empty={<EmptyState icon={Scissors} title={t('clips.none')} hint={t('clips.noneHint')} />}
         ListHeaderComponent={

@@ -31,7 +31,7 @@ export function HeroPage({ bar, onRefresh, children }: Props): ReactNode {
       <View style={[styles.top, { paddingTop: insets.top }]}>
         <Animated.View style={[StyleSheet.absoluteFill, styles.ground, { opacity }]} />
         <OfflineBanner />
-        <Row style={[styles.bar, { paddingHorizontal: gutter }]}>{bar}</Row>
+        {!!bar && <Row style={[styles.bar, { paddingHorizontal: gutter }]}>{bar}</Row>}
       </View>
       <Animated.ScrollView
         refreshControl={<PullToRefresh offset={barBottom} onRefresh={onRefresh} />}

@@ -1,11 +1,11 @@
-import type { TitleSummary } from '@movietv/domain/browse/api';
+import type { TitleCard } from '@movietv/domain/library/title-card';
 import Heart from 'lucide-react-native/icons/heart';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { setLiked, useLiked } from '@/data/likes';
 import { Button } from '@/ui/button';
 
-export function LikeButton({ title }: { title: TitleSummary }): ReactNode {
+export function LikeButton({ title }: { title: TitleCard & { liked?: boolean } }): ReactNode {
   const { t } = useTranslation();
   const liked = useLiked(title);
   return (

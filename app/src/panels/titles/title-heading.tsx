@@ -1,4 +1,4 @@
-import type { TitleSummary } from '@movietv/domain/browse/api';
+import type { TitleCard } from '@movietv/domain/library/title-card';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -12,18 +12,18 @@ import { formatRating } from './title-text';
 const LONG_NAME = 28;
 
 /** A title's name in large type, with its facts under it. */
-export function TitleHeading({ title }: { title: TitleSummary }): ReactNode {
+export function TitleHeading({ title, durationSec }: { title: TitleCard; durationSec?: number }): ReactNode {
   const { t } = useTranslation();
-  const { name, episodeCount, upNext } = title;
+  const { name, episodeCount } = title;
   const [usual, smaller] = useWide() ? (['banner', 'display'] as const) : (['display', 'title'] as const);
   const length =
     episodeCount > 1
       ? t('browse.episodeCount', { count: episodeCount })
-      : upNext && formatDuration(upNext.durationSec);
+      : durationSec && formatDuration(durationSec);
   return (
     <Column gap="xs" style={styles.heading}>
       {title.owned && <Badge tone="raised" label={t('browse.owned')} />}
-      {title.access === 'purchase_required' && <Badge label={t('browse.newRelease')} />}
+      {!title.owned && title.price !== null && <Badge label={t('browse.newRelease')} />}
       <Text variant={name.length > LONG_NAME ? smaller : usual} style={styles.name}>
         {name}
       </Text>

@@ -1,7 +1,12 @@
 import type { Access } from '@movietv/domain/billing/access';
+import type { TitleCard } from '@movietv/domain/library/title-card';
 import { router } from 'expo-router';
+import { rememberTappedCard } from '@/data/tapped-card';
 
-export const openTitle = ({ id }: { id: string }): void => router.push(`/title/${id}`);
+export function openTitle(card: TitleCard): void {
+  rememberTappedCard(card);
+  router.push(`/title/${card.id}`);
+}
 
 /** Opens a player's address, by way of the pass or the purchase if the viewer lacks it. */
 export function playTitle({ id, access }: { id: string; access: Access }, player: string): void {

@@ -36,6 +36,6 @@ export function usePageLayout(): PageLayout {
     heroHeight: Math.round(
       width > height ? Math.max(height * 0.66, 300) : Math.min(width * 1.2, height * 0.56),
     ),
-    sideways: width >= 700,
+    sideways: width >= 700 && width > height,
   };
 }

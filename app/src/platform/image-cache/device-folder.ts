@@ -51,9 +51,13 @@ export function deviceFolder(folderName: string): CacheFolder {
       directory.create({ idempotent: true, intermediates: true });
       // Android writes straight into the target. The header keeps iOS from caching a second copy of its own.
       const options = { idempotent: true, headers: { 'Cache-Control': 'no-store' } };
-      const file = await File.downloadFileAsync(url, fileOf(name + UNFINISHED), options);
-      file.rename(name);
-      return file.size;
+      try {
+        const file = await File.downloadFileAsync(url, fileOf(name + UNFINISHED), options);
+        file.rename(name);
+        return file.size;
+      } finally {
+        remove(name + UNFINISHED);
+      }
     },
   };
 }

@@ -1,5 +1,6 @@
 import type { TitleDetail } from '@movietv/domain/browse/api';
 import { notFound } from '@movietv/domain/errors';
+import { imageUrl } from '@movietv/domain/media/image-address';
 import type { Database } from '../../infra/database';
 import type { Viewer } from '../../infra/http/viewer';
 import { selectEpisodeCards, toEpisodeCard } from '../library/episode-cards';
@@ -15,10 +16,12 @@ export async function readTitle(
 ): Promise<TitleDetail> {
   const title = await findTitleSummary(db, viewer, titleId, now);
   if (!title) throw notFound();
-  const [episodes, artists, similar] = await Promise.all([
+  const [episodes, stills, artists, similar] = await Promise.all([
     selectEpisodeCards(db, viewer.id).where('episodes.titleId', '=', titleId).orderBy('number').execute(),
+    db.selectFrom('stills').where('titleId', '=', titleId).select('imageKey').orderBy('position').execute(),
     listArtists(db, titleId),
     listSimilar(db, viewer, title),
   ]);
-  return { ...title, episodes: episodes.map(toEpisodeCard), artists, similar };
+  const stillUrls = stills.map(({ imageKey }) => imageUrl(imageKey));
+  return { ...title, episodes: episodes.map(toEpisodeCard), stillUrls, artists, similar };
 }

@@ -1,6 +1,5 @@
 import { titleAccess } from '@movietv/domain/billing/access';
 import type { TitleSummary } from '@movietv/domain/browse/api';
-import { imageUrl } from '@movietv/domain/media/image-address';
 import { sql } from 'kysely';
 import type { Database } from '../../infra/database';
 import type { Viewer } from '../../infra/http/viewer';
@@ -16,9 +15,6 @@ export async function findTitleSummary(
   now: Date,
 ): Promise<TitleSummary | null> {
   const liked = sql<boolean>`exists (select from likes where user_id = ${viewer.id} and title_id = ${titleId})`;
-  const stills = sql<
-    string[]
-  >`array(select image_key from stills where title_id = ${titleId} order by position)`;
   const row = await selectTitleCards(db, viewer)
     .where('titles.id', '=', titleId)
     .select([
@@ -26,7 +22,6 @@ export async function findTitleSummary(
       'titles.visible',
       'titles.trailerKey',
       liked.as('liked'),
-      stills.as('stillKeys'),
       holdsPass(viewer.id, now).as('hasPass'),
       episodeToPlay(db, viewer.id).as('upNext'),
     ])
@@ -37,7 +32,6 @@ export async function findTitleSummary(
     access: titleAccess(row),
     fullPrice: priceOf(row, false),
     hasTrailer: row.trailerKey !== null,
-    stillUrls: row.stillKeys.map((key) => imageUrl(key)),
     upNext: row.upNext && toEpisodeCard(row.upNext),
   };
 }

@@ -13,10 +13,10 @@ export interface TitleCardRow extends Omit<TitleCard, 'posterUrl' | 'stillUrl'> 
   discountEligible: boolean;
 }
 
-const stillKey = sql<string | null>`coalesce(
-  (select image_key from stills where title_id = titles.id order by position limit 1),
-  (select still_key from videos where key = (
-    select video_key from episodes where title_id = titles.id and video_key is not null order by number limit 1)))`;
+const firstStill = sql`(select image_key from stills where title_id = titles.id order by position limit 1)`;
+
+const firstFrame = sql`(select still_key from videos where key = (
+  select video_key from episodes where title_id = titles.id and video_key is not null order by number limit 1))`;
 
 /** SQL: the viewer may open this row of `titles`. A film stays open to its owner once it is off the shelves. */
 export const isOpenTo = (viewerId: string): RawBuilder<boolean> =>
@@ -41,7 +41,8 @@ export function selectTitleCards(
       'titles.isNewRelease',
       'titles.price',
       'titles.discountEligible',
-      stillKey.as('stillKey'),
+      sql<string | null>`coalesce(${firstStill}, ${firstFrame})`.as('stillKey'),
+      sql<boolean>`(${firstStill} is not null)`.as('hasStills'),
       ownsTitle(viewer.id, sql.ref('titles.id')).as('owned'),
     ]);
 }
