@@ -28,6 +28,5 @@ test('an editor publishes a movie with one episode, and a viewer finds it in its
 
   const viewer = await newDevice();
   await openAs(viewer, await server.signIn());
-  await expect(viewer.getByRole('heading', { name: 'New films' })).toBeVisible();
-  await expect(viewer.getByLabel('New films', { exact: true }).getByLabel('Night Ferry')).toBeVisible();
+  await expect(viewer.getByRole('region', { name: 'New films' }).getByLabel('Night Ferry')).toBeVisible();
 });

@@ -1,6 +1,6 @@
+import { sql } from 'kysely';
 import type { Core } from '../../infra/core';
 import type { Database } from '../../infra/database';
-import { sql } from 'kysely';
 import { numbersOf } from './episode-video';
 import { lockTitle, requireEpisode } from './locks';
 import { releaseVideos } from './release-files';

@@ -16,8 +16,8 @@ import { useMarking } from './use-marking';
 
 /** Where an episode's artist moments, intro and credits are marked while it plays. */
 export function MarkingDesk({ episode, video }: { episode: MarkedEpisode; video: Video }): ReactNode {
-  const start = () => call(playbackApi.previewEpisode, { params: { id: episode.id } });
-  const player = usePlayback(video.key, start, { paused: true });
+  const params = { id: episode.id };
+  const player = usePlayback(video.key, () => call(playbackApi.previewEpisode, { params }), { paused: true });
   const durationSec = video.durationSec ?? 0;
   const positionSec = usePlayerState(player, (state) => Math.min(durationSec, Math.round(state.positionSec)));
   const marking = useMarking(episode.id, positionSec);

@@ -1,12 +1,12 @@
 import { metadataApi } from '@movietv/domain/catalog/metadata-api';
 import { titlesApi } from '@movietv/domain/catalog/titles-api';
+import { imageUrl } from '@movietv/domain/media/image-address';
 import { useMutation } from '@tanstack/react-query';
+import { useController } from 'react-hook-form';
 import { call } from '@/data/call';
 import { callWithFile } from '@/panels/uploads/file-action';
 import type { PickedFile } from '@/platform/picked-file';
 import type { TitleForm } from './use-title-form';
-import { useController } from 'react-hook-form';
-import { imageUrl } from '@movietv/domain/media/image-address';
 
 type PosterSource = { file: PickedFile } | { externalId: string };
 
