@@ -3,9 +3,10 @@ import { SettingsError } from '@movietv/server/settings';
 import { program } from 'commander';
 import pretty from 'pino-pretty';
 import { addDemoEditor } from './demo/accounts';
-import { startDemoChannels } from './demo/channels';
+import { loadDemo } from './demo/load-demo';
 import { devEnvironment, type DevOptions } from './environment';
 import { serveApp } from './expo';
+import { serveDevPage } from './page/dev-page';
 import { requireDatabase, requireFfmpeg, requireFreePort, SetupError } from './preflight';
 import { serverWithStandIns } from './stand-ins/server-with-stand-ins';
 import { welcome } from './welcome';
@@ -46,16 +47,25 @@ async function run(): Promise<void> {
     logTo: pretty({ ignore: 'pid,hostname', sync: true }),
     onText: ({ to, text }) => console.log(`Text to ${formatPhone(to)}: ${text}`),
   });
+  serveDevPage(server.http, options);
+
+  let demo: Promise<void> | undefined;
   try {
     await addDemoEditor(server.services);
     await server.listen();
     await server.work();
-    if (!options.empty) await startDemoChannels(server.services, stopping.signal);
     console.log(welcome(environment, options));
+    if (!options.empty) demo = loadDemo(server.services, stopping.signal).catch(explainDemoFailure);
     await (options.apiOnly ? stopped : serveApp(appUrl, settings.PUBLIC_URL, stopping.signal));
   } finally {
     stopping.abort();
+    await demo;
     await server.close();
     await environment.discard();
   }
+}
+
+function explainDemoFailure(error: unknown): void {
+  if (!stopping.signal.aborted)
+    console.error('The demo stopped loading, and goes on at the next start.', error);
 }

@@ -3,10 +3,10 @@ import { existsSync } from 'node:fs';
 import { mkdir, readFile, rename } from 'node:fs/promises';
 import { tmpdir, userInfo } from 'node:os';
 import { basename, join } from 'node:path';
-import { uploadIdOf, UPLOADS_PATH } from '@movietv/domain/media/rules';
 import { addEpisode, swapEpisodeVideo } from '@movietv/server/features/catalog/episode-video';
 import { encodeNow } from '@movietv/server/features/media/videos';
 import { execa } from 'execa';
+import { uploadBytes } from '../../dev/demo/upload-footage';
 import { insertTitle } from './rows';
 
 const CACHE = join(tmpdir(), `movietv-samples-${userInfo().username}`);
@@ -60,18 +60,5 @@ export async function publishFilm(
 
 /** Uploads a file as this editor, and gives the upload's id. */
 export async function uploadFile({ origin }, { token }, path, fileName = basename(path)) {
-  const body = await readFile(path);
-  const response = await fetch(origin + UPLOADS_PATH, {
-    method: 'POST',
-    headers: {
-      authorization: `Bearer ${token}`,
-      'tus-resumable': '1.0.0',
-      'upload-length': String(body.length),
-      'upload-metadata': `filename ${Buffer.from(fileName).toString('base64')}`,
-      'content-type': 'application/offset+octet-stream',
-    },
-    body,
-  });
-  if (!response.ok) throw new Error(`The upload was refused: ${await response.text()}`);
-  return uploadIdOf(response.headers.get('location'));
+  return uploadBytes({ origin, token }, await readFile(path), fileName);
 }
