@@ -1,6 +1,7 @@
 import type { Answer, Endpoint, Input } from '@movietv/domain/endpoint';
 import type { Page } from '@movietv/domain/values';
 import {
+  keepPreviousData,
   useInfiniteQuery,
   useQuery,
   type InfiniteData,
@@ -45,7 +46,7 @@ const allItems = <Item>({ pages }: InfiniteData<Page<Item>>): Item[] => pages.fl
 export function usePages<E extends Endpoint>(
   endpoint: E,
   input: Input<E> & { query: object },
-  options?: { refetchInterval?: number },
+  { refetchInterval, keepPrevious }: { refetchInterval?: number; keepPrevious?: boolean } = {},
 ): UseInfiniteQueryResult<ItemOf<E>[]> {
   return useInfiniteQuery({
     queryKey: keyOf<E>(endpoint, input),
@@ -55,6 +56,7 @@ export function usePages<E extends Endpoint>(
     getNextPageParam: (page) => page.next,
     select: allItems,
     subscribed: useIsFocused(),
-    ...options,
+    placeholderData: keepPrevious ? keepPreviousData : undefined,
+    refetchInterval,
   });
 }

@@ -18,3 +18,18 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: async (key) => void keychain.delete(key),
   };
 });
+
+jest.mock('expo-speech-recognition', () => {
+  const { EventEmitter, useEventListener } = jest.requireActual('expo');
+  const speech = Object.assign(new EventEmitter(), {
+    getPermissionsAsync: async () => ({ status: 'undetermined', granted: false }),
+    requestPermissionsAsync: jest.fn(async () => ({ status: 'granted', granted: true })),
+    isRecognitionAvailable: jest.fn(() => true),
+    start: jest.fn(),
+    abort: jest.fn(),
+  });
+  return {
+    ExpoSpeechRecognitionModule: speech,
+    useSpeechRecognitionEvent: (name, listener) => useEventListener(speech, name, listener),
+  };
+});

@@ -1,12 +1,20 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Header, Screen } from '@/ui/screen';
+import { cleanText } from '@movietv/domain/characters';
+import { useDeferredValue, useState, type ReactNode } from 'react';
+import { ListScreen } from '@/panels/titles/list-screen';
+import { RecentList } from './recent-list';
+import { Results } from './results';
+import { SearchBar } from './search-bar';
+import { useRecentSearches } from './use-recent-searches';
 
 export function SearchScreen(): ReactNode {
-  const { t } = useTranslation();
+  const [typed, setTyped] = useState('');
+  const text = cleanText(useDeferredValue(typed));
+  const recent = useRecentSearches();
+  const remember = (): void => recent.add(cleanText(typed));
   return (
-    <Screen>
-      <Header back={false} title={t('tabs.search')} />
-    </Screen>
+    <ListScreen>
+      <SearchBar text={typed} onChange={setTyped} onSubmit={remember} />
+      {text ? <Results text={text} onOpen={remember} /> : <RecentList recent={recent} onChoose={setTyped} />}
+    </ListScreen>
   );
 }

@@ -1,0 +1,63 @@
+import { MAX_QUERY_LENGTH } from '@movietv/domain/search/api';
+import AudioLines from 'lucide-react-native/icons/audio-lines';
+import Mic from 'lucide-react-native/icons/mic';
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useDictation } from '@/platform/use-dictation';
+import { IconButton } from '@/ui/button';
+import { Icon } from '@/ui/icon';
+import { Column } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { TextField } from '@/ui/text-field';
+import { space } from '@/ui/tokens';
+
+interface Props {
+  text: string;
+  onChange: (text: string) => void;
+  onSubmit: () => void;
+}
+
+export function SearchBar({ text, onChange, onSubmit }: Props): ReactNode {
+  const { t, i18n } = useTranslation();
+  const { state, toggle } = useDictation(i18n.language === 'ko' ? 'ko-KR' : 'en-US', onChange);
+  const buttons = (
+    <>
+      {!!text && <IconButton icon={X} size={18} label={t('search.clear')} onPress={() => onChange('')} />}
+      {(state === 'idle' || state === 'unheard') && (
+        <IconButton icon={Mic} color="accent" label={t('search.voice')} onPress={toggle} />
+      )}
+      {state === 'listening' && (
+        <IconButton icon={AudioLines} color="accent" label={t('search.stopListening')} onPress={toggle} />
+      )}
+    </>
+  );
+  return (
+    <Column gap="sm" style={styles.bar}>
+      <TextField
+        label={t('tabs.search')}
+        labelHidden
+        role="searchbox"
+        placeholder={t('search.placeholder')}
+        enterKeyHint="search"
+        autoCapitalize="none"
+        autoCorrect={false}
+        maxLength={MAX_QUERY_LENGTH}
+        leading={<Icon icon={Search} size={20} />}
+        trailing={buttons}
+        value={text}
+        onChangeText={onChange}
+        onSubmitEditing={onSubmit}
+      />
+      {state && state !== 'idle' && (
+        <Text role="status" variant="caption" color={state === 'listening' ? 'accent' : 'muted'}>
+          {t(`search.${state}`)}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ bar: { padding: space.lg, paddingBottom: space.xs } });

@@ -1,0 +1,31 @@
+import { useEffect, useMemo, useState } from 'react';
+import { z } from 'zod';
+import { useMe } from '@/data/auth';
+import { storedForAccount } from '@/data/session';
+
+const KEPT = 10;
+
+export interface RecentSearches {
+  /** Newest first. */
+  texts: string[];
+  add: (text: string) => void;
+  remove: (...texts: string[]) => void;
+}
+
+export function useRecentSearches(): RecentSearches {
+  const { id } = useMe();
+  const stored = useMemo(() => storedForAccount(id, 'searches', z.array(z.string())), [id]);
+  const [texts, setTexts] = useState<string[]>([]);
+  useEffect(() => void stored.load().then((kept) => kept && setTexts(kept)), [stored]);
+
+  function keep(next: string[]): void {
+    setTexts(next);
+    void stored.save(next);
+  }
+
+  return {
+    texts,
+    add: (text) => keep([...new Set([text, ...texts])].filter(Boolean).slice(0, KEPT)),
+    remove: (...unwanted) => keep(texts.filter((text) => !unwanted.includes(text))),
+  };
+}

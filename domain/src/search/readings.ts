@@ -1,0 +1,128 @@
+import { convertQwertyToAlphabet } from 'es-hangul';
+import { spell, type Span, type Spelling } from './spelling';
+
+export interface Name extends Spelling {
+  text: string;
+}
+
+/** One way of understanding what was typed. */
+export interface Reading {
+  /** A name can match only if this spelling of it holds one of the `clues`. */
+  spelling: 'jamo' | 'initials';
+  clues: [string] | [string, string];
+  find(name: Name): Span | undefined;
+}
+
+/** In a shorter query one wrong letter would match nearly anything, and nobody types a longer one. */
+const SLIP_LENGTH = { min: 4, max: 60 };
+
+const spanAt = (spelling: keyof Spelling, start: number, length: number): Span | undefined =>
+  start < 0 ? undefined : { spelling, start, end: start + length };
+
+/** The query taken at its word, likeliest reading first. */
+export function plainReadings(typed: string): Reading[] {
+  const query = spell(typed);
+  const asTyped = /[^\p{L}\p{N}\p{M}\s]/u.test(typed) ? [withPunctuation(typed, query)] : [];
+  if (!query.letters) return asTyped;
+
+  const words = typed
+    .split(/\s+/)
+    .map(spell)
+    .filter(({ letters }) => letters);
+  const inKorean = /^[a-z\d\s]+$/i.test(typed) ? asKoreanKeys(typed) : [];
+  return [
+    ...asTyped,
+    ...[query, ...inKorean].flatMap((meant) => [...atPlace(meant, 'start'), ...atPlace(meant, 'anywhere')]),
+    ...(words.length > 1 ? [inAnyOrder(words)] : []),
+  ];
+}
+
+/** The query with one key, or one whole syllable, wrong. */
+export function slipReadings(typed: string): Reading[] {
+  const query = spell(typed);
+  const spellings = query.letters === query.jamo ? (['jamo'] as const) : (['jamo', 'letters'] as const);
+  return spellings
+    .filter(
+      (spelling) => query[spelling].length >= SLIP_LENGTH.min && query[spelling].length <= SLIP_LENGTH.max,
+    )
+    .map((spelling) => withOneSlip(query[spelling], spelling));
+}
+
+/** A capital may mean a doubled consonant, or only that the keyboard capitalised it. */
+const asKoreanKeys = (typed: string): Spelling[] =>
+  [...new Set([typed, typed.toLowerCase()].map((keys) => convertQwertyToAlphabet(keys)))].map(spell);
+
+function atPlace(query: Spelling, place: 'start' | 'anywhere'): Reading[] {
+  const position = (text: string, part: string): number =>
+    place === 'start' ? text.lastIndexOf(part, 0) : text.indexOf(part);
+  const by = (spelling: keyof Spelling) => (name: Name) =>
+    spanAt(spelling, position(name[spelling], query[spelling]), query[spelling].length);
+
+  const readings: Reading[] = [{ spelling: 'jamo', clues: [query.jamo], find: by('letters') }];
+  // 겨울 ㄷㄷ mixes whole syllables with initials.
+  const syllables = query.letters.replace(/[ㄱ-ㅎ]/g, '.');
+  const allInitials = /^\.+$/.test(syllables);
+  if (query.jamo !== query.letters || /[ㅏ-ㅣ]/.test(query.jamo))
+    readings.push({ spelling: 'jamo', clues: [query.jamo], find: by('jamo') });
+  if (syllables !== query.letters) {
+    const [findInitials, whole] = [by('initials'), new RegExp(`^${syllables}`)];
+    readings.push({
+      spelling: 'initials',
+      clues: [query.initials],
+      find(name) {
+        const span = findInitials(name);
+        return span && (allInitials || whole.test(name.letters.slice(span.start))) ? span : undefined;
+      },
+    });
+  }
+  return readings;
+}
+
+function withPunctuation(typed: string, { letters, jamo }: Spelling): Reading {
+  const wanted = typed.normalize('NFC').toLowerCase();
+  return {
+    spelling: 'jamo',
+    clues: [jamo],
+    find: (name) =>
+      name.text.toLowerCase().includes(wanted)
+        ? spanAt('letters', name.letters.indexOf(letters), letters.length)
+        : undefined,
+  };
+}
+
+function inAnyOrder(words: Spelling[]): Reading {
+  const longest = words.reduce((best, { jamo }) => (jamo.length > best.length ? jamo : best), '');
+  return {
+    spelling: 'jamo',
+    clues: [longest],
+    find: ({ jamo }) =>
+      words.every((word) => jamo.includes(word.jamo))
+        ? spanAt('jamo', jamo.indexOf(longest), longest.length)
+        : undefined,
+  };
+}
+
+function withOneSlip(typed: string, spelling: 'jamo' | 'letters'): Reading {
+  // A spelling holds only letters and digits, so it needs no escaping.
+  const slips = typed.split('').flatMap((letter, index) => {
+    const [before, after] = [typed.slice(0, index), typed.slice(index + 1)];
+    const [wrongOrExtra, missing, swapped] = [
+      `.?${after}`,
+      `.${letter}${after}`,
+      after.slice(0, 1) + letter + after.slice(1),
+    ];
+    return [wrongOrExtra, missing, swapped].map((rest) => before + rest);
+  });
+  const pattern = new RegExp(slips.join('|'));
+  // One slip leaves at least one side of the middle letter whole.
+  const middle = typed.length >> 1;
+  const clues: [string, string] = [spell(typed.slice(0, middle)).jamo, spell(typed.slice(middle + 1)).jamo];
+  return {
+    spelling: 'jamo',
+    clues,
+    find(name) {
+      const match = clues.some((clue) => name.jamo.includes(clue)) && pattern.exec(name[spelling]);
+      return match ? spanAt(spelling, match.index, match[0].length) : undefined;
+    },
+  };
+}

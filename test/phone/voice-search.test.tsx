@@ -1,0 +1,43 @@
+import { act, screen } from '@testing-library/react-native';
+import { ExpoSpeechRecognitionModule as speech } from 'expo-speech-recognition';
+import { fill, openApp, tap } from './support/phone';
+
+const { server, insertTitle } = backend;
+
+beforeAll(() => insertTitle(server, { name: 'Noon Train' }));
+beforeEach(() => jest.clearAllMocks());
+
+test('speech fills the field, in the language of the app', async () => {
+  await openApp(await server.signIn(), '/search');
+  await screen.findByRole('button', { name: 'Search by voice' });
+  expect(speech.requestPermissionsAsync).not.toHaveBeenCalled();
+
+  await tap('Search by voice');
+  await screen.findByText('Listening…');
+  expect(speech.start).toHaveBeenCalledWith(expect.objectContaining({ lang: 'en-US' }));
+  await act(() => {
+    speech.emit('result', { isFinal: true, results: [{ transcript: 'noon' }] });
+    speech.emit('end', null);
+  });
+  expect(screen.getByRole('searchbox')).toHaveDisplayValue('noon');
+  await screen.findByText('Noon Train');
+});
+
+test('denying the microphone hides its button, and text search still works', async () => {
+  speech.requestPermissionsAsync.mockResolvedValueOnce({ status: 'denied', granted: false });
+  await openApp(await server.signIn(), '/search');
+  await tap('Search by voice');
+
+  await screen.findByText(/allow the microphone/);
+  expect(screen.queryByRole('button', { name: 'Search by voice' })).toBeNull();
+  expect(speech.start).not.toHaveBeenCalled();
+  await fill('Search', 'train');
+  await screen.findByText('Noon Train');
+});
+
+test('a device with no recogniser says so', async () => {
+  speech.isRecognitionAvailable.mockReturnValue(false);
+  await openApp(await server.signIn(), '/search');
+  await screen.findByText(/not available on this device/);
+  expect(screen.queryByRole('button', { name: 'Search by voice' })).toBeNull();
+});
