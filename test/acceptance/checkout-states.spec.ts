@@ -1,7 +1,10 @@
 import { insertNewRelease, ordersOf } from '../support/billing';
 import { button, expect, openAs, test } from '../support/browser-test';
 
-test('a declined payment says so, and a changed price is shown before it is paid', async ({ page, server }) => {
+test('a declined payment says so, and a changed price is shown before it is paid', async ({
+  page,
+  server,
+}) => {
   const [viewer, film] = [await server.signIn(), await insertNewRelease(server)];
   server.standIns.payments.next = 'decline';
   await openAs(page, viewer, `/buy/${film.id}`);
@@ -15,10 +18,18 @@ test('a declined payment says so, and a changed price is shown before it is paid
   await expect(page.getByText('You own this film')).toBeVisible();
 
   await page.goto('/payments');
-  await expect(page.getByText(/^(₩[\d,]+|Paid|Not completed)$/)).toHaveText(['₩11,000', 'Paid', '₩10,000', 'Not completed']);
+  await expect(page.getByText(/^(₩[\d,]+|Paid|Not completed)$/)).toHaveText([
+    '₩11,000',
+    'Paid',
+    '₩10,000',
+    'Not completed',
+  ]);
 });
 
-test('a slow payment is pending after 30 s, and unlocks after the viewer has left', async ({ page, server }) => {
+test('a slow payment is pending after 30 s, and unlocks after the viewer has left', async ({
+  page,
+  server,
+}) => {
   const viewer = await server.signIn();
   server.standIns.payments.next = 'wait';
   await page.clock.install();
