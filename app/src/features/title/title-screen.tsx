@@ -4,6 +4,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useEndpoint } from '@/data/queries';
 import { tappedCard } from '@/data/tapped-card';
+import { usePreparedEpisode } from '@/panels/playback/prepared-episode';
 import { HeroPage } from '@/panels/titles/hero-page';
 import { HeroSkeleton } from '@/panels/titles/hero-skeleton';
 import { Loaded } from '@/ui/loaded';
@@ -17,6 +18,7 @@ export function TitleScreen(): ReactNode {
   // A shared link that was cut short names no title either.
   const missing = isApiError(query.error, 'not_found', 'invalid_input');
   const card = missing ? undefined : (query.data ?? tappedCard(titleId));
+  usePreparedEpisode(query.data?.access === 'allowed' ? query.data.upNext : null);
   return (
     <HeroPage bar={<TitleBar title={card} />} onRefresh={query.refetch}>
       {card && <TitleHero card={card} title={query.data} loading={query.isLoading} />}

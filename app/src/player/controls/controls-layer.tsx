@@ -1,6 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Animated, Platform, StyleSheet, View, type ViewProps } from 'react-native';
+import { isTroubled } from '../core/state';
 import { usePlayerState, type PlayerProps } from '../use-player-state';
 import { TapArea } from './tap-area';
 import { HoldContext, useAutoHide } from './use-auto-hide';
@@ -19,7 +20,7 @@ export function ControlsLayer({ player, onFullScreen, style, children }: Props):
   const { shown, show, hide, hold } = useAutoHide();
   const stopped = usePlayerState(
     player,
-    ({ paused, phase, hasPicture }) => paused || !hasPicture || phase === 'failed' || phase === 'retrying',
+    (state) => state.paused || !state.hasPicture || isTroubled(state),
   );
   useEffect(() => (stopped ? hold() : undefined), [hold, stopped]);
   useKeyboard(player, { onKey: show, onFullScreen });

@@ -2,33 +2,26 @@ import Lock from 'lucide-react-native/icons/lock';
 import Moon from 'lucide-react-native/icons/moon';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, ScrollView, StyleSheet, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { Platform, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/ui/button';
 import { Column, Row } from '@/ui/stack';
 import { space, TOUCH } from '@/ui/tokens';
-import { canSeek } from '../core/state';
+import { isTroubled } from '../core/state';
 import type { FullScreen } from '../use-full-screen';
 import { usePlayerState, type PlayerProps } from '../use-player-state';
+import { ActionBar, type ActionSlots } from './action-bar';
 import { AdCountdown } from './ad-countdown';
 import { FullScreenButton, MuteButton, PictureInPictureButton } from './buttons';
 import { ControlsLayer } from './controls-layer';
 import { Pill } from './pill';
-import { QualityAction } from './quality-action';
-import { SleepAction } from './sleep-action';
 import { SleepBadge } from './sleep-badge';
-import { SpeedAction } from './speed-action';
 import { Timeline } from './timeline';
 import { TopBar, type TopBarProps } from './top-bar';
 import { TouchLock } from './touch-lock';
-import { TracksAction } from './tracks-action';
 import { Transport } from './transport';
 
-export interface ControlSlots {
-  /** `ControlAction`s before the standard ones. */
-  firstActions?: ReactNode;
-  /** `ControlAction`s after them. */
-  lastActions?: ReactNode;
+export interface ControlSlots extends ActionSlots {
   /** Offers that stay when the controls fade, such as Skip intro. */
   prompts?: ReactNode;
 }
@@ -39,28 +32,16 @@ interface Props extends PlayerProps, TopBarProps, ControlSlots {
   shape: 'wide' | 'tall' | 'boxed';
 }
 
-/** How many rows of controls the prompts stand above. */
-const ROWS = { wide: 2, tall: 4, boxed: 2 };
-
 /** Everything that lies over the picture of a video on demand. */
 export function PlayerControls(props: Props): ReactNode {
   const { player, fullScreen, shape, firstActions, lastActions, prompts, ...topBar } = props;
   const { t } = useTranslation();
   const [locked, setLocked] = useState(false);
-  const hasActions = usePlayerState(player, canSeek);
+  const [barsHeight, setBarsHeight] = useState(2 * TOUCH);
   const asleep = usePlayerState(player, (state) => state.asleep);
-  const edges = shape === 'boxed' ? [] : undefined;
-
-  const actions = hasActions && (
-    <>
-      {firstActions}
-      <SleepAction player={player} />
-      <TracksAction player={player} />
-      <SpeedAction player={player} />
-      <QualityAction player={player} />
-      {lastActions}
-    </>
-  );
+  const troubled = usePlayerState(player, isTroubled);
+  const insets = useSafeAreaInsets();
+  const safeArea = [StyleSheet.absoluteFill, styles.seeThrough, shape !== 'boxed' && [insets, styles.roomy]];
 
   return (
     <>
@@ -68,13 +49,14 @@ export function PlayerControls(props: Props): ReactNode {
         <TouchLock onUnlock={() => setLocked(false)} />
       ) : (
         <ControlsLayer player={player} onFullScreen={fullScreen.toggle}>
-          <SafeAreaView edges={edges} style={[styles.bars, shape !== 'boxed' && styles.roomy]}>
+          <Transport player={player} />
+          <View style={[safeArea, styles.bars]}>
             <TopBar {...topBar}>
               <SleepBadge player={player} />
               <PictureInPictureButton player={player} />
               <IconButton icon={Lock} label={t('player.lock')} onPress={() => setLocked(true)} />
             </TopBar>
-            <View>
+            <View onLayout={({ nativeEvent }) => setBarsHeight(nativeEvent.layout.height)}>
               <Row style={styles.timeline}>
                 <Column fill>
                   <Timeline player={player} />
@@ -82,43 +64,24 @@ export function PlayerControls(props: Props): ReactNode {
                 {Platform.OS === 'web' && shape === 'wide' && <MuteButton player={player} />}
                 <FullScreenButton fullScreen={fullScreen} />
               </Row>
-              {shape === 'tall' ? (
-                <Row wrap style={styles.actions}>
-                  {actions}
-                </Row>
-              ) : (
-                <ScrollView
-                  horizontal
-                  showsHorizontalScrollIndicator={false}
-                  contentContainerStyle={styles.actions}
-                >
-                  {actions}
-                </ScrollView>
-              )}
+              <ActionBar player={player} wrap={shape === 'tall'} firstActions={firstActions} lastActions={lastActions} />
             </View>
-          </SafeAreaView>
-          <Transport player={player} />
+          </View>
         </ControlsLayer>
       )}
-      <SafeAreaView edges={edges} style={[styles.prompts, { bottom: ROWS[shape] * TOUCH + space.md }]}>
+      <View style={[safeArea, styles.prompts, { marginBottom: barsHeight }]}>
         <AdCountdown player={player} />
         {asleep && <Pill role="status" icon={Moon} text={t('player.asleep')} />}
-        {!locked && prompts}
-      </SafeAreaView>
+        {!locked && !troubled && prompts}
+      </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  bars: { flex: 1, justifyContent: 'space-between' },
+  seeThrough: { pointerEvents: 'box-none' },
   roomy: { padding: space.sm },
+  bars: { justifyContent: 'space-between' },
   timeline: { paddingLeft: space.sm },
-  actions: { flexGrow: 1, justifyContent: 'center' },
-  prompts: {
-    position: 'absolute',
-    right: space.lg,
-    alignItems: 'flex-end',
-    gap: space.sm,
-    pointerEvents: 'box-none',
-  },
+  prompts: { alignItems: 'flex-end', justifyContent: 'flex-end', gap: space.sm, marginRight: space.sm },
 });

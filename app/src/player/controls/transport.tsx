@@ -7,13 +7,13 @@ import { Icon } from '@/ui/icon';
 import { Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { Touchable } from '@/ui/touchable';
-import { canSeek, SKIP_SEC } from '../core/state';
+import { canSeek, isTroubled, SKIP_SEC } from '../core/state';
 import { usePlayerState, type PlayerProps } from '../use-player-state';
 import { PlayButton } from './buttons';
 
 /** Play or pause in the middle of the picture, between the skip buttons where the video can be sought in. */
 export function Transport({ player }: PlayerProps): ReactNode {
-  const troubled = usePlayerState(player, ({ phase }) => phase === 'failed' || phase === 'retrying');
+  const troubled = usePlayerState(player, isTroubled);
   const skips = usePlayerState(player, (state) => canSeek(state) && state.phase !== 'ended');
   if (troubled) return null;
   return (

@@ -24,20 +24,23 @@ interface AutoHide {
 /** Shown at first, and for a few seconds after each `show`. */
 export function useAutoHide(): AutoHide {
   const [recent, setRecent] = useState(true);
+  const [dismissed, setDismissed] = useState(false);
   const [holds, setHolds] = useState(0);
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
 
-  const hide = useCallback(() => setRecent(false), []);
+  const hide = useCallback(() => setDismissed(true), []);
   const hideLater = useCallback(() => {
     clearTimeout(timer.current);
     timer.current = setTimeout(() => void usesScreenReader().then(setRecent), SHOWN_MS);
   }, []);
   const show = useCallback(() => {
     setRecent(true);
+    setDismissed(false);
     hideLater();
   }, [hideLater]);
   const hold = useCallback(() => {
     setHolds((count) => count + 1);
+    setDismissed(false);
     return () => {
       setHolds((count) => count - 1);
       show();
@@ -49,7 +52,7 @@ export function useAutoHide(): AutoHide {
     return () => clearTimeout(timer.current);
   }, [hideLater]);
 
-  return { shown: recent || holds > 0, show, hide, hold };
+  return { shown: !dismissed && (recent || holds > 0), show, hide, hold };
 }
 
 /** A browser cannot tell, and there a screen reader reaches the faded controls anyway. */

@@ -1,5 +1,5 @@
 import { endOf, isLive, rungFor, withoutAds, type Programme, type Range } from './programme';
-import { canSeek, isActive, type PlayerStore } from './state';
+import { canSeek, isActive, isTroubled, type PlayerStore } from './state';
 
 /** Positions arrive about this far apart, so a range is left this early to show no frame beyond it. */
 const END_MARGIN_SEC = 0.1;
@@ -27,8 +27,8 @@ export function createRangeList({ getState, setState }: PlayerStore): RangeList 
   }
 
   function moveTo(range: Range, positionSec = range.resumeSec ?? range.startSec): void {
-    const { engine, phase, range: current } = getState();
-    if (phase === 'failed' || phase === 'retrying') return setState({ range, positionSec });
+    const { engine, range: current } = getState();
+    if (isTroubled(getState())) return setState({ range, positionSec });
     if (range.source !== current?.source) return loadRange(range, positionSec);
     engine?.seek(positionSec);
     setState({ range, positionSec, phase: 'loading' });

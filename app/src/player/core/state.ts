@@ -82,6 +82,8 @@ export const isActive = ({ range, phase }: PlayerState): boolean =>
 /** Frames are advancing. */
 export const isPlaying = ({ paused, phase }: PlayerState): boolean => !paused && phase === 'ready';
 
+export const isTroubled = ({ phase }: PlayerState): boolean => phase === 'retrying' || phase === 'failed';
+
 export const canSeek = ({ range }: PlayerState): boolean => range !== null && !range.isAd && !isLive(range);
 
 /** How far a skip button, a double tap or an arrow key moves. */

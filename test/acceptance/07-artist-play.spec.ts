@@ -1,0 +1,55 @@
+import { button, expect, openAs, test } from '../support/browser-test';
+import { publishFilm } from '../support/films';
+import { signInWithPass } from '../support/rows';
+import { recordFrames } from '../support/video';
+import { savedProgress } from '../support/watching';
+
+/** Plays 윤하's moments from Title detail to their end, and gives the unbroken runs of frames that were shown. */
+async function playMoments(page, server, title, moments) {
+  const rows = moments.map((moment) => ({ titleId: title.id, artistName: '윤하', ...moment }));
+  await server.db.insertInto('artistMoments').values(rows).execute();
+  const frames = await recordFrames(page);
+  await openAs(page, await signInWithPass(server), `/title/${title.id}`);
+  await page.getByRole('button', { name: '윤하' }).click();
+  await expect(button(page, 'Play again')).toBeVisible();
+
+  const runs = [];
+  for (const { mediaTime, load } of await frames()) {
+    const run = runs.at(-1);
+    if (run?.load === load && Math.abs(mediaTime - run.endSec) < 1) run.endSec = mediaTime;
+    else runs.push({ load, startSec: mediaTime, endSec: mediaTime });
+  }
+  return runs;
+}
+
+function expectRuns(runs, moments) {
+  expect(runs).toHaveLength(moments.length);
+  for (const [index, moment] of moments.entries()) {
+    for (const edge of ['startSec', 'endSec'])
+      expect(Math.abs(runs[index][edge] - moment[edge]), JSON.stringify(runs)).toBeLessThanOrEqual(0.25);
+  }
+}
+
+test("artist play shows exactly the artist's two ranges, in order, and leaves progress alone", async ({ page, server }) => {
+  const title = await publishFilm(server, { seconds: 30, rate: 24 });
+  const first = { startSec: 5, endSec: 7 };
+  const second = { startSec: 21, endSec: 23 };
+  const others = { artistName: 'Someone Else', startSec: 10, endSec: 14 };
+  expectRuns(await playMoments(page, server, title, [second, others, first]), [first, second]);
+  await expect(page.getByText('2 of 2')).toBeVisible();
+  expect(await savedProgress(server)).toEqual([]);
+});
+
+test('it goes across episodes with no frame between, and steps back and forth', async ({ page, server }) => {
+  const title = await publishFilm(server, { kind: 'series', episodes: 2, seconds: 12, rate: 24 });
+  const moments = [
+    { episodeId: title.episodes[0].id, startSec: 7, endSec: 9 },
+    { episodeId: title.episodes[1].id, startSec: 1, endSec: 3 },
+  ];
+  expectRuns(await playMoments(page, server, title, moments), moments);
+
+  await button(page, 'Previous moment').click();
+  await expect(page.getByText('1 of 2')).toBeVisible();
+  await button(page, 'Next moment').click();
+  await expect(page.getByText('윤하 · E2 · Part 2')).toBeVisible();
+});

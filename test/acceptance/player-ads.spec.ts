@@ -1,0 +1,46 @@
+import { button, expect, openAs, test } from '../support/browser-test';
+import { publishFilm } from '../support/films';
+import { insertPass } from '../support/rows';
+import { expectFramesToAdvance, pressControl, recordFrames } from '../support/video';
+import { savedProgress } from '../support/watching';
+
+const AD_SEC = 4;
+const TRAILER_SEC = 30;
+
+test('an ad plays before a trailer, unless it is broken or the viewer holds a pass', async ({ page, server }) => {
+  const { db, clock } = server;
+  const title = await publishFilm(server, { seconds: TRAILER_SEC });
+  await db.updateTable('titles').set({ trailerKey: title.episodes[0].videoKey }).execute();
+  const [{ videoKey }] = (await publishFilm(server, { seconds: AD_SEC, published: false })).episodes;
+  await db.insertInto('ads').values({ name: 'Ad', videoKey, createdAt: clock.now() }).execute();
+  const viewer = await server.signIn();
+  const frames = await recordFrames(page);
+  await openAs(page, viewer, `/title/${title.id}`);
+
+  /** The lengths of the videos that were shown, up to the trailer. */
+  async function openTrailer(duringAd = async () => {}) {
+    const before = (await frames()).length;
+    await button(page, 'Trailer').click();
+    await duringAd();
+    await expect(page.getByRole('slider')).toBeVisible();
+    await expectFramesToAdvance(page);
+    await pressControl(page, 'Back');
+    await expect(page.locator('video')).toHaveCount(0);
+    return [...new Set((await frames()).slice(before).map(({ duration }) => Math.round(duration)))];
+  }
+
+  const withoutPass = await openTrailer(async () => {
+    await expect(page.getByRole('timer')).toHaveText(/^Ad · 0:0\d$/);
+    await expect(page.getByRole('slider')).toBeHidden();
+  });
+  expect(withoutPass).toEqual([AD_SEC, TRAILER_SEC]);
+
+  await page.route(`**/${videoKey}/*.m4s`, (route) => route.fulfill({ status: 404 }));
+  expect(await openTrailer()).toEqual([TRAILER_SEC]);
+  await page.unrouteAll();
+
+  await insertPass(server, viewer);
+  expect(await openTrailer()).toEqual([TRAILER_SEC]);
+  expect(Number((await db.selectFrom('ads').select('plays').executeTakeFirst()).plays)).toBe(1);
+  expect(await savedProgress(server)).toEqual([]);
+});
