@@ -54,7 +54,8 @@ export function createPlayer<About>({ createEngine, trackChoice, now }: PlayerPa
   const progress = createProgressSaver(store, now);
   const sleep = createSleepTimer(store, now);
   const stalls = watchStalls(store, now, recovery.onFailure);
-  const ticks = [sleep.tick, progress.tick, lease.tick, recovery.tick, stalls, countLiveDelay(store, now)];
+  const liveDelay = countLiveDelay(store, now);
+  const ticks = [sleep.tick, ranges.tick, progress.tick, lease.tick, recovery.tick, stalls, liveDelay];
   const tick = (): void => ticks.forEach((each) => each());
   let timer: ReturnType<typeof setInterval> | undefined;
 

@@ -28,7 +28,8 @@ export function createProgressSaver({ subscribe }: PlayerStore, now: Clock): Pro
     const { range, positionSec, phase, paused } = state;
     if (range !== before.range) flush();
     const advanced = isPlaying(state) && before.phase === 'ready' && positionSec !== before.positionSec;
-    const sought = range === played && phase === 'ready' && Math.abs(positionSec - (lastSec ?? 0)) >= 1;
+    const arrived = phase === 'ready' || phase === 'ended';
+    const sought = range === played && arrived && Math.abs(positionSec - (lastSec ?? 0)) >= 1;
     if ((advanced || sought) && !state.detour) {
       if (!unsaved) saveAt = now() + SAVE_EVERY_MS;
       played = range;

@@ -67,3 +67,13 @@ test('a paused channel falls behind, and a reload joins it at the edge', async (
   expect(video.loads.map(({ startSec }) => startSec)).toEqual([null, null]);
   expect(player.getState()).toMatchObject({ behindLiveSec: 0, paused: false });
 });
+
+test('a video that sticks at its very end ends, and is saved there', async () => {
+  const { player, video, server, run } = await scriptedPlayer();
+  await run(1);
+  video.stalled = true;
+  player.seek(7200);
+  await run(1);
+  expect(player.getState().phase).toBe('ended');
+  expect(server.saves.at(-1).positionSec).toBeCloseTo(7200, 0);
+});

@@ -4,6 +4,9 @@ import { canSeek, isActive, isTroubled, type PlayerStore } from './state';
 /** Positions arrive about this far apart, so a range is left this early to show no frame beyond it. */
 const END_MARGIN_SEC = 0.1;
 
+/** A video that waits this near to its end is over. hls.js waits for ever on a last segment of one audio frame. */
+const LAST_SEC = 1;
+
 export interface RangeList {
   /** Begins `programme`, or loads it again at the present position. An ad that is over is not repeated. */
   load: (programme: Programme) => void;
@@ -13,6 +16,7 @@ export interface RangeList {
   /** Moves on to the next range, or ends. */
   finishRange: () => void;
   onFrame: (positionSec: number, bufferedSec: number) => void;
+  tick: () => void;
 }
 
 /** Keeps the engine inside the programme's ranges, one after another. */
@@ -70,6 +74,11 @@ export function createRangeList({ getState, setState }: PlayerStore): RangeList 
       const { range, detour, paused, speed } = getState();
       const stopSec = detour?.stopSec ?? range?.endSec ?? Infinity;
       if (!paused && positionSec >= stopSec - END_MARGIN_SEC * speed) finishRange();
+    },
+    tick() {
+      const { range, phase, paused, hasPicture, positionSec } = getState();
+      const leftSec = (range?.source.durationSec ?? Infinity) - positionSec;
+      if (phase === 'loading' && hasPicture && !paused && leftSec < LAST_SEC) finishRange();
     },
   };
 }

@@ -1,8 +1,12 @@
 import { BUFFER_SEC, type Engine, type EngineEvents, type Stream } from '../core/engine';
 import type { HlsStream } from './hls-stream';
 
+const loadHls = (): Promise<typeof import('./hls-stream')> => import('./hls-stream');
+
 /** A video element fed by hls.js. It is made outside React, so that it can load before any screen shows it. */
 export function createEngine(events: EngineEvents): Engine {
+  // It downloads while the server is being asked what to play. If it fails, `load` tries again and says so.
+  void Promise.allSettled([loadHls()]);
   const video = document.createElement('video');
   video.playsInline = true;
   video.style.cssText = 'position: absolute; width: 100%; height: 100%';
@@ -32,7 +36,7 @@ export function createEngine(events: EngineEvents): Engine {
 
   async function load(stream: Stream): Promise<void> {
     unload(stream);
-    const { attachHls } = await import('./hls-stream');
+    const { attachHls } = await loadHls();
     if (latest !== stream) return;
     hls = attachHls(video, stream, events);
     hls.bufferAhead(bufferSec);

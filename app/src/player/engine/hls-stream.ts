@@ -50,6 +50,8 @@ export function attachHls(
 
   hls.loadSource(url);
   hls.attachMedia(video);
+  // hls.js seeks only once it has data, by when the opening frame may be on screen.
+  video.currentTime = startSec ?? 0;
 
   return {
     bufferAhead(seconds) {
