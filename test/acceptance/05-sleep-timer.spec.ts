@@ -1,10 +1,21 @@
 import { button, expect, openAs, test } from '../support/browser-test';
 import { publishFilm } from '../support/films';
 import { signInWithPass } from '../support/rows';
-import { chooseOption, expectFramesToAdvance, pressControl, recordFrames, seekToShare, videoOf, videoState } from '../support/video';
+import {
+  chooseOption,
+  expectFramesToAdvance,
+  pressControl,
+  recordFrames,
+  seekToShare,
+  videoOf,
+  videoState,
+} from '../support/video';
 import { expectPositionSaved } from '../support/watching';
 
-test('a 15-minute sleep timer fades, pauses and saves, and reopening the title resumes there', async ({ page, server }) => {
+test('a 15-minute sleep timer fades, pauses and saves, and reopening the title resumes there', async ({
+  page,
+  server,
+}) => {
   const title = await publishFilm(server, { seconds: 120 });
   const frames = await recordFrames(page);
   await page.clock.install();

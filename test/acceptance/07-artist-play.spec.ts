@@ -30,7 +30,10 @@ function expectRuns(runs, moments) {
   }
 }
 
-test("artist play shows exactly the artist's two ranges, in order, and leaves progress alone", async ({ page, server }) => {
+test("artist play shows exactly the artist's two ranges, in order, and leaves progress alone", async ({
+  page,
+  server,
+}) => {
   const title = await publishFilm(server, { seconds: 30, rate: 24 });
   const first = { startSec: 5, endSec: 7 };
   const second = { startSec: 21, endSec: 23 };

@@ -7,7 +7,10 @@ import { savedProgress } from '../support/watching';
 const AD_SEC = 4;
 const TRAILER_SEC = 30;
 
-test('an ad plays before a trailer, unless it is broken or the viewer holds a pass', async ({ page, server }) => {
+test('an ad plays before a trailer, unless it is broken or the viewer holds a pass', async ({
+  page,
+  server,
+}) => {
   const { db, clock } = server;
   const title = await publishFilm(server, { seconds: TRAILER_SEC });
   await db.updateTable('titles').set({ trailerKey: title.episodes[0].videoKey }).execute();

@@ -2,13 +2,23 @@ import { addSubtitleTracks } from '@movietv/server/features/media/subtitle-track
 import { button, expect, test } from '../support/browser-test';
 import { madeByFfmpeg, publishFilm } from '../support/films';
 import { signInWithPass } from '../support/rows';
-import { chooseOption, expectFramesToAdvance, pressControl, seekToShare, videoOf, videoState } from '../support/video';
+import {
+  chooseOption,
+  expectFramesToAdvance,
+  pressControl,
+  seekToShare,
+  videoOf,
+  videoState,
+} from '../support/video';
 import { savedProgress, watch } from '../support/watching';
 
 const expectVideo = (page) => expect.poll(() => videoState(page));
 const at = (second) => ({ currentTime: expect.closeTo(second, 0) });
 
-test('quality, speed, keys, double tap and the lock keep the place, and tracks are remembered', async ({ page, server }) => {
+test('quality, speed, keys, double tap and the lock keep the place, and tracks are remembered', async ({
+  page,
+  server,
+}) => {
   const path = await madeByFfmpeg(
     `-f lavfi -i testsrc2=size=640x360:rate=6 -f lavfi -i sine=sample_rate=8000 -map 0 -map 1 -map 1 -t 60
      -metadata:s:a:0 language=kor -metadata:s:a:1 language=eng -preset ultrafast -crf 35 -g 12 -pix_fmt yuv420p`,
@@ -23,7 +33,10 @@ test('quality, speed, keys, double tap and the lock keep the place, and tracks a
   await page.keyboard.press('Space');
   await expectVideo(page).toMatchObject({ paused: true });
   await seekToShare(page, 0.25);
-  for (const [from, height] of [['Auto', 360], ['360p', 240]]) {
+  for (const [from, height] of [
+    ['Auto', 360],
+    ['360p', 240],
+  ]) {
     await chooseOption(page, `Quality: ${from}`, `${height}p`);
     await expectVideo(page).toMatchObject({ ...at(15), videoHeight: height, paused: true });
   }
@@ -44,7 +57,9 @@ test('quality, speed, keys, double tap and the lock keep the place, and tracks a
   await page.getByRole('radiogroup', { name: 'Audio' }).getByRole('radio', { name: 'English' }).click();
   await page.getByRole('radiogroup', { name: 'Subtitles' }).getByRole('radio', { name: '한국어' }).click();
   const subtitle = () =>
-    videoOf(page).evaluate((video) => [...video.textTracks].find((track) => track.mode === 'showing')?.activeCues[0]?.text);
+    videoOf(page).evaluate(
+      (video) => [...video.textTracks].find((track) => track.mode === 'showing')?.activeCues[0]?.text,
+    );
   await expect.poll(subtitle).toBe('안녕하세요');
   await expectFramesToAdvance(page);
 
@@ -52,7 +67,10 @@ test('quality, speed, keys, double tap and the lock keep the place, and tracks a
   await expect.poll(subtitle).toBe('안녕하세요');
 });
 
-test('a series skips its intro, counts down to the next episode, and stops at "End of episode"', async ({ page, server }) => {
+test('a series skips its intro, counts down to the next episode, and stops at "End of episode"', async ({
+  page,
+  server,
+}) => {
   const { episodes } = await publishFilm(server, { kind: 'series', episodes: 2, seconds: 60 });
   await server.db.updateTable('episodes').set({ introStartSec: 0, introEndSec: 56 }).execute();
   await watch(page, await signInWithPass(server), episodes[0]);

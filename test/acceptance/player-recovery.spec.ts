@@ -20,10 +20,17 @@ test.describe('with a lease of three seconds', () => {
   });
 });
 
-test('a resume whose first segment fails saves nothing, and it and a lost connection both go on in place', async ({ page, context, server }) => {
+test('a resume whose first segment fails saves nothing, and it and a lost connection both go on in place', async ({
+  page,
+  context,
+  server,
+}) => {
   const [episode] = (await publishFilm(server, { seconds: 120 })).episodes;
   const viewer = await signInWithPass(server);
-  await viewer.call(libraryApi.saveProgress, { params: { episodeId: episode.id }, body: { positionSec: 20, ageMs: 0 } });
+  await viewer.call(libraryApi.saveProgress, {
+    params: { episodeId: episode.id },
+    body: { positionSec: 20, ageMs: 0 },
+  });
   const frames = await recordFrames(page);
   await page.route('**/*.m4s', (route) => route.fulfill({ status: 403 }));
   await openAs(page, viewer, `/watch/${episode.id}`);
@@ -45,7 +52,11 @@ test('a resume whose first segment fails saves nothing, and it and a lost connec
   expect(await expectFramesToAdvance(page)).toBeGreaterThan(89);
 });
 
-test('closing a player paused at 10:00 does not undo watching to 40:00 on another device', async ({ page, server, newDevice }) => {
+test('closing a player paused at 10:00 does not undo watching to 40:00 on another device', async ({
+  page,
+  server,
+  newDevice,
+}) => {
   const film = { seconds: 3000, size: '64x36', rate: 4, sound: false };
   const { title, viewer } = await startWatching(page, server, film);
   async function watchTo(device, minutes) {
@@ -66,10 +77,19 @@ test('closing a player paused at 10:00 does not undo watching to 40:00 on anothe
   expect(await watch(page, viewer, title.episodes[0])).toBeCloseTo(laterSec, -2);
 });
 
-test('a refusal leads to the Pass or Purchase screen, which is told the way back', async ({ page, server }) => {
+test('a refusal leads to the Pass or Purchase screen, which is told the way back', async ({
+  page,
+  server,
+}) => {
   const viewer = await server.signIn();
-  const [regular, newRelease] = [await insertTitle(server), await insertTitle(server, { isNewRelease: true, price: 10_000 })];
-  for (const [title, screen] of [[regular, '/pass'], [newRelease, `/buy/${newRelease.id}`]]) {
+  const [regular, newRelease] = [
+    await insertTitle(server),
+    await insertTitle(server, { isNewRelease: true, price: 10_000 }),
+  ];
+  for (const [title, screen] of [
+    [regular, '/pass'],
+    [newRelease, `/buy/${newRelease.id}`],
+  ]) {
     const path = `/watch/${title.episodes[0].id}`;
     await openAs(page, viewer, path);
     await expect(page).toHaveURL((url) => url.pathname === screen && url.searchParams.get('next') === path);

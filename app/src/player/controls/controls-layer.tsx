@@ -18,10 +18,7 @@ interface Props extends PlayerProps, Pick<ViewProps, 'style' | 'children'> {
 /** Holds controls over a `Video`. They fade while it plays, and come back on a tap, a key or a move of the mouse. */
 export function ControlsLayer({ player, onFullScreen, style, children }: Props): ReactNode {
   const { shown, show, hide, hold } = useAutoHide();
-  const stopped = usePlayerState(
-    player,
-    (state) => state.paused || !state.hasPicture || isTroubled(state),
-  );
+  const stopped = usePlayerState(player, (state) => state.paused || !state.hasPicture || isTroubled(state));
   useEffect(() => (stopped ? hold() : undefined), [hold, stopped]);
   useKeyboard(player, { onKey: show, onFullScreen });
 

@@ -64,7 +64,12 @@ export function PlayerControls(props: Props): ReactNode {
                 {Platform.OS === 'web' && shape === 'wide' && <MuteButton player={player} />}
                 <FullScreenButton fullScreen={fullScreen} />
               </Row>
-              <ActionBar player={player} wrap={shape === 'tall'} firstActions={firstActions} lastActions={lastActions} />
+              <ActionBar
+                player={player}
+                wrap={shape === 'tall'}
+                firstActions={firstActions}
+                lastActions={lastActions}
+              />
             </View>
           </View>
         </ControlsLayer>
