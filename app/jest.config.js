@@ -9,7 +9,7 @@ function project(platform) {
     roots: ['<rootDir>/src', '<rootDir>/../test/phone'],
     testMatch: ['**/*.test.tsx'],
     testEnvironment: '<rootDir>/../test/phone/support/environment.cjs',
-    setupFiles: ['<rootDir>/../test/phone/support/native-modules.ts'],
+    setupFilesAfterEnv: ['<rootDir>/../test/phone/support/native-modules.ts'],
     transform: { ...transform, '\\.mjs$': transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED})`],
     moduleNameMapper: { ...moduleNameMapper, '^@/(.*)': '<rootDir>/src/$1' },
