@@ -23,7 +23,7 @@ export const clips = {
   },
   pass_required: { en: 'Needs the pass to play', ko: '이용권이 있어야 볼 수 있어요' },
   purchase_required: { en: 'Buy the film to play it', ko: '영화를 구매해야 볼 수 있어요' },
-  not_found: { en: 'This title is no longer available', ko: '더 이상 제공되지 않는 작품이에요' },
+  not_found: { en: 'No longer available', ko: '제공이 끝난 작품이에요' },
   deleteMessage: { en: 'This clip will be deleted for good.', ko: '삭제한 클립은 되돌릴 수 없어요.' },
 } as const satisfies Phrases;
 

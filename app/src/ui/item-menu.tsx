@@ -1,40 +1,40 @@
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { z } from 'zod';
-import { Button } from './button';
+import { Button, IconButton } from './button';
 import { Confirm } from './confirm';
 import { FormField, useSchemaForm } from './form';
 import { ListRow } from './list-row';
 import { Failure } from './notice';
 import { FormSheet } from './unsaved-guard';
 
-interface Progress {
+interface Action<Request = unknown> {
   isPending: boolean;
   error: unknown;
+  mutate: (request: { params: { id: string } } & Request) => void;
 }
 
 interface Props {
-  name: string;
+  item: { id: string; name: string };
   nameSchema: z.ZodString;
   /** What deleting it loses. */
   deleteMessage: string;
-  renaming: Progress;
-  deleting: Progress;
-  onRename: (name: string) => void;
-  onDelete: () => void;
+  renaming: Action<{ body: { name: string } }>;
+  deleting: Action;
   onClose: () => void;
 }
 
 /** The sheet in which something in a list is renamed or deleted. */
-export function ItemMenu(props: Props): ReactNode {
-  const { name, nameSchema, deleteMessage, renaming, deleting, onRename, onDelete, onClose } = props;
+export function ItemMenu({ item, nameSchema, deleteMessage, renaming, deleting, onClose }: Props): ReactNode {
+  const { id, name } = item;
   const { t } = useTranslation();
   const [step, setStep] = useState<'choose' | 'rename' | 'delete'>('choose');
   const { control, handleSubmit, formState } = useSchemaForm(z.object({ name: nameSchema }), { name });
-  const save = (): void => void handleSubmit((valid) => onRename(valid.name))();
+  const save = (): void => void handleSubmit((body) => renaming.mutate({ params: { id }, body }))();
   return (
     <FormSheet title={name} unsaved={formState.isDirty} onClose={onClose}>
       {step === 'choose' && (
@@ -62,10 +62,22 @@ export function ItemMenu(props: Props): ReactNode {
           message={deleteMessage}
           confirmLabel={t('common.delete')}
           action={deleting}
-          onConfirm={onDelete}
+          onConfirm={() => deleting.mutate({ params: { id } })}
           onCancel={onClose}
         />
       )}
     </FormSheet>
+  );
+}
+
+export function ItemMenuButton({ name, onPress }: { name: string; onPress: () => void }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <IconButton
+      icon={EllipsisVertical}
+      color="muted"
+      label={t('common.options', { name })}
+      onPress={onPress}
+    />
   );
 }

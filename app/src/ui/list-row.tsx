@@ -51,18 +51,40 @@ export function ChoiceRow({ chosen, ...props }: Props & { chosen: boolean }): Re
   );
 }
 
+interface Toggling {
+  on: boolean;
+  onToggle: (on: boolean) => void;
+}
+
 /** The whole line is the switch. */
-export function SwitchRow({
-  on,
-  onToggle,
-  ...props
-}: Props & { on: boolean; onToggle: (on: boolean) => void }): ReactNode {
+export function SwitchRow({ on, onToggle, ...props }: Props & Toggling): ReactNode {
   return (
     <ListRow role="switch" aria-checked={on} onPress={() => onToggle(!on)} {...props}>
-      <View style={[styles.track, on && styles.trackOn]}>
-        <View style={[styles.knob, on && styles.knobOn]} />
-      </View>
+      <SwitchTrack on={on} />
     </ListRow>
+  );
+}
+
+/** A switch beside a line that has a tap of its own. Only a screen reader gets its label. */
+export function Switch({ label, on, onToggle }: Pick<Props, 'label'> & Toggling): ReactNode {
+  return (
+    <Touchable
+      role="switch"
+      aria-label={label}
+      aria-checked={on}
+      style={styles.row}
+      onPress={() => onToggle(!on)}
+    >
+      <SwitchTrack on={on} />
+    </Touchable>
+  );
+}
+
+function SwitchTrack({ on }: { on: boolean }): ReactNode {
+  return (
+    <View style={[styles.track, on && styles.trackOn]}>
+      <View style={[styles.knob, on && styles.knobOn]} />
+    </View>
   );
 }
 

@@ -7,18 +7,15 @@ import { ItemMenu } from '@/ui/item-menu';
 
 export function ClipMenu({ clip, onClose }: { clip: Clip; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
-  const params = { id: clip.id };
   const renaming = useAction(clipsApi.rename, onClose);
   const deleting = useAction(clipsApi.delete, onClose);
   return (
     <ItemMenu
-      name={clip.name}
+      item={clip}
       nameSchema={clipName}
       deleteMessage={t('clips.deleteMessage')}
       renaming={renaming}
       deleting={deleting}
-      onRename={(name) => renaming.mutate({ params, body: { name } })}
-      onDelete={() => deleting.mutate({ params })}
       onClose={onClose}
     />
   );

@@ -1,13 +1,12 @@
 import type { Clip } from '@movietv/domain/clips/api';
 import { router } from 'expo-router';
-import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { formatClock, joinFacts } from '@/strings/format';
-import { IconButton } from '@/ui/button';
 import { Icon } from '@/ui/icon';
+import { ItemMenuButton } from '@/ui/item-menu';
 import { MediaRow } from '@/ui/media-row';
 import { Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
@@ -32,14 +31,7 @@ export function ClipRow({ clip, onMenu }: { clip: Clip; onMenu: () => void }): R
       title={name}
       detail={joinFacts(clip.titleName, episode, formatClock(endSec - startSec))}
       onPress={open}
-      trailing={
-        <IconButton
-          icon={EllipsisVertical}
-          color="muted"
-          label={t('common.options', { name })}
-          onPress={onMenu}
-        />
-      }
+      trailing={<ItemMenuButton name={name} onPress={onMenu} />}
     >
       {access !== 'allowed' && (
         <Row gap="xs">

@@ -1,3 +1,4 @@
+import { videoFailures } from '@movietv/domain/media/errors';
 import type { Video } from '@movietv/domain/media/video';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
@@ -6,6 +7,10 @@ import { formatClock, formatDuration, joinFacts } from '@/strings/format';
 import { Status } from '@/ui/status';
 
 const COLORS = { queued: 'muted', encoding: 'accent', ready: 'good', failed: 'danger' } as const;
+
+/** The server was at fault, not the file. */
+export const isWorthRetrying = ({ failure }: Video): boolean =>
+  !!failure && videoFailures[failure.code] >= 500;
 
 export function EncodingStatus({ video: { status, progress } }: { video: Video }): ReactNode {
   const percent = Math.floor(progress * 100);

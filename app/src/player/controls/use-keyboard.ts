@@ -7,17 +7,17 @@ import { SKIP_SEC } from '../core/state';
 const VOLUME_STEP = 0.1;
 
 interface Handlers {
-  onKey: () => void;
+  onKey?: () => void;
   onFullScreen?: (() => void) | null;
 }
 
 /** In a browser: Space or K plays and pauses, ← → or J L skip, ↑ ↓ and M set the sound, and F fills the screen. */
-export function useKeyboard(player: Player, { onKey, onFullScreen }: Handlers): void {
+export function useKeyboard(player: Player, { onKey, onFullScreen }: Handlers = {}): void {
   const onKeyDown = useEffectEvent((event: KeyboardEvent) => {
     const target = event.target as Element;
     if (event.ctrlKey || event.metaKey || event.altKey || target.closest('input, textarea, [aria-modal]'))
       return;
-    onKey();
+    onKey?.();
     if (event.code === 'Space' && target.closest('button')) return;
     // By position, so that the letters work with a Korean layout too.
     const act = event.code === 'KeyF' ? onFullScreen : shortcuts(player)[event.code];

@@ -1,11 +1,10 @@
 import type { VideoSlot } from '@movietv/domain/catalog/episodes-api';
-import { videoFailures } from '@movietv/domain/media/errors';
 import { videosApi } from '@movietv/domain/media/videos-api';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAction } from '@/data/actions';
-import { describeVideo, EncodingStatus } from '@/panels/uploads/encoding';
+import { describeVideo, EncodingStatus, isWorthRetrying } from '@/panels/uploads/encoding';
 import { useUpload } from '@/panels/uploads/upload-queue';
 import { describeUpload, UploadStatus } from '@/panels/uploads/upload-status';
 import { pickFiles } from '@/platform/pick-files';
@@ -62,7 +61,7 @@ export function VideoRow({ title, slot, fact, replaceable, onPress, onFile, chil
   ) : (
     (replaceable || failure || !newest) && (
       <>
-        {failure && videoFailures[failure.code] >= 500 && (
+        {newest && isWorthRetrying(newest) && (
           <Button
             label={t('common.retry')}
             busy={retry.isPending}

@@ -5,12 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Transport } from '@/player/controls/transport';
+import { useKeyboard } from '@/player/controls/use-keyboard';
 import { useBackButton } from '@/player/use-back-button';
 import type { PlayerProps } from '@/player/use-player-state';
 import { IconButton } from '@/ui/button';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
-import { space } from '@/ui/tokens';
+import { space, TOUCH } from '@/ui/tokens';
 import { DiscardQuestion } from '@/ui/unsaved-guard';
 
 /** Lighter in the middle than under the usual controls, since marks are set by the picture. */
@@ -20,6 +21,8 @@ const SHADE = [
   'rgba(0, 0, 0, 0.55)',
   'rgba(0, 0, 0, 0.9)',
 ] as const;
+
+const TRANSPORT_HEIGHT = 48;
 
 interface Props extends PlayerProps {
   clock: string;
@@ -34,21 +37,25 @@ export function ClipOverlay({ player, clock, unsaved, children }: Props): ReactN
   const [asking, setAsking] = useState(false);
   const close = unsaved ? () => setAsking(true) : player.endDetour;
   useBackButton(close);
+  useKeyboard(player);
   return (
     <LinearGradient colors={SHADE} style={StyleSheet.absoluteFill}>
       <SafeAreaView style={styles.overlay}>
-        <Row style={styles.header}>
-          <IconButton icon={X} label={t('common.close')} onPress={close} />
-          <Text variant="heading" style={styles.title}>
-            {t('clips.new')}
-          </Text>
-          <Text role="timer" variant="caption" style={styles.clock}>
-            {clock}
-          </Text>
-        </Row>
-        <Column fill style={styles.picture} onTouchStart={() => Keyboard.dismiss()}>
+        <Column style={styles.upperHalf} onTouchStart={() => Keyboard.dismiss()}>
+          <Row style={styles.header}>
+            <IconButton icon={X} label={t('common.close')} onPress={close} />
+            <Text variant="heading" style={styles.title}>
+              {t('clips.new')}
+            </Text>
+            <Text role="timer" variant="caption" style={styles.clock}>
+              {clock}
+            </Text>
+          </Row>
+        </Column>
+        <Column style={styles.transport}>
           <Transport player={player} />
         </Column>
+        <Column fill />
         <Column gap="sm" style={styles.tools}>
           {children}
         </Column>
@@ -63,6 +70,7 @@ const styles = StyleSheet.create({
   header: { paddingRight: space.sm },
   title: { flex: 1 },
   clock: { fontVariant: ['tabular-nums'] },
-  picture: { overflow: 'hidden' },
+  upperHalf: { flexBasis: '50%', flexShrink: 1, minHeight: TOUCH + TRANSPORT_HEIGHT / 2 },
+  transport: { height: TRANSPORT_HEIGHT, marginTop: -TRANSPORT_HEIGHT / 2 },
   tools: { width: '100%', maxWidth: 960, alignSelf: 'center', padding: space.sm },
 });

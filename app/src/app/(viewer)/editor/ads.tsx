@@ -1,0 +1,1 @@
+export { AdsScreen as default } from '@/features/editor-ads/ads-screen';

@@ -1,0 +1,62 @@
+import { adsApi, type Ad } from '@movietv/domain/ads/api';
+import Megaphone from 'lucide-react-native/icons/megaphone';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { usePages } from '@/data/queries';
+import { EmptyState } from '@/ui/empty-state';
+import { MediaRowsSkeleton } from '@/ui/media-row';
+import { PagedList } from '@/ui/paged-list';
+import { Header, Screen } from '@/ui/screen';
+import { SearchField } from '@/ui/search-field';
+import { space } from '@/ui/tokens';
+import { useSettled } from '@/ui/use-settled';
+import { AdMenu } from './ad-menu';
+import { AdRow } from './ad-row';
+import { AdUploads } from './ad-uploads';
+
+/** Play counts and encodes move by themselves. */
+const REFRESH_MS = 2000;
+
+export function AdsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const [typed, setTyped] = useState('');
+  const [inMenu, setInMenu] = useState<Ad>();
+  const q = useSettled(typed);
+  const ads = usePages(adsApi.list, { query: { q } }, { refetchInterval: REFRESH_MS });
+  return (
+    <Screen>
+      <Header back={false} title={t('editor.ads')} />
+      <SearchField
+        label={t('ads.search')}
+        value={typed}
+        onChangeText={setTyped}
+        containerStyle={styles.search}
+      />
+      <PagedList
+        query={ads}
+        skeleton={<MediaRowsSkeleton />}
+        empty={
+          q ? (
+            <EmptyState icon={SearchX} title={t('ads.noneFound')} hint={t('ads.noneFoundHint')} />
+          ) : (
+            <ScrollView contentContainerStyle={styles.empty}>
+              <AdUploads />
+              <EmptyState icon={Megaphone} title={t('ads.none')} hint={t('ads.noneHint')} />
+            </ScrollView>
+          )
+        }
+        ListHeaderComponent={AdUploads}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <AdRow key={item.id} ad={item} onMenu={() => setInMenu(item)} />}
+      />
+      {inMenu && <AdMenu ad={inMenu} onClose={() => setInMenu(undefined)} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { marginHorizontal: space.lg, marginVertical: space.xs },
+  empty: { flexGrow: 1 },
+});
