@@ -1,16 +1,11 @@
 import { gzipSync } from 'node:zlib';
 import { drawArt } from '../../dev/demo/artwork';
 import { button, expect, openAs, test } from '../support/browser-test';
+import { chooseFiles, named } from '../support/editor-screens';
 import { guideOf, LIVE_ENV, startFeed } from '../support/live';
 import { expectFramesToAdvance } from '../support/video';
 
 test.use({ env: LIVE_ENV, viewport: { width: 1280, height: 800 } });
-
-async function chooseFile(page, control, name, buffer) {
-  const choosing = page.waitForEvent('filechooser');
-  await button(page, control).click();
-  await (await choosing).setFiles({ name, buffer, mimeType: 'application/octet-stream' });
-}
 
 test('an editor creates a channel, gives it a picture and a guide, previews it and deletes it', async ({
   page,
@@ -28,11 +23,11 @@ test('an editor creates a channel, gives it a picture and a guide, previews it a
   await expect(page.getByRole('status').filter({ hasText: 'Healthy' })).toContainText('90p · 180p');
 
   const picture = await drawArt({ scene: 'stage', palette: 'neon', seed: 'test' }, 320, 180);
-  await chooseFile(page, 'Choose a picture', 'stage.jpg', picture);
+  await chooseFiles(button(page, 'Choose a picture'), await named('stage.jpg', picture));
   await expect(button(page, 'Choose a picture').locator('img[src*="/images/"]')).toBeVisible();
 
   const guide = guideOf(server, { 'Sports One': ['Cup final'], 'STAGE24 HD': ['Countdown', 'Encore'] });
-  await chooseFile(page, 'Or drop an XMLTV file here', 'epg.xml.gz', gzipSync(guide));
+  await chooseFiles(button(page, 'Or drop an XMLTV file here'), await named('epg.xml.gz', gzipSync(guide)));
   await expect(page.getByRole('dialog').getByRole('button')).toHaveText(['', 'STAGE24 HD', 'Sports One']);
   await button(page, 'STAGE24 HD').click();
   await expect(page.getByText('Encore')).toBeVisible();

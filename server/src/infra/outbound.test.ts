@@ -1,5 +1,7 @@
+import { getEventListeners } from 'node:events';
+import { setImmediate } from 'node:timers/promises';
 import { gzipSync } from 'node:zlib';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { outcomeOf } from '../../../test/support/api-test';
 import { redirectTo, startMockFeed } from '../../../test/support/live-mock-feed';
 import { createOutbound } from './outbound';
@@ -50,4 +52,15 @@ test('names the status of a failure, and takes only http and https', async () =>
   for (const url of [import.meta.url, 'data:,hello', 'no address']) {
     expect(await outcomeOf(listed(url, limits))).toBe('address_unreachable');
   }
+});
+
+test('a finished download takes no notice of its deadline, and its connection serves the next', async () => {
+  const mock = await startMockFeed({
+    '/port': ({ socket }, response) => response.end(`${socket.remotePort}`),
+  });
+  const deadlines = vi.spyOn(AbortSignal, 'timeout');
+  const first = await listed(mock.url('/port'), limits);
+  expect(getEventListeners(deadlines.mock.results[0].value, 'abort')).toEqual([]);
+  await setImmediate();
+  expect((await listed(mock.url('/port'), limits)).body).toEqual(first.body);
 });

@@ -44,7 +44,8 @@ export function createOutbound({ PRIVATE_HOSTS }: Pick<Settings, 'PRIVATE_HOSTS'
   return async (url, { maxBytes, timeoutSec, headers }) => {
     try {
       const stream = client.stream(url, { headers, signal: AbortSignal.timeout(timeoutSec * 1000) });
-      const body = await readUpTo(stream, maxBytes);
+      // Left open, a finished stream would still throw at the deadline, with nobody to catch it.
+      const body = await readUpTo(stream, maxBytes).finally(() => stream.destroy());
       return { body, status: stream.response?.statusCode ?? 0, url: stream.response?.url ?? url };
     } catch (error) {
       throw explain(error);
