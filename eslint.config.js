@@ -12,7 +12,7 @@ export default defineConfig(
   { files: ['**/*.{js,cjs}'], languageOptions: { globals: globals.node } },
   { files: ['**/*.cjs', 'app/*.js'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   {
-    files: ['{domain,server,app}/src/**/*.{ts,tsx}', '{dev,bench}/**/*.ts'],
+    files: ['{domain,server,app}/src/**/*.{ts,tsx}', '{scripts,dev,bench}/**/*.ts'],
     ignores: ['**/*.test.{ts,tsx}'],
     extends: [ts.configs.recommendedTypeChecked],
     languageOptions: { parserOptions: { projectService: true } },

@@ -5,7 +5,7 @@ import pretty from 'pino-pretty';
 import { addDemoEditor } from './demo/accounts';
 import { loadDemo } from './demo/load-demo';
 import { devEnvironment, type DevOptions } from './environment';
-import { serveApp } from './expo';
+import { serveApp } from './serve-app';
 import { serveDevPage } from './page/dev-page';
 import { requireDatabase, requireFfmpeg, requireFreePort, SetupError } from './preflight';
 import { serverWithStandIns } from './stand-ins/server-with-stand-ins';

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { expo } from './expo';
+import { expo } from '../scripts/expo';
 
 const ROOT = join(import.meta.dirname, '..');
 const FOLDERS = ['app/src', 'app/public', 'domain/src'];

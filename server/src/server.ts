@@ -17,6 +17,7 @@ import { openBus } from './infra/bus';
 import type { Clock } from './infra/clock';
 import { openCore } from './infra/core';
 import { createHttp, type Http } from './infra/http/http';
+import { drain, serveProbes } from './infra/http/lifecycle';
 import { createLog } from './infra/log';
 import { startMonitoring } from './infra/monitoring';
 import { removeFiles } from './infra/storage/remove-files';
@@ -67,6 +68,7 @@ export async function createServer({ settings, clock, logTo, ...providers }: Ser
   const services: Services = { ...providers, ...core, settings, bus };
 
   const http = await createHttp(settings, log, (token) => findViewer(core, token));
+  serveProbes(http, core.db, bus);
   for (const feature of features) await feature.routes(http, services);
 
   let worker: Worker | undefined;
@@ -80,7 +82,7 @@ export async function createServer({ settings, clock, logTo, ...providers }: Ser
       worker = await startWorker(services, jobs);
     },
     async close() {
-      await Promise.all([http.close(), worker?.stop()]);
+      await Promise.all([drain(http, settings.DRAIN_SEC), worker?.stop()]);
       await Promise.all([bus.close(), core.db.destroy(), monitoring?.close()]);
     },
   };

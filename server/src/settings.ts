@@ -1,7 +1,15 @@
+import { join } from 'node:path';
 import { DEFAULT_COUNTRIES } from '@movietv/domain/auth/rules';
 import { z } from 'zod';
+import { SERVER_FOLDER } from './infra/server-folder';
 
 const count = z.coerce.number().int().positive();
+const port = count.max(65535);
+const oneOf = <const Word extends string>(...words: Word[]): z.ZodType<Word, string> =>
+  z
+    .string()
+    .toLowerCase()
+    .pipe(z.enum(words) as z.ZodType<Word, string>);
 const list = z.string().transform((text) => text.split(/[\s,;]+/).filter(Boolean));
 
 /** The settings that the operator's commands share with the server. */
@@ -14,22 +22,35 @@ export const coreSettings = z.object({
     .pipe(list)
     .default(DEFAULT_COUNTRIES)
     .describe('Countries whose mobiles may sign in; the first needs no country code'),
-  LOG_LEVEL: z
-    .enum(['debug', 'info', 'warn', 'error', 'silent'])
+  LOG_LEVEL: oneOf('debug', 'info', 'warn', 'error', 'silent')
     .default('info')
     .describe('The least that is logged'),
 });
 
 export const serverSettings = coreSettings.extend({
   HOST: z.string().default('127.0.0.1').describe('The address to listen on'),
-  PORT: z.coerce.number().int().min(0).max(65535).describe('The port to listen on'),
+  PORT: port.describe('The port to listen on'),
   PUBLIC_URL: z
     .url({ protocol: /^https?$/ })
     .transform((url) => new URL(url).origin)
     .describe('The address at which viewers and providers reach the server'),
   APP_ORIGINS: list.default([]).describe('Other origins that serve the web app'),
-  WEB_DIR: z.string().optional().describe('The folder of the web build to serve'),
-  SIGNING_SECRET: z.string().min(32).describe('Signs playback addresses and hashes sign-in codes'),
+  WEB_DIR: z.string().optional(),
+  TRUSTED_PROXIES: list
+    .default([])
+    .describe('Addresses or ranges whose X-Forwarded-For is believed, or `loopback`'),
+  DRAIN_SEC: count.default(25).describe('How long a stopping process waits for requests under way'),
+  SIGNING_SECRET: z
+    .string()
+    .refine(
+      (secret) => secret.length >= 32 && new Set(secret).size >= 10 && !/^(.+)\1+$/.test(secret),
+      'It needs 32 or more random characters, such as from `openssl rand -base64 32`',
+    )
+    .describe('Signs playback addresses and hashes sign-in codes'),
+  REQUESTS_PER_ACCOUNT: count.default(1200).describe('Requests a minute from one viewer, to each process'),
+  REQUESTS_PER_ADDRESS: count
+    .default(6000)
+    .describe('Requests a minute without a sign-in from one client address, to each process'),
   CODES_PER_NUMBER: count.default(10).describe('Texts a day to one number'),
   CODES_PER_ADDRESS: count.default(60).describe('Unverified texts an hour for one client address'),
   CODES_PER_DAY: count
@@ -46,6 +67,14 @@ export const serverSettings = coreSettings.extend({
   APP_SENTRY_DSN: z.url().optional().describe("Where the app's crashes and player errors are reported"),
 });
 
+export const productionSettings = serverSettings.extend({
+  PROVIDERS: z.string().describe('The path of the module that supplies SMS, payments and memberships'),
+  RUN: oneOf('api', 'worker', 'both').default('both').describe('`api`, `worker` or `both`'),
+  WEB_DIR: z.string().default(join(SERVER_FOLDER, 'dist/web')).describe('The folder of the web build'),
+  METRICS_PORT: port.optional().describe('The port on which Prometheus reads `/metrics`'),
+  METRICS_HOST: z.string().default('127.0.0.1').describe('The address on which it does'),
+});
+
 export type CoreSettings = z.output<typeof coreSettings>;
 export type Settings = z.output<typeof serverSettings>;
 
@@ -60,7 +89,9 @@ export function readSettings<Schema extends z.ZodObject>(
   if (result.success) return result.data;
   const problems = result.error.issues.map(({ path, message }) => {
     const name = String(path[0]);
-    return name in given ? `${name} is not usable. ${message}.` : `${name} must be set.`;
+    return name in given
+      ? `${name} is not usable. ${message}.`
+      : `${name} must be set. ${(schema.shape[name] as z.ZodType).description}.`;
   });
   throw new SettingsError(problems.join('\n'));
 }

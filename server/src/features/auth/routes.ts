@@ -1,5 +1,6 @@
 import { authApi } from '@movietv/domain/auth/api';
 import { RESEND_WAIT_SEC } from '@movietv/domain/auth/rules';
+import { clientAddress } from '../../infra/http/admission';
 import { serve } from '../../infra/http/serve';
 import type { Feature } from '../../services';
 import { forgetOldCodes, requirePhone } from './codes';
@@ -15,7 +16,7 @@ export const auth: Feature = {
 
     serve(http, authApi.sendCode, async ({ body, request }) => {
       const phone = requirePhone(body.phone, settings.SIGN_IN_COUNTRIES);
-      await sendCode(services, { phone, language: body.language, clientAddress: request.ip });
+      await sendCode(services, { phone, language: body.language, clientAddress: clientAddress(request) });
       return { resendAfterSec: RESEND_WAIT_SEC };
     });
 

@@ -4,7 +4,9 @@ import type { Endpoint } from '@movietv/domain/endpoint';
 import fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import type { Settings } from '../../settings';
+import { createAdmission, type Admit } from './admission';
 import { refuse } from './refusals';
+import { sendSecurityHeaders } from './security-headers';
 import type { Viewer } from './viewer';
 import { serveWebApp } from './web-app';
 
@@ -17,6 +19,7 @@ declare module 'fastify' {
     /** Every declared endpoint that is served. */
     endpoints: Endpoint[];
     findViewer: FindViewer;
+    admit: Admit;
   }
   interface FastifyRequest {
     viewer: Viewer | null;
@@ -35,6 +38,7 @@ export async function createHttp(
     // Fastify's own lines hold whole addresses, and those of playbacks are credentials.
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_JSON_BYTES,
+    trustProxy: settings.TRUSTED_PROXIES.length > 0 && settings.TRUSTED_PROXIES,
     frameworkErrors: refuse,
   });
   http.decorate('endpoints', []);
@@ -46,6 +50,8 @@ export async function createHttp(
   http.removeContentTypeParser('text/plain');
   http.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, bytes, done) => done(null, bytes));
 
+  http.decorate('admit', await createAdmission(http, settings));
+  sendSecurityHeaders(http, settings);
   if (settings.APP_ORIGINS.length > 0) {
     const methods = ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'];
     await http.register(cors, { origin: settings.APP_ORIGINS, methods, maxAge: 7200 });
@@ -61,8 +67,5 @@ export async function createHttp(
   await serveWebApp(http, settings.WEB_DIR);
 
   http.get('/openapi.json', { schema: { summary: 'This document', security: [] } }, () => http.swagger());
-  http.get('/health', { schema: { summary: 'Answers while the process runs', security: [] } }, () => ({
-    ok: true,
-  }));
   return http;
 }

@@ -2,7 +2,7 @@ import type { Endpoint, Result, Role, ValidInput } from '@movietv/domain/endpoin
 import { ApiError, errorBody, errorStatuses, type ErrorCode } from '@movietv/domain/errors';
 import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify';
 import { z } from 'zod';
-import { bearerToken, requireRole, type Viewer } from './viewer';
+import type { Viewer } from './viewer';
 
 type Call<E extends Endpoint> = ValidInput<E> & {
   viewer: E['role'] extends 'anyone' ? null : Viewer;
@@ -33,8 +33,11 @@ export function serve<E extends Endpoint>(
     bodyLimit: file?.maxBytes,
     async onRequest(request, reply) {
       reply.header('cache-control', 'no-store');
-      if (role === 'anyone') return;
-      request.viewer = requireRole(await http.findViewer(bearerToken(request.headers.authorization)), role);
+      await http.admit(request, role);
+    },
+    onResponse({ log }, { statusCode, elapsedTime }, done) {
+      log.info({ method, route: path, status: statusCode, ms: Math.round(elapsedTime) }, 'answered');
+      done();
     },
     async handler(request, reply) {
       const { params, query, body, viewer } = request;
@@ -58,7 +61,9 @@ function schemaOf({
   output,
   errors = [],
 }: Endpoint): FastifySchema {
-  const codes = [...new Set<ErrorCode>(['invalid_input', ...ROLE_ERRORS[role], ...errors])];
+  const codes = [
+    ...new Set<ErrorCode>(['invalid_input', 'too_many_requests', ...ROLE_ERRORS[role], ...errors]),
+  ];
   const listed = codes.map((code) => `${errorStatuses[code]} \`${code}\``).join(', ');
   return {
     summary,

@@ -3,14 +3,28 @@ import fastifyStatic from '@fastify/static';
 import { notFound } from '@movietv/domain/errors';
 import type { FastifyInstance } from 'fastify';
 
-const SERVER_PATHS = /^\/(api|auth|play|images)\//;
+const NOT_A_SCREEN = /^\/(api|auth|play|images|metrics)\b|^[^?]*\./;
+const NAMED_BY_CONTENT = /[0-9a-f]{32}[^/]*$/;
 
-/** Serves the web build, if there is one. The app routes in the browser, so any other page is index.html. */
+/** Serves the web build, if there is one. The app routes in the browser, so any screen is index.html. */
 export async function serveWebApp(http: FastifyInstance, folder: string | undefined): Promise<void> {
-  if (folder) await http.register(fastifyStatic, { root: resolve(folder), wildcard: false });
+  if (folder) {
+    await http.register(fastifyStatic, {
+      root: resolve(folder),
+      wildcard: false,
+      preCompressed: true,
+      cacheControl: false,
+      setHeaders(reply, path) {
+        reply.header(
+          'cache-control',
+          NAMED_BY_CONTENT.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache',
+        );
+      },
+    });
+  }
   http.setNotFoundHandler((request, reply) => {
     const wantsPage = request.method === 'GET' && request.headers.accept?.includes('text/html');
-    if (!folder || !wantsPage || SERVER_PATHS.test(request.url)) throw notFound();
+    if (!folder || !wantsPage || NOT_A_SCREEN.test(request.url)) throw notFound();
     return reply.sendFile('index.html');
   });
 }

@@ -3,7 +3,6 @@ import { MAX_VIDEO_BYTES, UPLOADS_PATH } from '@movietv/domain/media/rules';
 import { uploadId } from '@movietv/domain/media/video';
 import { Server } from '@tus/server';
 import type { Http } from '../../../infra/http/http';
-import { bearerToken, requireRole } from '../../../infra/http/viewer';
 import type { Services } from '../../../services';
 import { keepUpload } from './remove-unused-upload';
 import { uploadStore } from './upload-store';
@@ -35,9 +34,9 @@ export async function serveUploads(http: Http, services: Services): Promise<void
         method,
         url,
         schema: { summary, security: [{ session: ['editor'] }] },
-        async onRequest({ headers, params }) {
-          requireRole(await http.findViewer(bearerToken(headers.authorization)), 'editor');
-          if (!uploadId.optional().safeParse(params.id).success) throw notFound();
+        async onRequest(request) {
+          await http.admit(request, 'editor');
+          if (!uploadId.optional().safeParse(request.params.id).success) throw notFound();
         },
         handler: (request, reply) => tus.handle(request.raw, reply.hijack().raw),
       });

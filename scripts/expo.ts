@@ -8,18 +8,3 @@ export function expo(words: string[], { env, ...options }: Options = {}): Result
   const quiet = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
   return execa('expo', words, { cwd: APP_DIR, preferLocal: true, env: { ...quiet, ...env }, ...options });
 }
-
-/** Runs Expo's development server until `signal` aborts. */
-export async function serveApp(
-  { hostname, port }: URL,
-  serverUrl: string,
-  signal: AbortSignal,
-): Promise<void> {
-  await expo(['start', '--port', port, hostname === 'localhost' ? '--localhost' : '--lan'], {
-    env: { EXPO_PUBLIC_SERVER_URL: serverUrl, REACT_NATIVE_PACKAGER_HOSTNAME: hostname },
-    stdio: ['ignore', 'inherit', 'inherit'],
-    cancelSignal: signal,
-  }).catch((error: unknown) => {
-    if (!signal.aborted) throw error;
-  });
-}
