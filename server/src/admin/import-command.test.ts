@@ -11,23 +11,42 @@ function runImport({ services }, path) {
   return execa('npm', ['run', '-s', 'admin', '--', 'import', path, '--json'], options);
 }
 
-test.concurrent('a folder becomes a draft series in natural order, with its subtitles', async ({ server }) => {
-  const { MEDIA_DIR } = server.services.settings;
-  const folder = join(MEDIA_DIR, '항구의 불빛 100%');
-  await mkdir(folder);
-  for (const name of ['10화.mp4', '2화.mp4']) await copyFile(await sampleVideo(), join(folder, name));
-  await writeFile(join(folder, '2화.en.srt'), '1\n00:00:01,000 --> 00:00:02,000\nHello\n');
-  await writeFile(join(folder, 'notes.txt'), '');
+test.concurrent(
+  'a folder becomes a draft series in natural order, with its subtitles',
+  async ({ server }) => {
+    const { MEDIA_DIR } = server.services.settings;
+    const folder = join(MEDIA_DIR, '항구의 불빛 100%');
+    await mkdir(folder);
+    for (const name of ['10화.mp4', '2화.mp4']) await copyFile(await sampleVideo(), join(folder, name));
+    await writeFile(join(folder, '2화.en.srt'), '1\n00:00:01,000 --> 00:00:02,000\nHello\n');
+    await writeFile(join(folder, 'notes.txt'), '');
 
-  const { stdout, stderr, exitCode } = await runImport(server, folder);
-  expect({ exitCode, stderr }).toEqual({ exitCode: 0, stderr: expect.stringMatching(/notes\.txt.*10화\.mp4: 100%/s) });
-  const { titleId, episodeId, master } = JSON.parse(stdout);
-  const title = await server.db.selectFrom('titles').selectAll().where('id', '=', titleId).executeTakeFirst();
-  expect(title).toMatchObject({ name: '항구의 불빛 100%', kind: 'series', published: false, readyEpisodes: 2 });
-  const episodes = server.db.selectFrom('episodes').selectAll().where('titleId', '=', titleId).orderBy('number');
-  expect(await episodes.execute()).toMatchObject([{ id: episodeId, name: '2화' }, { name: '10화' }]);
-  expect(await readFile(join(MEDIA_DIR, master), 'utf8')).toContain('NAME="English"');
-});
+    const { stdout, stderr, exitCode } = await runImport(server, folder);
+    expect({ exitCode, stderr }).toEqual({
+      exitCode: 0,
+      stderr: expect.stringMatching(/notes\.txt.*10화\.mp4: 100%/s),
+    });
+    const { titleId, episodeId, master } = JSON.parse(stdout);
+    const title = await server.db
+      .selectFrom('titles')
+      .selectAll()
+      .where('id', '=', titleId)
+      .executeTakeFirst();
+    expect(title).toMatchObject({
+      name: '항구의 불빛 100%',
+      kind: 'series',
+      published: false,
+      readyEpisodes: 2,
+    });
+    const episodes = server.db
+      .selectFrom('episodes')
+      .selectAll()
+      .where('titleId', '=', titleId)
+      .orderBy('number');
+    expect(await episodes.execute()).toMatchObject([{ id: episodeId, name: '2화' }, { name: '10화' }]);
+    expect(await readFile(join(MEDIA_DIR, master), 'utf8')).toContain('NAME="English"');
+  },
+);
 
 test.concurrent('a file that is no video gets one sentence, and leaves no title', async ({ server }) => {
   const path = join(server.services.settings.MEDIA_DIR, 'notes.mp4');

@@ -13,12 +13,23 @@ test('the old video plays until a shorter one is ready, and then marks, moments 
   const { db, services } = server;
   const [{ id, titleId, videoKey: oldKey }] = (await publishFilm(server, { seconds: 12 })).episodes;
   const episode = () => db.selectFrom('episodes').selectAll().executeTakeFirst();
-  const moment = (episodeId, startSec, endSec) => ({ titleId, episodeId, artistName: 'Mina', startSec, endSec });
+  const moment = (episodeId, startSec, endSec) => ({
+    titleId,
+    episodeId,
+    artistName: 'Mina',
+    startSec,
+    endSec,
+  });
   await db.updateTable('episodes').set({ introStartSec: 0, introEndSec: 2, creditsStartSec: 10 }).execute();
-  await db.insertInto('artistMoments').values([moment(id, 1, 3), moment(null, 4, 9), moment(id, 6, 12)]).execute();
+  await db
+    .insertInto('artistMoments')
+    .values([moment(id, 1, 3), moment(null, 4, 9), moment(id, 6, 12)])
+    .execute();
   await addSubtitleTracks(services, oldKey, [subtitles('ko', 'Old Korean'), subtitles('en', 'Old English')]);
 
-  const newKey = await replaceEpisodeVideo(services, id, { source: { path: await sampleVideo({ seconds: 6 }) } });
+  const newKey = await replaceEpisodeVideo(services, id, {
+    source: { path: await sampleVideo({ seconds: 6 }) },
+  });
   await addSubtitleTracks(services, newKey, [subtitles('en', 'New English')]);
   await server.runJob(swapEpisodeVideo, { episodeId: id });
   expect(await episode()).toMatchObject({ videoKey: oldKey, pendingVideoKey: newKey, durationSec: 12 });
@@ -26,19 +37,28 @@ test('the old video plays until a shorter one is ready, and then marks, moments 
   await server.startSibling({ worker: true });
   await expect.poll(episode, { timeout: 50_000 }).toMatchObject({ videoKey: newKey, pendingVideoKey: null });
   expect(await episode()).toMatchObject({ durationSec: 6, introEndSec: 2, creditsStartSec: null });
-  expect(await db.selectFrom('artistMoments').select(['startSec', 'endSec']).orderBy('startSec').execute()).toEqual([
+  expect(
+    await db.selectFrom('artistMoments').select(['startSec', 'endSec']).orderBy('startSec').execute(),
+  ).toEqual([
     { startSec: 1, endSec: 3 },
     { startSec: 4, endSec: 6 },
   ]);
-  expect((await requireVideo(db, newKey)).subtitleTracks).toMatchObject([{ name: 'New English' }, { name: 'Old Korean' }]);
+  expect((await requireVideo(db, newKey)).subtitleTracks).toMatchObject([
+    { name: 'New English' },
+    { name: 'Old Korean' },
+  ]);
   expect((await requireVideo(db, oldKey)).retiredAt).not.toBeNull();
 });
 
-test('episodes added at once get a number each, and a second replacement retires the first', async ({ server }) => {
+test('episodes added at once get a number each, and a second replacement retires the first', async ({
+  server,
+}) => {
   const { db, services } = server;
   const { id: titleId } = await insertTitle(server, { kind: 'series' });
   const source = { path: await sampleVideo() };
-  const [added] = await Promise.all(['A', 'B', 'C'].map((name) => addEpisode(services, { titleId, name, source })));
+  const [added] = await Promise.all(
+    ['A', 'B', 'C'].map((name) => addEpisode(services, { titleId, name, source })),
+  );
   const episodes = await db.selectFrom('episodes').select('number').orderBy('number').execute();
   expect(episodes.map(({ number }) => number)).toEqual([1, 2, 3, 4]);
 

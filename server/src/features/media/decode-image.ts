@@ -1,6 +1,7 @@
 import { ApiError } from '@movietv/domain/errors';
 import { MAX_IMAGE_MEGAPIXELS } from '@movietv/domain/media/rules';
 import sharp, { type Sharp } from 'sharp';
+import { decodeHeic } from './decode-heic';
 
 const FORMATS = ['jpeg', 'png', 'webp', 'heif', 'gif', 'tiff'];
 const MAX_HEIGHT_TO_WIDTH = 4;
@@ -22,17 +23,14 @@ export async function decodeImage(bytes: Buffer, width: number): Promise<Sharp> 
 }
 
 async function open(bytes: Buffer): Promise<Sharp> {
-  const { format, compression, width, height } = await sharp(bytes, { limitInputPixels: false }).metadata();
+  const { format, compression, icc, width, height } = await sharp(bytes, {
+    limitInputPixels: false,
+  }).metadata();
   if (!FORMATS.includes(format)) throw new ApiError('image_unreadable');
   if (width * height > MAX_IMAGE_MEGAPIXELS * 1e6) {
     throw new ApiError('image_too_many_pixels', { width, height, megapixels: MAX_IMAGE_MEGAPIXELS });
   }
-  return compression === 'hevc' ? openHeic(bytes) : sharp(bytes, { autoOrient: true, failOn: 'error' });
-}
-
-/** sharp reads a HEIC's header, but has no HEVC decoder. */
-async function openHeic(buffer: Buffer): Promise<Sharp> {
-  const { default: decode } = await import('heic-decode');
-  const { data, width, height } = await decode({ buffer });
-  return sharp(data, { raw: { width, height, channels: 4 } });
+  return compression === 'hevc'
+    ? decodeHeic(bytes, icc)
+    : sharp(bytes, { autoOrient: true, failOn: 'error' });
 }

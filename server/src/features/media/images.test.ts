@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { crc32 } from 'node:zlib';
 import { imagePlaceholder, imageUrl, sizedImageUrl } from '@movietv/domain/media/image-address';
 import sharp from 'sharp';
@@ -16,7 +17,9 @@ async function served(server, bytes, width = 1280) {
 }
 
 test('a photo comes out upright and without EXIF, at an address that caches keep', async ({ server }) => {
-  const photo = red(900, 600).withMetadata({ orientation: 6 }).withExifMerge({ IFD0: { Make: 'Camera' } });
+  const photo = red(900, 600)
+    .withMetadata({ orientation: 6 })
+    .withExifMerge({ IFD0: { Make: 'Camera' } });
   const { url, headers, image } = await served(server, await photo.jpeg().toBuffer(), 300);
   const { format, width, height, exif } = await image.metadata();
   expect({ format, width, height, exif }).toEqual({ format: 'webp', width: 320, height: 480 });
@@ -25,14 +28,15 @@ test('a photo comes out upright and without EXIF, at an address that caches keep
 });
 
 test.for([
-  ['CMYK', (image) => image.withIccProfile('cmyk').toColourspace('cmyk').jpeg()],
-  ['Display P3', (image) => image.withIccProfile('p3').webp({ lossless: true })],
-  ['16-bit', (image) => image.toColourspace('rgb16').png()],
-])('a %s image keeps its colour in sRGB, and is not enlarged', async ([, save], { server }) => {
-  const { image } = await served(server, await save(red(40, 30)).toBuffer());
+  ['CMYK', () => red(64, 64).withIccProfile('cmyk').toColourspace('cmyk').jpeg().toBuffer()],
+  ['Display P3', () => red(64, 64).withIccProfile('p3').webp({ lossless: true }).toBuffer()],
+  ['Display P3 HEIC', () => readFile('test/fixtures/red-in-display-p3.heic')],
+  ['16-bit', () => red(64, 64).toColourspace('rgb16').png().toBuffer()],
+])('a %s image keeps its colour in sRGB, and is not enlarged', async ([, bytes], { server }) => {
+  const { image } = await served(server, await bytes());
   const { data, info } = await image.raw().toBuffer({ resolveWithObject: true });
   expect([...data.subarray(0, 3)]).toEqual([220, 30, 40].map((value) => expect.closeTo(value, -1.4)));
-  expect(info.width).toBe(40);
+  expect(info.width).toBe(64);
 });
 
 test('transparency is kept, also in a grey image', async ({ server }) => {

@@ -12,22 +12,29 @@ test.concurrent.for([
   ['srt', 'mkv'],
   ['ass', 'mkv'],
   ['mov_text', 'mp4'],
-])('%s subtitles and two sound tracks inside an %s become renditions', async ([codec, extension], { server }) => {
-  const srt = Buffer.from('1\n00:00:01,000 --> 00:00:02,000\n안녕\n').toString('base64');
-  const path = await madeByFfmpeg(
-    `-f lavfi -i testsrc2=160x90:d=3 -f lavfi -i sine=d=3 -f srt -i data:text/plain;base64,${srt}
+])(
+  '%s subtitles and two sound tracks inside an %s become renditions',
+  async ([codec, extension], { server }) => {
+    const srt = Buffer.from('1\n00:00:01,000 --> 00:00:02,000\n안녕\n').toString('base64');
+    const path = await madeByFfmpeg(
+      `-f lavfi -i testsrc2=160x90:d=3 -f lavfi -i sine=d=3 -f srt -i data:text/plain;base64,${srt}
      -map 0 -map 1 -map 1 -map 2 -c:a alac -c:s ${codec} -metadata:s:s language=kor
      -metadata:s:a:0 language=ger -metadata:s:a:1 language=kor -disposition:a:0 0 -disposition:a:1 default`,
-    extension,
-  );
-  const video = await ingest(server, path);
-  expect(video.audioTracks).toMatchObject([
-    { name: '한국어', language: 'ko' },
-    { name: 'Deutsch', language: 'de' },
-  ]);
-  expect(video.subtitleTracks).toMatchObject([{ name: '한국어', language: 'ko', cueCount: 1, embedded: true }]);
-  expect(await video.text(`subtitles-${video.subtitleTracks[0].id}.vtt`)).toContain('00:00:01.000 --> 00:00:02.000\n안녕\n');
-});
+      extension,
+    );
+    const video = await ingest(server, path);
+    expect(video.audioTracks).toMatchObject([
+      { name: '한국어', language: 'ko' },
+      { name: 'Deutsch', language: 'de' },
+    ]);
+    expect(video.subtitleTracks).toMatchObject([
+      { name: '한국어', language: 'ko', cueCount: 1, embedded: true },
+    ]);
+    expect(await video.text(`subtitles-${video.subtitleTracks[0].id}.vtt`)).toContain(
+      '00:00:01.000 --> 00:00:02.000\n안녕\n',
+    );
+  },
+);
 
 test('subtitles can be added before and after encoding, and removed', async ({ server }) => {
   const { services, db } = server;

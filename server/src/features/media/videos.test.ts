@@ -15,7 +15,8 @@ import { masterPlaylist } from './hls/master-playlist';
 import { removeRetiredVideos, retireVideo } from './retire-video';
 import { encodeNow, queueVideo, retryVideo } from './videos';
 
-const queue = async (server, path = sampleVideo()) => queueVideo(server.services, { source: { path: await path } });
+const queue = async (server, path = sampleVideo()) =>
+  queueVideo(server.services, { source: { path: await path } });
 
 /** The server's services, with something happening just before one file is stored. */
 function beforeStoring({ services }, file, event) {
@@ -27,10 +28,14 @@ function beforeStoring({ services }, file, event) {
 }
 
 test('a video can be previewed at 360p before the rest of its ladder is done', async ({ server }) => {
-  const key = await queue(server, madeByFfmpeg('-f lavfi -i testsrc2=854x480:r=5:d=5 -f lavfi -i sine=d=5', 'avi'));
+  const key = await queue(
+    server,
+    madeByFfmpeg('-f lavfi -i testsrc2=854x480:r=5:d=5 -f lavfi -i sine=d=5 -c:a pcm_u8', 'avi'),
+  );
   const stored = packageOf(server, key);
   let early;
-  const look = async () => (early = [toVideo(await requireVideo(server.db, key)), await stored.text('master.m3u8')]);
+  const look = async () =>
+    (early = [toVideo(await requireVideo(server.db, key)), await stored.text('master.m3u8')]);
   const video = await encodeNow(beforeStoring(server, '480p-init.mp4', look), key);
 
   const listed = (master) => master.match(/\w+(?=\.m3u8)/g);
@@ -68,7 +73,11 @@ test('a full disk is named, leaves no scratch files, and can be retried', async 
 test('a worker that is stopped hands its video back', async ({ server }) => {
   const key = await queue(server);
   const stopping = new AbortController();
-  await encodeVideo.run(beforeStoring(server, '180p.m3u8', () => stopping.abort()), { key }, stopping.signal);
+  await encodeVideo.run(
+    beforeStoring(server, '180p.m3u8', () => stopping.abort()),
+    { key },
+    stopping.signal,
+  );
   expect(await requireVideo(server.db, key)).toMatchObject({ status: 'queued', failure: null });
 });
 
@@ -80,7 +89,9 @@ test('the encode of a worker that was killed runs again', async () => {
     update graphile_worker._private_jobs set locked_by = 'killed', locked_at = now() - interval '30 s'
   `.execute(server.db);
   await server.startSibling({ worker: true });
-  await expect.poll(() => requireVideo(server.db, key), { timeout: 50_000 }).toMatchObject({ status: 'ready' });
+  await expect
+    .poll(() => requireVideo(server.db, key), { timeout: 50_000 })
+    .toMatchObject({ status: 'ready' });
 });
 
 test('two processes never encode the same video', async ({ server }) => {
@@ -94,7 +105,10 @@ test('retiring stops an encode, and a day later nothing of either video is left'
   const whole = await ingest(server, await sampleVideo());
   await retireVideo(server.services, whole.key);
   const key = await queue(server);
-  const stopped = await encodeNow(beforeStoring(server, '180p.m3u8', () => retireVideo(server.services, key)), key);
+  const stopped = await encodeNow(
+    beforeStoring(server, '180p.m3u8', () => retireVideo(server.services, key)),
+    key,
+  );
   expect(stopped.rungs).toEqual([]);
 
   await server.runJob(removeRetiredVideos);

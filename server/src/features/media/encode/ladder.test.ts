@@ -9,7 +9,9 @@ test.for([
   [640, 480, '640x480 480x360 320x240'],
   [320, 180, '320x180'],
 ])('%i by %i gives %s', ([width, height, sizes]) => {
-  expect(ladderFor({ width, height }).map((rung) => `${rung.width}x${rung.height}`)).toEqual(sizes.split(' '));
+  expect(ladderFor({ width, height }).map((rung) => `${rung.width}x${rung.height}`)).toEqual(
+    sizes.split(' '),
+  );
 });
 
 test('every rung has even sides, the source’s shape and a name of its own, and none is enlarged', () => {

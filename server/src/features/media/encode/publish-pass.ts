@@ -39,7 +39,7 @@ export async function publishPass(
     return saveRenditions(transaction, core.storage, {
       ...video,
       ...(audioTracks.length > 0 && { audioTracks }),
-      durationSec: Math.max(1, Math.round(source.seconds)),
+      durationSec: Math.round(source.seconds),
       rungs: [...others, ...rungs].sort((a, b) => a.quality - b.quality),
     });
   });

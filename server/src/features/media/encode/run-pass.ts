@@ -3,16 +3,13 @@ import { ffmpeg, flags, type RunOptions } from '../ffmpeg';
 import { audioName, headerFile, playlistFile, rungName } from '../hls/files';
 import { inputArgs } from '../source/input';
 import type { Source } from '../source/inspect';
-import { cutsOfCopy, REGULAR_CUTS, SEGMENT_SEC } from './cuts';
-import { rateLimit } from './ladder';
+import { cutsOf, SEGMENT_SEC, soundSegmentSec } from './cuts';
 import { pictureGraph } from './picture-filters';
 import type { Pass } from './plan';
+import { x264 } from './x264';
 
 const AT_EVERY_KEYFRAME = 0.001;
 const H264_SEI = 6;
-
-const X264_TUNING =
-  'keyint=infinite:scenecut=0:aq-mode=2:rc-lookahead=30:partitions=i8x8,i4x4:me=dia:b-adapt=0';
 
 /** Writes a pass's renditions into the working folder, and tells what share of it is done. */
 export async function runPass(
@@ -35,19 +32,8 @@ export async function runPass(
 
 function encoded(source: Source, pass: Pass): string[] {
   const outputs = pass.rungs.flatMap((rung) => [
-    ...flags({
-      map: `[${rungName(rung)}]`,
-      t: source.seconds.toFixed(3),
-      fps_mode: 'cfr',
-      c: 'libx264',
-      preset: 'veryfast',
-      crf: 24,
-      maxrate: rateLimit(rung, source.frameRate),
-      bufsize: 2 * rateLimit(rung, source.frameRate),
-      'x264-params': X264_TUNING,
-      force_key_frames: pass.method === 'match' ? cutsOfCopy(source) : REGULAR_CUTS,
-      'forced-idr': 1,
-    }),
+    ...flags({ map: `[${rungName(rung)}]`, t: source.seconds.toFixed(3), fps_mode: 'cfr' }),
+    ...x264(rung, source.frameRate, cutsOf(source, pass)),
     ...rendition(rungName(rung), AT_EVERY_KEYFRAME),
   ]);
   return ['-filter_complex', pictureGraph(source, pass), ...outputs];
@@ -76,7 +62,7 @@ function stereo({ seconds }: Source, sound: Source['sounds'][number], name: stri
   return [
     ...flags({ map: `0:${sound.index}`, t: seconds.toFixed(3), af: filters.join(',') }),
     ...flags({ c: 'aac', aac_coder: 'fast', 'b:a': '128k' }),
-    ...rendition(name, SEGMENT_SEC),
+    ...rendition(name, soundSegmentSec(seconds)),
   ];
 }
 

@@ -7,6 +7,9 @@ import { isTruncated } from './truncation';
 /** Sound may outlast the picture by this much before the last frame is held for it. */
 const SOUND_OVERHANG_SEC = 0.5;
 
+/** Playlists and rows count in whole seconds. */
+const MIN_SEC = 1;
+
 export interface Size {
   width: number;
   height: number;
@@ -54,7 +57,7 @@ export async function inspect(path: string, signal: AbortSignal): Promise<Source
   return {
     path,
     container: format.format_name,
-    seconds: end > picture.end + SOUND_OVERHANG_SEC ? end : picture.end,
+    seconds: Math.max(MIN_SEC, end > picture.end + SOUND_OVERHANG_SEC ? end : picture.end),
     frameRate: steadyFrameRate(picture, picture.frameTimes),
     size: shownSize(picture),
     picture,

@@ -26,14 +26,18 @@ test('an upload that is cut halfway resumes, becomes one video, and leaves no fi
   const editor = await server.signIn({ role: 'editor' });
   const film = await readFile(await sampleVideo());
   const half = Math.floor(film.length / 2);
-  const name = { 'upload-metadata': `filename ${Buffer.from('항구 1화.mp4'.normalize('NFD')).toString('base64')}` };
+  const name = {
+    'upload-metadata': `filename ${Buffer.from('항구 1화.mp4'.normalize('NFD')).toString('base64')}`,
+  };
   const path = (await start(server, editor, film.length, name)).headers.get('location');
   const source = { uploadId: uploadIdOf(path) };
 
   const headers = { ...tusHeaders(editor), ...BYTES, 'upload-offset': 0, 'content-length': film.length };
   const connection = request(server.origin + path, { method: 'PATCH', headers }).on('error', () => {});
   connection.write(film.subarray(0, half));
-  await expect.poll(() => findUpload(server.services.settings, source.uploadId), PATIENCE).toMatchObject({ offset: half });
+  await expect
+    .poll(() => findUpload(server.services.settings, source.uploadId), PATIENCE)
+    .toMatchObject({ offset: half });
   connection.destroy();
   expect(await outcomeOf(queueVideo(server.services, { source }))).toBe('upload_incomplete');
 
@@ -44,7 +48,11 @@ test('an upload that is cut halfway resumes, becomes one video, and leaves no fi
   expect(await outcomeOf(queueVideo(server.services, { source }))).toBe('upload_incomplete');
 
   await expect.poll(() => filesLeft(server), PATIENCE).toEqual([]);
-  expect(await requireVideo(server.db, key)).toMatchObject({ status: 'ready', fileName: '항구 1화.mp4', durationSec: 6 });
+  expect(await requireVideo(server.db, key)).toMatchObject({
+    status: 'ready',
+    fileName: '항구 1화.mp4',
+    durationSec: 6,
+  });
 });
 
 test('only an editor may upload, whatever else is wrong with the request', async ({ server }) => {
@@ -65,8 +73,14 @@ test('a file over the limit is refused before any of it is sent', async ({ serve
 test('an app on another origin may upload, and read where its upload stands', async () => {
   const origin = 'http://localhost:8081';
   const server = await ownServer({ env: { APP_ORIGINS: origin } });
-  const asked = { 'access-control-request-method': 'PATCH', 'access-control-request-headers': 'upload-offset' };
-  const preflight = await fetch(`${server.origin}${UPLOADS_PATH}/id`, { method: 'OPTIONS', headers: { origin, ...asked } });
+  const asked = {
+    'access-control-request-method': 'PATCH',
+    'access-control-request-headers': 'upload-offset',
+  };
+  const preflight = await fetch(`${server.origin}${UPLOADS_PATH}/id`, {
+    method: 'OPTIONS',
+    headers: { origin, ...asked },
+  });
   expect(preflight.headers.get('access-control-allow-headers')).toBe('upload-offset');
 
   const { headers } = await start(server, await server.signIn({ role: 'editor' }), 10, { origin });
