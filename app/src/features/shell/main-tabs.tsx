@@ -63,6 +63,12 @@ export function MainTabs(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  topBar: { paddingLeft: 176 },
-  logo: { flex: 1, justifyContent: 'center', paddingLeft: 2 * space.xl, backgroundColor: colors.ground },
+  topBar: { paddingHorizontal: 176 },
+  logo: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    paddingBottom: (BAR_HEIGHT - typeScale.title.lineHeight) / 2,
+    paddingLeft: 2 * space.xl,
+    backgroundColor: colors.ground,
+  },
 });
