@@ -28,5 +28,7 @@ test('an editor publishes a movie with one episode, and a viewer finds it in its
 
   const viewer = await newDevice();
   await openAs(viewer, await server.signIn());
-  await expect(viewer.getByRole('region', { name: 'New films' }).getByLabel('Night Ferry')).toBeVisible();
+  await expect(
+    viewer.getByRole('region', { name: 'New films' }).getByRole('button', { name: 'Night Ferry' }),
+  ).toBeVisible();
 });

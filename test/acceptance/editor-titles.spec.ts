@@ -1,6 +1,7 @@
 import { titlesApi } from '@movietv/domain/catalog/titles-api';
 import { button, expect, openAs, test } from '../support/browser-test';
-import { field } from '../support/editor-screens';
+import { chooseFiles, field, named, videoRow } from '../support/editor-screens';
+import { madeByFfmpeg, sampleVideo } from '../support/films';
 import { insertPurchase, insertTitle } from '../support/rows';
 
 test.use({ viewport: { width: 1280, height: 800 } });
@@ -79,4 +80,24 @@ test("two editors lose none of each other's changes, and a bought title is only 
   await page.getByRole('link', { name: 'Titles' }).click();
   await button(page, 'Discard').click();
   await expect(page.getByRole('button', { name: '항구의 불빛' })).toContainText('Withdrawn');
+});
+
+test('a title takes a trailer and stills, and names the file that is no picture', async ({
+  page,
+  server,
+}) => {
+  const { id } = await insertTitle(server);
+  const path = await madeByFfmpeg('-f lavfi -i testsrc2=size=320x180 -frames:v 1', 'png');
+  await openAs(page, await server.signIn({ role: 'editor' }), `/editor/titles/${id}`);
+
+  await chooseFiles(button(page, 'Drop a trailer here'), await sampleVideo({ seconds: 2 }));
+  await chooseFiles(button(page, 'Add stills'), [
+    await named('list.jpg', 'Eggs'),
+    await named('pier.png', { path }),
+  ]);
+  await expect(page.getByText('list.jpg · This file is damaged or is not an image')).toBeVisible();
+  await button(page, 'Delete still 1').click();
+  await button(page, 'Delete').click();
+  await expect(button(page, 'Delete still 1')).toBeHidden();
+  await expect(videoRow(page, 'Trailer')).toContainText('Ready', { timeout: 60_000 });
 });

@@ -21,6 +21,7 @@ export const catalog = {
 
   visible: { en: 'Published', ko: '공개 중' },
   draft: { en: 'Draft', ko: '비공개' },
+  unsaved: { en: 'Not saved', ko: '저장 전' },
   withdrawn: { en: 'Withdrawn', ko: '제공 종료' },
   notVisible: { en: 'Not visible yet', ko: '공개 대기' },
   hidden_empty: {
@@ -93,8 +94,8 @@ export const catalog = {
     ko: '영상도 아니고 영상과 이름이 같은 자막도 아니어서 제외했어요: {{names}}',
   },
   repeats: {
-    en: 'Already in this title, so not uploaded again: {{names}}. To change a video, open it and choose Replace.',
-    ko: '이미 있는 영상이라 다시 올리지 않아요: {{names}}. 바꾸려면 해당 영상을 열고 교체를 눌러 주세요.',
+    en: 'Already in this title, so not uploaded again: {{names}}. To change a video, open it and choose Replace. To add a different one, rename its file.',
+    ko: '이미 있는 영상이라 다시 올리지 않아요: {{names}}. 바꾸려면 해당 영상을 열고 교체를 눌러 주세요. 다른 영상이라면 파일 이름을 바꿔 주세요.',
   },
   uploadVideos_one: { en: 'Upload {{count}} video', ko: '영상 {{count}}개 올리기' },
   uploadVideos_other: { en: 'Upload {{count}} videos', ko: '영상 {{count}}개 올리기' },

@@ -10,7 +10,7 @@ const SYSTEM_FILE = /^(\.|thumbs\.db$|desktop\.ini$)/i;
 /** The last tag of `film.ko`, `film_kor` or `film.en.forced`. */
 const LAST_TAG = /^(.+)[._-]([a-z가-힣]{2,10})$/;
 
-interface Named {
+export interface Named {
   name: string;
 }
 

@@ -1,6 +1,4 @@
-import { useIsFocused } from 'expo-router';
-import { useEffect, useEffectEvent } from 'react';
-import { Platform } from 'react-native';
+import { useKeyDown } from '@/ui/use-key-down';
 import type { Player } from '../core/player';
 import { SKIP_SEC } from '../core/state';
 
@@ -13,26 +11,13 @@ interface Handlers {
 
 /** In a browser: Space or K plays and pauses, ← → or J L skip, ↑ ↓ and M set the sound, and F fills the screen. */
 export function useKeyboard(player: Player, { onKey, onFullScreen }: Handlers = {}): void {
-  const onKeyDown = useEffectEvent((event: KeyboardEvent) => {
-    const target = event.target as Element;
-    if (event.ctrlKey || event.metaKey || event.altKey || target.closest('input, textarea, [aria-modal]'))
-      return;
+  useKeyDown((event) => {
     onKey?.();
-    if (event.code === 'Space' && target.closest('button')) return;
-    // By position, so that the letters work with a Korean layout too.
     const act = event.code === 'KeyF' ? onFullScreen : shortcuts(player)[event.code];
     if (!act) return;
     event.preventDefault();
     act();
   });
-
-  const listening = useIsFocused() && Platform.OS === 'web';
-  useEffect(() => {
-    if (!listening) return;
-    const listener = (event: KeyboardEvent): void => onKeyDown(event);
-    document.addEventListener('keydown', listener);
-    return () => document.removeEventListener('keydown', listener);
-  }, [listening]);
 }
 
 function shortcuts(player: Player): Record<string, () => void> {

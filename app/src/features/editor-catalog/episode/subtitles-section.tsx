@@ -7,7 +7,7 @@ import { joinFacts } from '@/strings/format';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { DeleteButton } from '../delete-button';
-import { ReviewedDropZone } from '../episodes/reviewed-drop-zone';
+import { ReviewedDropZone } from '../drop/reviewed-drop-zone';
 import { Section } from '../section';
 import { readSubtitles } from '../videos/subtitle-preview';
 

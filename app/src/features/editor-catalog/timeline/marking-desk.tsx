@@ -6,6 +6,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { call } from '@/data/call';
 import { usePlayback } from '@/panels/playback/use-playback';
 import { usePlayerState } from '@/player/use-player-state';
+import { WIDESCREEN } from '@/ui/artwork';
 import { space } from '@/ui/tokens';
 import { lanesOf } from './lanes';
 import { MarkingPanel } from './marking-panel';
@@ -13,6 +14,9 @@ import { MarksList } from './marks-list';
 import { Preview } from './preview';
 import { Timeline } from './timeline';
 import { useMarking } from './use-marking';
+
+/** What the header, the player's buttons and the sections take of a phone held sideways. */
+const BARS_HEIGHT = 170;
 
 /** Where an episode's artist moments, intro and credits are marked while it plays. */
 export function MarkingDesk({ episode, video }: { episode: MarkedEpisode; video: Video }): ReactNode {
@@ -36,7 +40,7 @@ export function MarkingDesk({ episode, video }: { episode: MarkedEpisode; video:
   return (
     <>
       <View style={styles.top}>
-        <View style={styles.preview}>
+        <View style={[styles.preview, sideBySide && { maxWidth: (height - BARS_HEIGHT) * WIDESCREEN }]}>
           <Preview player={player} positionSec={positionSec} />
         </View>
         {sideBySide && <View style={styles.panel}>{panel}</View>}

@@ -107,6 +107,6 @@ const styles = StyleSheet.create({
   },
   bar: { ...upright, minWidth: 3, borderRadius: radius.sm },
   doubled: { opacity: 0.7, borderWidth: 2, borderStyle: 'dashed', borderColor: colors.text },
-  selection: { ...upright, minWidth: 2, opacity: 0.35, backgroundColor: colors.accent },
+  selection: { ...upright, minWidth: 2, backgroundColor: colors.track },
   playhead: { ...upright, minWidth: 2, marginLeft: -1, backgroundColor: colors.text },
 });

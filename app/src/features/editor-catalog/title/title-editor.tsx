@@ -8,6 +8,7 @@ import { Button } from '@/ui/button';
 import { Failure } from '@/ui/notice';
 import { Header, ScrollBody } from '@/ui/screen';
 import { Column, Row } from '@/ui/stack';
+import { Status } from '@/ui/status';
 import { space } from '@/ui/tokens';
 import { UnsavedGuard } from '@/ui/unsaved-guard';
 import { useWide } from '@/ui/use-wide';
@@ -34,7 +35,11 @@ export function TitleEditor({ title, children }: Props): ReactNode {
   const [lookingUp, setLookingUp] = useState(false);
   const standingAndLookup = (
     <Row wrap gap="md" style={wide ? styles.beforeSave : styles.apart}>
-      <StandingStatus standing={title?.standing ?? 'draft'} />
+      {unsaved ? (
+        <Status color="accent" label={t('catalog.unsaved')} />
+      ) : (
+        <StandingStatus standing={title?.standing ?? 'draft'} />
+      )}
       <Button label={t('catalog.lookUp')} onPress={() => setLookingUp(true)} />
     </Row>
   );

@@ -8,7 +8,7 @@ import { Loaded } from '@/ui/loaded';
 import { MediaRowsSkeleton } from '@/ui/media-row';
 import { Notice } from '@/ui/notice';
 import { Header, Screen } from '@/ui/screen';
-import { EpisodesSection } from '../episodes/episodes-section';
+import { EpisodesSection } from './episodes-section';
 import { pollWhileEncoding } from '../videos/poll-while-encoding';
 import { DeleteTitle } from './delete-title';
 import { StillsSection } from './stills-section';

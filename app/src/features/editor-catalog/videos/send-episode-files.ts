@@ -21,9 +21,16 @@ export function sendVideo(episodeId: string, video: PickedFile, subtitles: Picke
   });
 }
 
-export async function sendSubtitles(episodeId: string, files: PickedFile[]): Promise<void> {
+function waitingSubtitles(episodeId: string): PickedFile[] | undefined {
   const video = findUpload(episodeId)?.file;
-  if (video && !saved.has(video)) followers.get(video)?.push(...files);
+  return video && !saved.has(video) ? followers.get(video) : undefined;
+}
+
+export const hasWaitingSubtitles = (episodeId: string): boolean => !!waitingSubtitles(episodeId)?.length;
+
+export async function sendSubtitles(episodeId: string, files: PickedFile[]): Promise<void> {
+  const waiting = waitingSubtitles(episodeId);
+  if (waiting) waiting.push(...files);
   else await saveSubtitles(episodeId, files);
 }
 

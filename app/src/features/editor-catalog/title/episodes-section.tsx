@@ -11,8 +11,8 @@ import { Column } from '@/ui/stack';
 import { Section } from '../section';
 import { sendVideo } from '../videos/send-episode-files';
 import { VideoRow } from '../videos/video-row';
-import { planDrop } from './plan-drop';
-import { ReviewedDropZone } from './reviewed-drop-zone';
+import { planDrop } from '../drop/plan-drop';
+import { ReviewedDropZone } from '../drop/reviewed-drop-zone';
 
 /** A long list shows its end first, where the new episodes are. */
 export function EpisodesSection({ title }: { title: EditedTitle }): ReactNode {

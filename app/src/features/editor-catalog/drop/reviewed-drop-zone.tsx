@@ -1,11 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { queryClient } from '@/data/query-client';
 import { DropZone } from '@/panels/uploads/drop-zone';
 import type { PickedFile } from '@/platform/picked-file';
 import { Failure } from '@/ui/notice';
+import { carryOut } from './carry-out';
 import { DropReview } from './drop-review';
-import { carryOut, type DropPlan } from './plan-drop';
+import type { DropPlan } from './plan-drop';
 
 interface Props {
   titleId: string;
@@ -20,16 +20,14 @@ export function ReviewedDropZone({ titleId, plan, ...labels }: Props): ReactNode
     async mutationFn(files: PickedFile[]) {
       const planned = await plan(files);
       if (files.length > 1 || !planned.additions[0]?.video) return planned;
-      await send(planned);
+      await carryOut(titleId, planned);
     },
   });
-  const sending = useMutation({ mutationFn: send, onSuccess: planning.reset });
+  const sending = useMutation({
+    mutationFn: (planned: DropPlan) => carryOut(titleId, planned),
+    onSuccess: planning.reset,
+  });
   const toReview = planning.data;
-
-  async function send(planned: DropPlan): Promise<void> {
-    await carryOut(titleId, planned);
-    await queryClient.invalidateQueries();
-  }
 
   return (
     <>

@@ -1,0 +1,21 @@
+import { episodesApi } from '@movietv/domain/catalog/episodes-api';
+import { call } from '@/data/call';
+import { queryClient } from '@/data/query-client';
+import { sendSubtitles, sendVideo } from '../videos/send-episode-files';
+import { usableFiles } from '../videos/subtitle-preview';
+import type { DropPlan } from './plan-drop';
+
+/** The videos go on uploading after this has returned. */
+export async function carryOut(titleId: string, { additions }: DropPlan): Promise<void> {
+  for (const { episodeId, video, subtitles } of additions) {
+    if (episodeId && !video) await sendSubtitles(episodeId, usableFiles(subtitles));
+  }
+  const names = additions.filter(({ episodeId }) => !episodeId).map(({ name }) => name);
+  const created =
+    names.length > 0 ? await call(episodesApi.add, { params: { id: titleId }, body: { names } }) : [];
+  for (const { episodeId, video, subtitles } of additions) {
+    const id = episodeId ?? created.shift()?.id;
+    if (id && video) sendVideo(id, video, usableFiles(subtitles));
+  }
+  await queryClient.invalidateQueries();
+}

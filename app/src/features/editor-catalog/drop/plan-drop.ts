@@ -1,0 +1,32 @@
+import { matchDrop, type Drop, type HeldEpisode } from '@movietv/domain/catalog/match-drop';
+import type { EditedEpisode } from '@movietv/domain/catalog/episodes-api';
+import { MAX_EPISODES_AT_ONCE } from '@movietv/domain/catalog/limits';
+import type { EditedTitle } from '@movietv/domain/catalog/titles-api';
+import { ApiError } from '@movietv/domain/errors';
+import { findUpload } from '@/panels/uploads/upload-queue';
+import type { PickedFile } from '@/platform/picked-file';
+import { hasWaitingSubtitles } from '../videos/send-episode-files';
+import { readSubtitles, type ReadSubtitles } from '../videos/subtitle-preview';
+
+export type DropPlan = Drop<PickedFile, ReadSubtitles>;
+
+/** What the files would become, with their subtitles read by the server. Nothing is saved yet. */
+export async function planDrop({ fields, episodes }: EditedTitle, files: PickedFile[]): Promise<DropPlan> {
+  const drop = matchDrop({ ...fields, episodes: episodes.map(toHeld) }, files);
+  if (drop.additions.length > MAX_EPISODES_AT_ONCE)
+    throw new ApiError('too_many_episodes', { limit: MAX_EPISODES_AT_ONCE });
+  const additions: DropPlan['additions'] = [];
+  for (const addition of drop.additions)
+    additions.push({ ...addition, subtitles: await readSubtitles(addition.subtitles) });
+  return { ...drop, additions };
+}
+
+function toHeld({ id, name, video, pendingVideo }: EditedEpisode): HeldEpisode {
+  const sound = [video, pendingVideo].find((each) => each && !each.failure);
+  return {
+    id,
+    name,
+    videoName: findUpload(id)?.file.name ?? sound?.fileName,
+    hasSubtitleFiles: sound?.subtitleTracks.some(({ embedded }) => !embedded) ?? hasWaitingSubtitles(id),
+  };
+}
