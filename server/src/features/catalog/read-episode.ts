@@ -8,8 +8,9 @@ export async function readEpisode(db: Database, id: string): Promise<MarkedEpiso
   const episode = await db
     .selectFrom('episodes')
     .selectAll()
-    .select(({ selectFrom }) => {
-      const other = selectFrom('episodes as other')
+    .select((eb) => {
+      const other = eb
+        .selectFrom('episodes as other')
         .select('other.id')
         .whereRef('other.titleId', '=', 'episodes.titleId')
         .limit(1);

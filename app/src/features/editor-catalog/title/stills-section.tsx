@@ -10,7 +10,6 @@ import type { PickedFile } from '@/platform/picked-file';
 import { describeError } from '@/strings/describe-error';
 import { joinFacts } from '@/strings/format';
 import { Artwork, WIDESCREEN } from '@/ui/artwork';
-import { IconButton } from '@/ui/button';
 import { Notice } from '@/ui/notice';
 import { Row } from '@/ui/stack';
 import { colors, space } from '@/ui/tokens';
