@@ -1,12 +1,15 @@
 import { randomUUID } from 'node:crypto';
+import { deletionApi } from '@movietv/domain/account/deletion-api';
 import { authApi } from '@movietv/domain/auth/api';
 import { chatApi } from '@movietv/domain/chat/api';
 import { episodeRoom } from '@movietv/domain/chat/rooms';
 import { DAY_SEC } from '@movietv/domain/time';
 import { expect } from 'vitest';
 import { outcomeOf, test } from '../../../../test/support/api-test';
+import { checkout } from '../../../../test/support/billing';
 import { insertMessages, insertRoom, joinRoom, openSocket } from '../../../../test/support/chat';
 import { insertTitle, signInWithPass } from '../../../../test/support/rows';
+import { savePlan } from '../billing/plan';
 
 /** The socket and the history endpoint must agree. */
 async function expectRefusal(server, viewer, room, code) {
@@ -74,6 +77,27 @@ test('signing out closes the sockets of that device alone, on any process', asyn
 
   expect(await phone.closed).toBe('sign_in_required');
   expect((await tablet.say('Still here')).type).toBe('accepted');
+});
+
+test('a refund of the pass closes its sockets', async ({ server }) => {
+  await savePlan(server.db, { name: 'Pass', price: 9900 });
+  const viewer = await server.signIn();
+  const { orderId } = await checkout(viewer);
+  const client = await joinRoom(server, await insertRoom(server), viewer);
+
+  await server.standIns.payments.refund(orderId);
+
+  expect(await client.closed).toBe('pass_required');
+});
+
+test('a deletion request closes sockets, and signing in again opens none', async ({ server }) => {
+  const room = await insertRoom(server);
+  const client = await joinRoom(server, room);
+
+  await client.call(deletionApi.request);
+
+  expect(await client.closed).toBe('sign_in_required');
+  await expectRefusal(server, await server.signIn({ phone: client.phone }), room, 'deletion_pending');
 });
 
 test('nothing is accepted once the pass has run out', async ({ server }) => {
