@@ -2,7 +2,7 @@ const UNTRANSPILED =
   'react-native|@react-native|expo|@expo|standard-navigation|@sentry|@shopify/flash-list|lucide-react-native';
 
 function project(platform) {
-  const { transform, moduleNameMapper } = require(`jest-expo/${platform}/jest-preset`);
+  const { transform } = require(`jest-expo/${platform}/jest-preset`);
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
@@ -12,7 +12,7 @@ function project(platform) {
     setupFilesAfterEnv: ['<rootDir>/../test/phone/support/native-modules.ts'],
     transform: { ...transform, '\\.mjs$': transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED})`],
-    moduleNameMapper: { ...moduleNameMapper, '^@/(.*)': '<rootDir>/src/$1' },
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   };
 }
 

@@ -62,6 +62,7 @@ async function startProcess({ env, worker = false, ...options }) {
     db,
     clock,
     standIns,
+    work: server.work,
     /** Calls an endpoint as nobody. */
     call: createClient({ origin }),
     /** A signed-in account, made without the texted code. Give `phone` again for a second device. */

@@ -6,6 +6,6 @@ export async function startBackend() {
   return {
     ...rows,
     fetch,
-    server: await startTestServer({ worker: true, env: { HELP_LINE: '02-0000-0000' } }),
+    server: await startTestServer({ env: { HELP_LINE: '02-0000-0000' } }),
   };
 }

@@ -7,14 +7,19 @@ import { beginSession, forgetSession } from '@/data/session';
 
 configure({ asyncUtilTimeout: 30_000 });
 
+const routes = getMockContext(join(__dirname, '../../../app/src/app'));
+// Compiling a screen blocks this thread, which the server shares, so all are compiled before it has work.
+routes.keys().forEach(routes);
+
+beforeAll(() => backend.server.work());
+// The server answers when it answers, so updates come outside `act` as they do on a phone.
+beforeEach(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false));
 afterEach(forgetSession);
 
 /** Renders the whole app, with its real routes, on a phone where `account` is signed in or nobody is. */
 export async function openApp(account, path = '/') {
   if (account) await beginSession({ token: account.token, user: await account.call(authApi.me) });
-  await render(
-    <ExpoRoot context={getMockContext(join(__dirname, '../../../app/src/app'))} location={path} />,
-  );
+  await render(<ExpoRoot context={routes} location={path} />);
 }
 
 export const tap = async (name, role = 'button') =>
