@@ -35,7 +35,7 @@ test('an editor uploads ads, is told of one over 30 s, and switches, renames and
   await button(page, 'Save').click();
   await expect(ad('Spring sale')).toBeVisible();
 
-  await ad('Long cut').getByRole('button').click();
+  await button(page, 'Options for Long cut').click();
   await button(page, 'Delete').click();
   await expect(page.getByText('its play count will be deleted')).toBeVisible();
   await button(page, 'Delete').click();
