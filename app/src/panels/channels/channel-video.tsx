@@ -37,8 +37,8 @@ export function ChannelVideo({ player, offAir, topBar, fullScreen, edges = [], s
   );
   return (
     <Video player={player} style={style}>
-      {offAir && <OffAir />}
       <ControlsLayer player={player} onFullScreen={fullScreen?.toggle}>
+        {offAir && <OffAir />}
         <SafeAreaView edges={edges} style={styles.bars}>
           <View>
             {topBar}

@@ -120,6 +120,17 @@ test('names hold across reloads and processes, though the feed signs each playli
   expect(await feed.get('0-3.ts', { from })).toBe('segment 3');
 });
 
+test("keeps the broadcaster's session while it is watched, and opens another after a quiet spell", async () => {
+  const master = (session) => m3u8('#EXT-X-STREAM-INF:BANDWIDTH=800000', `${session}.m3u8`);
+  const feed = await relayed({ '/live.m3u8': master('first'), '/first.m3u8': livePlaylist(0, ['0.ts']) });
+  await feed.get('0.m3u8');
+  Object.assign(feed.files, { '/live.m3u8': master('second'), '/second.m3u8': livePlaylist(30, ['30.ts']) });
+  server.clock.advance(2);
+  expect(namesIn(await feed.get('0.m3u8'))).toEqual(['0-0.ts']);
+  server.clock.advance(60);
+  expect(namesIn(await feed.get('0.m3u8'))).toEqual(['0-30.ts']);
+});
+
 test('a feed that stalls is off air until it moves, and one failed fetch goes unnoticed', async () => {
   const feed = await relayed(windowEndingAt(10));
   const later = (seconds, files) => {

@@ -9,6 +9,7 @@ import { openTrack, type Track } from './track';
 const ENTRY = 'master.m3u8';
 const TRACK_FILE = /^(?<index>\d+)(?<rest>\.m3u8|-\w+\.\w+)$/;
 const SAMPLE_EVERY_MS = 60_000;
+const SESSION_IDLE_MS = 30_000;
 
 /** Each method fails with the reason while the feed is not live. */
 export interface Feed {
@@ -23,9 +24,14 @@ export function openFeed(needs: { origin: Origin; clock: Clock }, streamUrl: str
   const tracks: Track[] = [];
   let sampledAt = 0;
 
-  // Fetching a master playlist can open a session at the broadcaster, so it is kept until something fails.
+  // Fetching a master playlist can open a session at the broadcaster, so it is kept until it fails or lies idle.
   let known: Ladder | undefined;
-  const ladder = share(clock, async () => (known ??= readLadder(await origin.playlist(streamUrl))));
+  let usedAt = 0;
+  const ladder = share(clock, async () => {
+    if (+clock.now() - usedAt > SESSION_IDLE_MS) known = undefined;
+    usedAt = +clock.now();
+    return (known ??= readLadder(await origin.playlist(streamUrl)));
+  });
   function forgetLadder(error: unknown): never {
     known = undefined;
     throw error;

@@ -1,3 +1,4 @@
+import { cleanText } from '@movietv/domain/characters';
 import { ApiError } from '@movietv/domain/errors';
 import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
@@ -15,6 +16,6 @@ export function readTime(written: string): { time: Date; zoned: boolean } {
   const time = parseISO(
     `${year}-${month}-${day}T${hour}:${minute}:${second}${offset ?? NAMED_OFFSETS[zone] ?? 'Z'}`,
   );
-  if (!isValid(time)) throw new ApiError('guide_bad_time', { value: written.slice(0, 40) });
+  if (!isValid(time)) throw new ApiError('guide_bad_time', { value: cleanText(written.slice(0, 40)) });
   return { time, zoned: Boolean(offset ?? zone) };
 }
