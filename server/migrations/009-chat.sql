@@ -27,7 +27,7 @@ create table reports (
   created_at timestamptz not null,
   unique (message_id, reporter_id)
 );
-create index on reports (reporter_id);
+create index on reports (reporter_id, created_at);
 create index on reports (message_id) where status = 'open';
 
 create table chat_mutes (

@@ -40,7 +40,7 @@ export const chatApi = {
     role: 'viewer',
     params: z.object({ messageId }),
     body: z.object({ reason: reportReason }),
-    errors: ['not_found', 'pass_required'],
+    errors: ['not_found', 'pass_required', 'too_many_requests'],
   }),
   blocks: endpoint({
     summary: 'The viewers whose messages this viewer does not want to see',

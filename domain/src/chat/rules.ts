@@ -5,6 +5,7 @@ import { DAY_SEC, HOUR_SEC, MINUTE_SEC } from '../time';
 export const MAX_MESSAGE_CHARACTERS = 200;
 export const MESSAGE_WAIT_SEC = 2;
 export const HISTORY_LENGTH = 100;
+export const MAX_REPORTS_AN_HOUR = 100;
 export const MAX_BLOCKED_VIEWERS = 500;
 export const MAX_BLOCKED_WORDS = 5000;
 export const MAX_WORD_CHARACTERS = 50;

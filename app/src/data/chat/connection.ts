@@ -64,6 +64,8 @@ export function connect(
     early = undefined;
   }
 
+  // Android ignores a close that comes while the socket is still connecting.
+  socket.onopen = () => closed && socket.close();
   socket.onmessage = ({ data }) => {
     if (closed) return;
     const event = JSON.parse(data as string) as ChatEvent;

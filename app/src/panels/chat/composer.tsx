@@ -47,7 +47,8 @@ export function Composer({ room, children }: { room: ChatRoom; children: ReactNo
         // Its successor, submitBehavior, is unknown to react-native-web.
         blurOnSubmit={false}
         disableFullscreenUI
-        containerStyle={[styles.field, !connected && styles.disabled]}
+        containerStyle={styles.field}
+        style={!connected && styles.disabled}
         trailing={
           <Text
             variant="caption"

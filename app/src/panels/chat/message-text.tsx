@@ -26,6 +26,12 @@ export function QuotedMessage({ message }: Pick<Props, 'message'>): ReactNode {
 const styles = StyleSheet.create({
   // A pile of combining marks would otherwise be drawn over its neighbours.
   message: { overflow: 'hidden' },
-  quoted: { padding: space.md, borderRadius: radius.md, backgroundColor: colors.ground },
+  quoted: {
+    padding: space.md,
+    borderRadius: radius.md,
+    borderWidth: 1,
+    borderColor: colors.muted,
+    backgroundColor: colors.ground,
+  },
   nickname: { fontWeight: '700' },
 });

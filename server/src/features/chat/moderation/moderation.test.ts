@@ -1,7 +1,8 @@
 import { accountApi } from '@movietv/domain/account/api';
 import { chatApi } from '@movietv/domain/chat/api';
 import { moderationApi } from '@movietv/domain/chat/moderation-api';
-import { DAY_SEC } from '@movietv/domain/time';
+import { MAX_REPORTS_AN_HOUR } from '@movietv/domain/chat/rules';
+import { DAY_SEC, HOUR_SEC } from '@movietv/domain/time';
 import { expect } from 'vitest';
 import { outcomeOf, test as base } from '../../../../../test/support/api-test';
 import {
@@ -186,4 +187,13 @@ test('a message that is not there can be neither reported nor judged', async ({ 
   expect(await outcomeOf(report(viewer, { id: '999999' }))).toBe('not_found');
   expect(await outcomeOf(judge(editor, { id: '999999' }, 'hide'))).toBe('not_found');
   expect(await outcomeOf(judge(editor, { id: '1e3' }, 'hide'))).toBe('invalid_input');
+});
+
+test('one viewer cannot bury the queue', async ({ server, room, viewer }) => {
+  const messages = await insertMessages(server, viewer, room, numbered(MAX_REPORTS_AN_HOUR + 1));
+  const outcomes = await Promise.all(messages.map((message) => outcomeOf(report(viewer, message))));
+  expect(outcomes.filter((outcome) => outcome !== 'ok')).toEqual(['too_many_requests']);
+
+  server.clock.advance(HOUR_SEC);
+  expect(await outcomeOf(report(viewer, messages[outcomes.indexOf('too_many_requests')]))).toBe('ok');
 });

@@ -1,9 +1,12 @@
 import type { ReportReason } from '@movietv/domain/chat/api';
 import type { Verdict } from '@movietv/domain/chat/moderation-api';
-import { notFound } from '@movietv/domain/errors';
+import { MAX_REPORTS_AN_HOUR } from '@movietv/domain/chat/rules';
+import { ApiError, notFound } from '@movietv/domain/errors';
 import { addSeconds } from 'date-fns/addSeconds';
+import { subHours } from 'date-fns/subHours';
 import { publish } from '../../../infra/bus';
 import type { Core } from '../../../infra/core';
+import { takeTurn } from '../../../infra/database';
 import type { Viewer } from '../../../infra/http/viewer';
 import { requireReader } from '../room-access';
 import { messageHidden } from '../room-news';
@@ -23,11 +26,23 @@ export async function reportMessage(
     .executeTakeFirstOrThrow(notFound);
   await requireReader(core, viewer, room);
   if (hidden) return;
-  await core.db
-    .insertInto('reports')
-    .values({ messageId, reporterId: viewer.id, reason, createdAt: core.clock.now() })
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
+
+  const now = core.clock.now();
+  await core.db.transaction().execute(async (transaction) => {
+    await takeTurn(transaction, `reports of ${viewer.id}`);
+    const recent = await transaction
+      .selectFrom('reports')
+      .where('reporterId', '=', viewer.id)
+      .where('createdAt', '>', subHours(now, 1))
+      .select('id')
+      .execute();
+    if (recent.length >= MAX_REPORTS_AN_HOUR) throw new ApiError('too_many_requests');
+    await transaction
+      .insertInto('reports')
+      .values({ messageId, reporterId: viewer.id, reason, createdAt: now })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+  });
 }
 
 export async function judgeMessage({ db, clock }: Core, messageId: number, verdict: Verdict): Promise<void> {

@@ -12,7 +12,7 @@ export interface Ticket {
 
 export interface Admission extends Ticket {
   userId: string;
-  /** When the pass runs out, in epoch milliseconds. It may have been renewed by then. */
+  /** When the pass runs out unless it is renewed, in epoch milliseconds. Without a pass, it is always due. */
   reviewAt: number;
   /** Why this reader may not write. */
   readOnly?: ErrorCode;
@@ -30,7 +30,7 @@ export async function admit(core: Core, { token, room }: Ticket): Promise<Admiss
     .executeTakeFirst();
   const access = await requireReader(core, viewer, room);
 
-  const admission = { token, room, userId: viewer.id, reviewAt: pass?.periodEnd?.getTime() ?? Infinity };
+  const admission = { token, room, userId: viewer.id, reviewAt: pass?.periodEnd?.getTime() ?? 0 };
   if (access !== 'allowed') return { ...admission, readOnly: access };
   return viewer.nickname === null ? { ...admission, readOnly: 'forbidden' } : admission;
 }

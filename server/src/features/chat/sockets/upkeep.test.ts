@@ -78,3 +78,9 @@ test('a room closes with its channel', async ({ server }) => {
   await server.db.deleteFrom('channels').where('chatRoom', '=', room).execute();
   expect(await hurried(viewer.closed)).toBe('not_found');
 });
+
+test('someone who is no longer an editor no longer reads without a pass', async ({ server }) => {
+  const editor = await joinRoom(server, await insertRoom(server), await server.signIn({ role: 'editor' }));
+  await server.signIn({ phone: editor.phone, role: 'viewer' });
+  expect(await hurried(editor.closed)).toBe('pass_required');
+});
