@@ -43,11 +43,11 @@ test('subtitles go with the video of their name, in any letter case or Unicode f
     ...['항구 10화.mp4', '항구 1화.mp4'.normalize('NFD'), '항구 1화.SMI', '항구 10화.en.forced.vtt'],
     ...['Fog.MKV', 'fog.KO.srt', 'FOG_eng.ass'],
   );
-  const tags = episodes.map(({ name, subtitles }) => [name, subtitles.map((each) => each.tags)]);
-  expect(Object.fromEntries(tags)).toEqual({
-    '1화': [[]],
-    '10화': [['en', 'forced']],
-    Fog: [['eng'], ['ko']],
+  const pairs = episodes.map(({ name, subtitles }) => [name, subtitles.map((file) => file.name)]);
+  expect(Object.fromEntries(pairs)).toEqual({
+    '1화': ['항구 1화.SMI'],
+    '10화': ['항구 10화.en.forced.vtt'],
+    Fog: ['FOG_eng.ass', 'fog.KO.srt'],
   });
   expect(leftovers).toEqual([]);
 });

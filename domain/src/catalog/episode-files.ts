@@ -8,22 +8,16 @@ const SUBTITLES = /\.(srt|vtt|ass|ssa|smi|sami)$/i;
 const SYSTEM_FILE = /^(\.|thumbs\.db$|desktop\.ini$)/i;
 
 /** The last tag of `film.ko`, `film_kor` or `film.en.forced`. */
-const LAST_TAG = /^(.+)[._-]([a-z가-힣]{2,10})$/;
+const LAST_TAG = /[._-][a-z가-힣]{2,10}$/;
 
 export interface Named {
   name: string;
 }
 
-export interface SubtitleFile<File> {
-  file: File;
-  /** What its name adds to the video's, in lower case: `['ko']` for `film.KO.srt`. */
-  tags: string[];
-}
-
 export interface EpisodeFiles<File> {
   name: string;
   video: File;
-  subtitles: SubtitleFile<File>[];
+  subtitles: File[];
 }
 
 export interface SortedFiles<File> {
@@ -56,16 +50,14 @@ export function sortIntoEpisodes<File extends Named>(files: readonly File[]): So
     }));
   const byStem = new Map(episodes.map((episode) => [comparableStem(episode.video), episode]));
 
-  function pair(file: File, stem: string, tags: string[]): boolean {
+  function pair(file: File, stem: string): boolean {
     const episode = byStem.get(stem);
-    episode?.subtitles.push({ file, tags });
-    if (episode) return true;
-    const [, shorter, tag] = LAST_TAG.exec(stem) ?? [];
-    return !!shorter && !!tag && pair(file, shorter, [tag, ...tags]);
+    episode?.subtitles.push(file);
+    return !!episode || (LAST_TAG.test(stem) && pair(file, stem.replace(LAST_TAG, '')));
   }
 
   const leftovers = ordered
     .filter(({ name }) => !VIDEO.test(name))
-    .filter((file) => !(isSubtitleFile(file) && pair(file, comparableStem(file), [])));
+    .filter((file) => !(isSubtitleFile(file) && pair(file, comparableStem(file))));
   return { episodes, leftovers };
 }

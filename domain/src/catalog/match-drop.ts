@@ -53,9 +53,7 @@ export function matchDrop<File extends Named>(
   }
 
   const additions = episodes.flatMap(({ video, ...sorted }): Drop<File>['additions'] => {
-    const subtitles = [...sorted.subtitles.map(({ file }) => file), ...strays].flatMap(
-      ({ dropped }) => dropped ?? [],
-    );
+    const subtitles = [...sorted.subtitles, ...strays].flatMap(({ dropped }) => dropped ?? []);
     if (video.held) {
       const cameBefore = repeats.has(video.name) && video.held.hasSubtitleFiles;
       return cameBefore || subtitles.length === 0

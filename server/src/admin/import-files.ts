@@ -59,9 +59,9 @@ async function filesIn(folder: string): Promise<LocalFile[]> {
   return (await readdir(folder)).map((name) => ({ name, path: join(folder, name) }));
 }
 
-async function readTracks(subtitles: { file: LocalFile }[]): Promise<NewSubtitleTrack[]> {
+async function readTracks(subtitles: LocalFile[]): Promise<NewSubtitleTrack[]> {
   const tracks: NewSubtitleTrack[] = [];
-  for (const { file } of subtitles) {
+  for (const file of subtitles) {
     try {
       tracks.push(...readSubtitles(await readFile(file.path), file.name));
     } catch (cause) {
