@@ -79,24 +79,38 @@ test('an address opens nothing outside its own video', async ({ server }) => {
   }
 });
 
-test('clients that stop reading hold no more than the cache, and still get their own bytes', async () => {
+/** Twelve clients that each ask a server with 64 MB for another segment of 8 MB, and read none of it. */
+async function stallClients() {
   const server = await ownServer({ env: { SEGMENT_CACHE_MB: '64' } });
-  const { storage } = server.services;
   const { episode, path } = await playSegment(server);
   const noise = randomBytes(8_000_100);
-  const segments = Array.from({ length: 12 }, (_, index) => noise.subarray(index, index + 8_000_000));
-  const streamed = vi.spyOn(storage, 'stream');
-
-  const unread = [];
-  for (const [index, bytes] of segments.entries()) {
-    await storage.put(videoFile(episode.videoKey, `${index}.m4s`), bytes);
-    const [response] = await once(get(server.origin + beside(path, `${index}.m4s`)), 'response');
-    unread.push(response);
+  const streamed = vi.spyOn(server.services.storage, 'stream');
+  const clients = [];
+  for (let index = 0; index < 12; index++) {
+    const [file, bytes] = [`${index}.m4s`, noise.subarray(index, index + 8_000_000)];
+    await server.services.storage.put(videoFile(episode.videoKey, file), bytes);
+    const [response] = await once(get(server.origin + beside(path, file)), 'response');
+    clients.push({ path: beside(path, file), bytes, response });
   }
+  return { server, clients, streamed };
+}
+
+test('clients that stop reading hold no more than the cache, and still get their own bytes', async () => {
+  const { clients, streamed } = await stallClients();
 
   expect(streamed).toHaveBeenCalledTimes(12 - 64 / 8);
-  for (const [index, response] of unread.entries())
-    expect(segments[index].equals(await buffer(response))).toBe(true);
+  for (const { bytes, response } of clients) expect(bytes.equals(await buffer(response))).toBe(true);
+});
+
+test('clients that leave halfway give their memory back', async () => {
+  const { server, clients, streamed } = await stallClients();
+  for (const { response } of clients) response.destroy();
+
+  await vi.waitFor(async () => {
+    streamed.mockClear();
+    expect(await statusOf(server, clients.at(-1).path)).toBe(200);
+    expect(streamed).not.toHaveBeenCalled();
+  }, 10_000);
 });
 
 test('pipelined requests are answered in turn', async ({ server }) => {

@@ -42,14 +42,16 @@ export function servePlayFiles(http: Http, services: Services): void {
         summary: "A playlist, segment or thumbnail sheet, while its playback's lease lasts",
         security: [],
       },
+      // Spares each segment the making of a logger of its own.
+      childLoggerFactory: (logger) => logger,
     },
     async ({ params: { signature, encode, file }, query, headers }, reply) => {
       // A pipelined response has no socket until its turn, and is never told if its client leaves before then.
       if (!reply.raw.socket) await once(reply.raw, 'socket');
       const { channelId, purpose } = await findLease(signature, encode);
-      const key = videoFile(encode, file);
-      if (!isStorageKey(key)) throw notFound();
+      if (!isStorageKey(file)) throw notFound();
 
+      const key = videoFile(encode, file);
       const rung = Number(query.rung) || undefined;
       if (file.endsWith('.jpg')) reply.type('image/jpeg').header('cache-control', THUMBNAILS_KEPT);
       else reply.type(mediaType(file)).header('cache-control', NEVER_KEPT);

@@ -28,7 +28,7 @@ export async function sendFile(
     reply.send(part && (await storage.stream(key, part)));
   }
   const { raw: response } = reply;
-  if (response.destroyed) return;
-  if (!response.writableFinished) response.setTimeout(STALLED_MS);
+  if (response.writableFinished || response.destroyed) return;
+  response.setTimeout(STALLED_MS);
   await once(response, 'close');
 }
