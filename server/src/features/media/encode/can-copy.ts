@@ -16,9 +16,10 @@ const MAX_COPY_SEC = 6 * HOUR_SEC;
 
 /** Whether the source's video can be the top rung as it is. Broadcast streams change midway, so they never can. */
 export function canCopy(source: Source, top: Size): boolean {
-  const { container, seconds, picture, frameRate } = source;
+  const { container, hasFlaws, seconds, picture, frameRate } = source;
   return (
     /^(mov|matroska),/.test(container) &&
+    !hasFlaws &&
     seconds <= MAX_COPY_SEC &&
     (picture.bytes * 8) / seconds <= RATE_ALLOWANCE * rateLimit(top, frameRate) &&
     playsEverywhere(source, top) &&

@@ -1,3 +1,5 @@
+import { readFile, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import { describe, expect } from 'vitest';
 import { test } from '../../../../../test/support/api-test';
 import { madeByFfmpeg } from '../../../../../test/support/films';
@@ -11,6 +13,8 @@ const h264 = (options, extension, picture = '160x90:r=25:d=6') =>
     extension,
   );
 
+const methodFor = async (path) => planPasses(await inspect(path, new AbortController().signal))[0].method;
+
 describe.concurrent('the top rung', () => {
   test.for([
     ['GOPs of 4 s', 'copy', '-g 100', 'mp4'],
@@ -21,8 +25,13 @@ describe.concurrent('the top rung', () => {
     ['a master’s bit rate', 'encode', '-g 50 -crf 1', 'mp4'],
     ['a transport stream', 'encode', '-g 50', 'ts'],
   ])('for %s is made by %s', async ([, method, options, extension]) => {
-    const source = await inspect(await h264(options, extension), new AbortController().signal);
-    expect(planPasses(source)[0].method).toBe(method);
+    expect(await methodFor(await h264(options, extension))).toBe(method);
+  });
+
+  test('of a file with a damaged stretch is encoded', async ({ server }) => {
+    const path = join(server.services.settings.MEDIA_DIR, 'damaged.mp4');
+    await writeFile(path, (await readFile(await h264('-g 100', 'mp4'))).fill(0, 9000, 12_000));
+    expect(await methodFor(path)).toBe('encode');
   });
 
   test.for(['mp4', 'mkv'])('copied from %s has the others cut where it is', async (extension, { server }) => {

@@ -43,6 +43,7 @@ describe.concurrent('the picture', () => {
     ['wide pixels', `testsrc=120x90:d=1,setsar=4/3 ${H264}`, 'mp4', '160x90', 25],
     ['120 frames a second', `testsrc=160x90:r=120:d=1 ${H264}`, 'mp4', '160x90', 60],
     ['frames without times', 'testsrc=160x90:d=1 -c:v mpeg4 -bf 2', 'avi', '160x90', 25],
+    ['less than a second', `testsrc=160x90:d=0.3 ${H264}`, 'mp4', '160x90', 25],
     ['no duration header', 'testsrc=160x90:d=1 -c:v mpeg4 -live 1', 'mkv', '160x90', 25],
   ])(
     'with %s gets square pixels and a steady rate',
@@ -114,6 +115,11 @@ describe.concurrent('picture and sound stay in step', () => {
       `${flash(2, 3)} ${beep(2, 3)} -vf select='lt(n,9)+gte(n,50)' -fps_mode vfr`,
       'mp4',
     ],
+    [
+      'a master has ten unnamed channels',
+      `${flash(2, 3)} ${beep(2, 3)} -af pan=0x3ff|c0=c0|c1=c1 -c:a pcm_s16le`,
+      'mkv',
+    ],
     ['only the centre of 5.1 speaks', `${flash(2, 3)} ${beep(2, 3)} -af pan=5.1|FC=c0 -c:a ac3`, 'mkv'],
   ])('when %s', async ([, args, extension], { server }) => {
     await expectInStep(await ingest(server, await madeByFfmpeg(`${args} ${H264}`, extension)), 2);
@@ -137,6 +143,7 @@ describe.concurrent('picture and sound stay in step', () => {
   test('when the sound outlasts the picture, whose last frame is held', async ({ server }) => {
     const video = await ingest(server, await madeByFfmpeg(`${flash(0, 1)} ${beep(4, 6)} ${H264}`, 'mp4'));
     expect(await video.segments('90p')).toEqual([1, 1, 2, 2]);
+    expect(await video.segments('audio0')).toHaveLength(3);
     expect(await video.beepAt('audio0')).toBeCloseTo(4, 1);
   });
 });

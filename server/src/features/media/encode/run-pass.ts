@@ -52,7 +52,10 @@ const copied = ({ picture }: Source, rung: Rung): string[] => [
 
 /** Sound without gaps, from the video's first moment to its last. */
 function stereo({ seconds }: Source, sound: Source['sounds'][number], name: string): string[] {
+  const isStudioLayout = sound.channels > 8 && !sound.channel_layout;
   const filters = [
+    // Unnamed channels cannot be mixed down. By custom, the first two are the stereo mix.
+    ...(isStudioLayout ? ['pan=stereo|c0=c0|c1=c1'] : []),
     // Not aresample's first_pts, which pads from zero anew whenever a broadcast changes its channels.
     `asetpts='if(eq(N,0)*lt(T,${(sound.start + 0.1).toFixed(3)}),0,PTS)'`,
     'aresample=48000:async=1:min_hard_comp=0.04:rematrix_maxval=1',

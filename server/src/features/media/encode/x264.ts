@@ -2,11 +2,14 @@ import type { Rung } from '@movietv/domain/media/video';
 import { flags } from '../ffmpeg';
 import { rateLimit } from './ladder';
 
-/** Less searching than `veryfast` does, which saves about a third of its time. */
-const QUICKER = 'me=dia:partitions=i8x8:b-adapt=0';
+/** Less searching than `veryfast` does. */
+const QUICKER = 'me=dia:chroma-me=0:b-adapt=0';
 
-/** Better spending of the bits, which costs next to no time and wins that quality back. */
-const THRIFTIER = 'rc-lookahead=30:bframes=4:aq-mode=2:psy=0:chroma-qp-offset=-2';
+/** Small motion blocks earn their time only in a small picture. */
+const partitions = ({ quality }: Rung): string => `partitions=${quality > 480 ? 'i8x8' : 'i8x8,p8x8'}`;
+
+/** Better spending of the bits, which wins that quality back for less time. */
+const THRIFTIER = 'rc-lookahead=20:bframes=5:trellis=1:aq-mode=2:psy=0:chroma-qp-offset=-2';
 
 const ONLY_FORCED_KEYFRAMES = 'keyint=infinite:scenecut=0';
 
@@ -16,7 +19,7 @@ export function x264(rung: Rung, frameRate: number, cuts: string): string[] {
   return flags({
     c: 'libx264',
     preset: 'veryfast',
-    'x264-params': [QUICKER, THRIFTIER, ONLY_FORCED_KEYFRAMES].join(':'),
+    'x264-params': [QUICKER, partitions(rung), THRIFTIER, ONLY_FORCED_KEYFRAMES].join(':'),
     crf: 23.5,
     maxrate,
     bufsize: 2 * maxrate,

@@ -19,6 +19,8 @@ export interface Size {
 export interface Source {
   path: string;
   container: string;
+  /** Reading it raised complaints. ffmpeg's decoder hides such damage, while a player's may stop at it. */
+  hasFlaws: boolean;
   seconds: number;
   frameRate: number;
   /** As it is shown: upright, in square pixels. */
@@ -57,6 +59,7 @@ export async function inspect(path: string, signal: AbortSignal): Promise<Source
   return {
     path,
     container: format.format_name,
+    hasFlaws: log !== '',
     seconds: Math.max(MIN_SEC, end > picture.end + SOUND_OVERHANG_SEC ? end : picture.end),
     frameRate: steadyFrameRate(picture, picture.frameTimes),
     size: shownSize(picture),

@@ -35,6 +35,7 @@ const stream = z.object({
   nb_frames: figure,
   duration: figure,
   channels: z.number().default(0),
+  channel_layout: z.string().default(''),
   disposition: z.record(z.string(), z.number()).default({}),
   tags: z.record(z.string(), z.string()).default({}),
   side_data_list: z.array(z.object({ rotation: z.number().optional() })).default([]),

@@ -1,7 +1,7 @@
 import type { Headers, Stream } from './probe';
 import type { Span } from './scan';
 
-const CUT_SHORT = /partial file|ended prematurely/i;
+export const CUT_SHORT = /partial file|ended prematurely/i;
 
 /** Whether a file, whose last packet ends at `end`, is only the beginning of what its header describes. */
 export function isTruncated(
