@@ -40,7 +40,11 @@ test('the lookup fills a form, which needs a price for a new release and asks be
     discountEligible: true,
   });
 
-  await field(page, 'Name').fill('Half typed');
+  await button(page, 'Look up metadata').click();
+  await page.getByLabel('Title or IMDb id').fill('tt0000018');
+  await page.getByRole('button', { name: 'A Field Guide to Leaving' }).click();
+  await expect(field(page, 'Year')).toHaveValue('');
+
   await button(page, 'Delete title').click();
   await button(page, 'Delete').click();
   await expect(page.getByText('No titles yet')).toBeVisible();

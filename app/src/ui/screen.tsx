@@ -1,4 +1,4 @@
-import type { Href } from 'expo-router';
+import { router, type Href } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -28,7 +28,7 @@ interface HeaderProps {
   title: string;
   /** False on a screen that a tab or the side bar leads to. */
   back?: boolean;
-  /** Where Back leads when the screen was opened from a link. */
+  /** Where Back leads, however the screen was reached. By default it is the screen before. */
   parent?: Href;
   /** Actions, at its end. */
   children?: ReactNode;
@@ -39,7 +39,12 @@ export function Header({ title, back = true, parent, children }: HeaderProps): R
   return (
     <Row gap="xs" style={[styles.header, back && styles.headerWithBack]}>
       {back && (
-        <IconButton icon={ChevronLeft} size={26} label={t('common.back')} onPress={() => goBack(parent)} />
+        <IconButton
+          icon={ChevronLeft}
+          size={26}
+          label={t('common.back')}
+          onPress={() => (parent ? router.dismissTo(parent) : goBack())}
+        />
       )}
       <Text variant={back ? 'heading' : 'title'} numberOfLines={1} style={styles.title}>
         {title}

@@ -29,7 +29,8 @@ export const validTitleFields = z
     kind: titleKind,
     name: characters(1, NAME_LENGTH),
     synopsis: characters(0, SYNOPSIS_LENGTH, { multiline: true }).default(''),
-    year,
+    // A form holds null while the field is empty.
+    year: year.nullable().pipe(year),
     rating: rating.nullable().default(null),
     posterKey: z.string().max(200).nullable().default(null).describe('Its present poster, or a new draft'),
     externalId: characters(1, 40).nullable().default(null),
@@ -47,5 +48,7 @@ export const validTitleFields = z
     params: { code: 'price_required' },
   });
 
-export const changedFields = (before: Partial<TitleFields>, after: Partial<TitleFields>): TitleField[] =>
+export type TypedTitleFields = z.input<typeof validTitleFields>;
+
+export const changedFields = (before: TypedTitleFields, after: TypedTitleFields): TitleField[] =>
   titleFields.keyof().options.filter((field) => before[field] !== after[field]);

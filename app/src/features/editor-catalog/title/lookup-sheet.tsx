@@ -57,7 +57,7 @@ export function LookupSheet({ form, onPoster, onClose }: Props): ReactNode {
 function fill(form: TitleForm, { externalId, name, year, synopsis, rating }: MetadataMatch): void {
   const typed = form.getValues();
   const fromAnother = typed.externalId && typed.externalId !== externalId;
-  const kept = fromAnother ? { year: undefined, synopsis: '', rating: null, posterKey: null } : typed;
+  const kept = fromAnother ? { year: null, synopsis: '', rating: null, posterKey: null } : typed;
   form.reset(
     {
       ...typed,

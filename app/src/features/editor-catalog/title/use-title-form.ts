@@ -3,6 +3,7 @@ import {
   validTitleFields,
   type TitleField,
   type TitleFields,
+  type TypedTitleFields,
 } from '@movietv/domain/catalog/title-fields';
 import { titlesApi, type SavedTitle } from '@movietv/domain/catalog/titles-api';
 import { isApiError } from '@movietv/domain/errors';
@@ -11,13 +12,12 @@ import { router } from 'expo-router';
 import { t } from 'i18next';
 import { useEffect, useRef, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
-import type { z } from 'zod';
 import { call } from '@/data/call';
 import { queryClient } from '@/data/query-client';
 import { useSchemaForm } from '@/ui/form';
 import { toast } from '@/ui/toast';
 
-export type TitleForm = UseFormReturn<z.input<typeof validTitleFields>, unknown, TitleFields>;
+export type TitleForm = UseFormReturn<TypedTitleFields, unknown, TitleFields>;
 
 /** Another editor saved first. `clashes` are the fields that both changed, to different values. */
 export interface Conflict {
@@ -34,11 +34,11 @@ interface TitleEditing {
   save: () => void;
 }
 
-const BLANK: Partial<TitleFields> = {
+const BLANK: TypedTitleFields = {
   kind: 'movie',
   name: '',
   synopsis: '',
-  year: undefined,
+  year: null,
   rating: null,
   posterKey: null,
   externalId: null,
@@ -62,7 +62,7 @@ export function useTitleForm(title?: SavedTitle): TitleEditing {
   }, [form, isDirty, title]);
 
   /** Moves the form onto a newer version. Gives the fields that were typed `since`, which it keeps. */
-  function rebase(newer: SavedTitle, since: Partial<TitleFields>): TitleField[] {
+  function rebase(newer: SavedTitle, since: TypedTitleFields): TitleField[] {
     const typed = form.getValues();
     const mine = changedFields(since, typed).filter((field) => typed[field] !== newer.fields[field]);
     const kept = Object.fromEntries(mine.map((field) => [field, typed[field]]));
