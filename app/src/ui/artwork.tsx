@@ -47,7 +47,7 @@ function Picture({ url, width }: { url: string; width: number }): ReactNode {
       placeholderContentFit="cover"
       cachePolicy="memory"
       recyclingKey={url}
-      alt=""
+      accessibilityLabel=""
       style={StyleSheet.absoluteFill}
       onError={() => setFailed(url)}
     />
