@@ -2,22 +2,20 @@ import { libraryApi } from '@movietv/domain/library/api';
 import { titleCard, type TitleCard } from '@movietv/domain/library/title-card';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useStore } from 'zustand';
-import { isCachedAsLiked, withLike, type Like } from './cached-likes';
+import { withLike } from './cached-likes';
 import { outbox } from './outbox';
 import { usePages } from './queries';
 
 /** Shows at once, online or not. The card goes with it, so that Liked can list the title without the server. */
 export function setLiked(title: TitleCard, liked: boolean): void {
-  outbox.add({ type: 'like', title: titleCard.parse(title), liked });
+  outbox.add({ type: 'like', title: titleCard.parse({ ...title, liked }) });
 }
 
-const useWaitingLikes = (): Like[] => useStore(outbox.waiting).filter((change) => change.type === 'like');
+const useWaitingLikes = (): TitleCard[] =>
+  useStore(outbox.waiting).flatMap((change) => (change.type === 'like' ? [change.title] : []));
 
-/** A bare card does not say whether it is liked, so it is looked up in what the device has of Liked. */
-export function useLiked({ id, liked }: { id: string; liked?: boolean }): boolean {
-  const waiting = useWaitingLikes().find(({ title }) => title.id === id);
-  return waiting?.liked ?? liked ?? isCachedAsLiked(id);
-}
+export const useLiked = (title: TitleCard): boolean =>
+  (useWaitingLikes().find(({ id }) => id === title.id) ?? title).liked;
 
 type LikedTitles = Omit<UseInfiniteQueryResult, 'data'> & { data: TitleCard[] | undefined };
 

@@ -12,16 +12,16 @@ import { queryClient } from './query-client';
 import { storedForAccount, useSession } from './session';
 
 const change = z.discriminatedUnion('type', [
-  z.object({ type: z.literal('like'), title: titleCard, liked: z.boolean() }),
+  z.object({ type: z.literal('like'), title: titleCard }),
   z.object({ type: z.literal('progress'), episodeId: id, positionSec: z.number(), watchedAt: z.number() }),
 ]);
 export type Change = z.output<typeof change>;
 
 async function send(sent: Change): Promise<void> {
   if (sent.type === 'like') {
-    await call(libraryApi.setLike, { params: { titleId: sent.title.id }, body: { liked: sent.liked } });
+    await call(libraryApi.setLike, { params: { titleId: sent.title.id }, body: { liked: sent.title.liked } });
     // Not if the account has signed out meanwhile, or has changed its mind.
-    if (outbox.waiting.getState().includes(sent)) cacheLike(sent);
+    if (outbox.waiting.getState().includes(sent)) cacheLike(sent.title);
   } else {
     const { episodeId, positionSec, watchedAt } = sent;
     const body = { positionSec, ageMs: Math.max(0, Date.now() - watchedAt) };

@@ -1,15 +1,12 @@
 import { useEffect } from 'react';
 import { useOnline } from './network';
 
-/** Long enough for the first screen's own requests to go first. */
-const HEAD_START_MS = 300;
-
 /** A browser fetches each screen's code on first use. This fetches it sooner, in case the network is gone by then. */
-export function usePreloaded(loaders: (() => Promise<unknown>)[]): void {
+export function usePreloaded(loaders: (() => Promise<unknown>)[], { afterMs }: { afterMs: number }): void {
   const online = useOnline();
   useEffect(() => {
     if (!online) return;
-    const timer = setTimeout(() => void Promise.allSettled(loaders.map((load) => load())), HEAD_START_MS);
+    const timer = setTimeout(() => void Promise.allSettled(loaders.map((load) => load())), afterMs);
     return () => clearTimeout(timer);
-  }, [loaders, online]);
+  }, [loaders, afterMs, online]);
 }

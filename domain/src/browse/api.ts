@@ -7,12 +7,11 @@ import { titleCard } from '../library/title-card';
 import { channelCard } from '../live/api';
 import { cursor, id, pageOf } from '../values';
 
-/** Enough to present a title, with its main action and its Like button. */
+/** Enough to present a title with its main action. */
 const titleSummary = titleCard.extend({
   synopsis: z.string(),
   access,
   fullPrice: z.int().nullable().describe('What a new release costs without a membership'),
-  liked: z.boolean(),
   hasTrailer: z.boolean(),
   upNext: episodeCard.nullable().describe('The episode that Play opens'),
 });

@@ -15,5 +15,6 @@ export const titleCard = z.object({
   hasStills: z.boolean(),
   price: z.int().nullable().describe('What a new release costs this viewer, in won. Null in the pass.'),
   owned: z.boolean(),
+  liked: z.boolean(),
 });
 export type TitleCard = z.output<typeof titleCard>;

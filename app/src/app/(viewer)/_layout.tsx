@@ -6,7 +6,7 @@ import { usePreloaded } from '@/platform/use-preloaded';
 
 export const unstable_settings = { anchor: '(tabs)' };
 
-const OFFLINE_SCREENS = [
+const BROWSING_SCREENS = [
   () => import('./(tabs)/_layout'),
   () => import('./(tabs)/index'),
   () => import('./(tabs)/live'),
@@ -16,9 +16,24 @@ const OFFLINE_SCREENS = [
   () => import('./browse/[kind]'),
 ];
 
+const OTHER_SCREENS = [
+  () => import('./watch/[episodeId]'),
+  () => import('./trailer/[titleId]'),
+  () => import('./artist/[titleId]'),
+  () => import('./clip/[clipId]'),
+  () => import('./channel/[id]'),
+  () => import('./pass'),
+  () => import('./buy/[titleId]'),
+  () => import('./profile'),
+  () => import('./devices'),
+  () => import('./payments'),
+  () => import('./membership'),
+];
+
 export default function ViewerGuard(): ReactNode {
   const user = useSession((session) => session?.user);
-  usePreloaded(OFFLINE_SCREENS);
+  usePreloaded(BROWSING_SCREENS, { afterMs: 300 });
+  usePreloaded(OTHER_SCREENS, { afterMs: 3000 });
   const pathname = usePathname();
   // A link is followed after signing in. The screen from which someone signed out is not.
   const [link] = useState(() => ((user && isSettled(user)) || pathname === '/' ? {} : { next: pathname }));

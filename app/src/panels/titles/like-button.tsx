@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { setLiked, useLiked } from '@/data/likes';
 import { Button } from '@/ui/button';
 
-export function LikeButton({ title }: { title: TitleCard & { liked?: boolean } }): ReactNode {
+export function LikeButton({ title }: { title: TitleCard }): ReactNode {
   const { t } = useTranslation();
   const liked = useLiked(title);
   return (

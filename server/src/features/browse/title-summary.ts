@@ -1,6 +1,5 @@
 import { titleAccess } from '@movietv/domain/billing/access';
 import type { TitleSummary } from '@movietv/domain/browse/api';
-import { sql } from 'kysely';
 import type { Database } from '../../infra/database';
 import type { Viewer } from '../../infra/http/viewer';
 import { holdsPass } from '../billing/access';
@@ -14,14 +13,12 @@ export async function findTitleSummary(
   titleId: string,
   now: Date,
 ): Promise<TitleSummary | null> {
-  const liked = sql<boolean>`exists (select from likes where user_id = ${viewer.id} and title_id = ${titleId})`;
   const row = await selectTitleCards(db, viewer)
     .where('titles.id', '=', titleId)
     .select([
       'titles.synopsis',
       'titles.visible',
       'titles.trailerKey',
-      liked.as('liked'),
       holdsPass(viewer.id, now).as('hasPass'),
       episodeToPlay(db, viewer.id).as('upNext'),
     ])

@@ -14,7 +14,7 @@ test('a like is a wanted state, which can be sent any number of times', async ({
   const film = await insertTitle(server);
   const [viewer, other] = [await server.signIn(), await server.signIn()];
   await Promise.all([like(viewer, film), like(viewer, film), like(other, film, false)]);
-  expect(await readAll(viewer, libraryApi.liked)).toMatchObject([{ id: film.id }]);
+  expect(await readAll(viewer, libraryApi.liked)).toMatchObject([{ id: film.id, liked: true }]);
   expect((await openTitle(viewer, film)).liked).toBe(true);
   expect((await openTitle(other, film)).liked).toBe(false);
 

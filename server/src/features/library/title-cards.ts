@@ -44,6 +44,9 @@ export function selectTitleCards(
       sql<string | null>`coalesce(${firstStill}, ${firstFrame})`.as('stillKey'),
       sql<boolean>`(${firstStill} is not null)`.as('hasStills'),
       ownsTitle(viewer.id, sql.ref('titles.id')).as('owned'),
+      sql<boolean>`exists (select from likes where user_id = ${viewer.id} and title_id = titles.id)`.as(
+        'liked',
+      ),
     ]);
 }
 
