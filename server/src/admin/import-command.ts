@@ -23,7 +23,8 @@ export const importCommand = new Command('import')
   .option('--json', 'print {titleId, episodeId, master}, and for a folder all its episodes too')
   .action(async (path: string, { json }: { json?: boolean }) => {
     const title = await findTitle(path);
-    for (const name of title.leftovers) console.error(`Left out ${name}: not a video, nor named like one.`);
+    for (const name of title.leftovers)
+      console.error(`Left out ${name}: it is neither a video nor the subtitles of one.`);
     await withCore(async (core) => {
       const { titleId, episodes } = await importTitle(core, title);
       if (episodes.length < title.episodes.length) process.exitCode = 1;

@@ -1,5 +1,5 @@
 import { addDays } from 'date-fns/addDays';
-import { sql } from 'kysely';
+import { addSeconds } from 'date-fns/addSeconds';
 import type { Core } from '../../infra/core';
 import { inTransaction } from '../../infra/database';
 import { enqueue, type Job } from '../../infra/jobs';
@@ -8,9 +8,13 @@ import { lockVideo } from './find-videos';
 import { videoFolder } from './hls/files';
 import { removeUnusedUpload } from './uploads/remove-unused-upload';
 
+/** Time for an encode to stop, and for a playback that was just starting to take its lease. */
+const GRACE_SEC = 20;
+
 /**
  * Call it in the transaction that stops pointing to a video. Any encode of it stops, its upload goes
  * now, and its row and package go a day after its last lease, so that nobody's film ends halfway.
+ * With no lease in the last day, they go within a minute.
  */
 export function retireVideo({ db, clock }: Pick<Core, 'db' | 'clock'>, key: string): Promise<void> {
   return inTransaction(db, async (transaction) => {
@@ -18,6 +22,7 @@ export function retireVideo({ db, clock }: Pick<Core, 'db' | 'clock'>, key: stri
     const retiredAt = clock.now();
     await transaction.updateTable('videos').set({ retiredAt, source: null }).where('key', '=', key).execute();
     if (source && 'uploadId' in source) await enqueue(transaction, removeUnusedUpload, source);
+    await enqueue(transaction, removeRetiredVideos, {}, { runAt: addSeconds(retiredAt, GRACE_SEC + 1) });
   });
 }
 
@@ -30,9 +35,16 @@ export const removeRetiredVideos: Job = {
     const videos = await db
       .selectFrom('videos')
       .select(['key', 'stillKey'])
-      .where('retiredAt', '<=', dayAgo)
-      .where(
-        sql<boolean>`not exists (select from playbacks where video_key = key and lease_until > ${dayAgo})`,
+      .where('retiredAt', '<=', addSeconds(clock.now(), -GRACE_SEC))
+      .where(({ not, exists, selectFrom }) =>
+        not(
+          exists(
+            selectFrom('playbacks')
+              .select('id')
+              .whereRef('videoKey', '=', 'videos.key')
+              .where('leaseUntil', '>', dayAgo),
+          ),
+        ),
       )
       .execute();
     for (const { key, stillKey } of videos) {

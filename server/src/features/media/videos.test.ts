@@ -1,8 +1,7 @@
-import { existsSync } from 'node:fs';
 import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { thumbnailAt } from '@movietv/domain/media/thumbnails';
-import { DAY_SEC } from '@movietv/domain/time';
+import { DAY_SEC, MINUTE_SEC } from '@movietv/domain/time';
 import { sql } from 'kysely';
 import sharp from 'sharp';
 import { expect } from 'vitest';
@@ -58,7 +57,8 @@ test('each thumbnail shows its own second, and the still is not a black frame', 
   expect(await brightness(sharp(still))).toBeGreaterThan(60);
 });
 
-test('a full disk is named, leaves no scratch files, and can be retried', async ({ server }) => {
+test('a full disk is named, leaves no scratch files, and can be retried', async () => {
+  const server = await ownServer({ env: { LOG_LEVEL: 'silent' } });
   const key = await queue(server);
   const fill = () => Promise.reject(new Error('ENOSPC: no space left on device, write'));
   const failed = await encodeNow(beforeStoring(server, 'thumbnails-0.jpg', fill), key);
@@ -100,10 +100,15 @@ test('two processes never encode the same video', async ({ server }) => {
   expect(await requireVideo(server.db, key)).toMatchObject({ status: 'ready', attempt: 1 });
 });
 
-test('retiring stops an encode, and a day later nothing of either video is left', async () => {
+test('retiring stops an encode and removes its files, but a video being watched stays for a day', async () => {
   const server = await ownServer();
-  const whole = await ingest(server, await sampleVideo());
-  await retireVideo(server.services, whole.key);
+  const watched = await ingest(server, await sampleVideo());
+  await server.signIn();
+  await sql`
+    insert into playbacks (id, session_id, purpose, video_key, lease_until)
+    select gen_random_uuid(), id, 'preview', ${watched.key}, now() from sessions
+  `.execute(server.db);
+  await retireVideo(server.services, watched.key);
   const key = await queue(server);
   const stopped = await encodeNow(
     beforeStoring(server, '180p.m3u8', () => retireVideo(server.services, key)),
@@ -111,8 +116,9 @@ test('retiring stops an encode, and a day later nothing of either video is left'
   );
   expect(stopped.rungs).toEqual([]);
 
+  server.clock.advance(MINUTE_SEC);
   await server.runJob(removeRetiredVideos);
-  expect(existsSync(whole.path('master.m3u8'))).toBe(true);
+  expect(await readdir(join(server.services.settings.MEDIA_DIR, 'videos'))).toEqual([watched.key]);
 
   server.clock.advance(DAY_SEC);
   await server.runJob(removeRetiredVideos);

@@ -4,7 +4,6 @@ import { videoFailure, type VideoFailure } from '@movietv/domain/media/video';
 import { addSeconds } from 'date-fns/addSeconds';
 import type { Core } from '../../../infra/core';
 import type { Database } from '../../../infra/database';
-import { SILENCE_SEC } from '../../../infra/heartbeat';
 import { enqueue, type Job } from '../../../infra/jobs';
 import { FfmpegError, saysDiskFull } from '../ffmpeg';
 import { inspect } from '../source/inspect';
@@ -14,6 +13,7 @@ import { startAttempt, type Attempt } from './attempt';
 import { packageVideo } from './package-video';
 import { clearScratch } from './workspace';
 
+const STAND_BY_SEC = 10;
 const UNDECODABLE = /while decoding|decoding error|decoder .*not found|no decoder|invalid data/i;
 
 export const encodeVideo: Job<{ key: string }> = {
@@ -48,7 +48,7 @@ export async function standBy(db: Database, key: string): Promise<void> {
     .where('status', 'in', ['queued', 'encoding'])
     .where('retiredAt', 'is', null)
     .executeTakeFirst();
-  if (unfinished) await enqueue(db, encodeVideo, { key }, { runAt: addSeconds(Date.now(), SILENCE_SEC) });
+  if (unfinished) await enqueue(db, encodeVideo, { key }, { runAt: addSeconds(Date.now(), STAND_BY_SEC) });
 }
 
 async function encode(core: Core, attempt: Attempt): Promise<void> {

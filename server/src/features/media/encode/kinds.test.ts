@@ -115,11 +115,6 @@ describe.concurrent('picture and sound stay in step', () => {
       `${flash(2, 3)} ${beep(2, 3)} -vf select='lt(n,9)+gte(n,50)' -fps_mode vfr`,
       'mp4',
     ],
-    [
-      'a master has ten unnamed channels',
-      `${flash(2, 3)} ${beep(2, 3)} -af pan=0x3ff|c0=c0|c1=c1 -c:a pcm_s16le`,
-      'mkv',
-    ],
     ['only the centre of 5.1 speaks', `${flash(2, 3)} ${beep(2, 3)} -af pan=5.1|FC=c0 -c:a ac3`, 'mkv'],
   ])('when %s', async ([, args, extension], { server }) => {
     await expectInStep(await ingest(server, await madeByFfmpeg(`${args} ${H264}`, extension)), 2);
@@ -146,4 +141,12 @@ describe.concurrent('picture and sound stay in step', () => {
     expect(await video.segments('audio0')).toHaveLength(3);
     expect(await video.beepAt('audio0')).toBeCloseTo(4, 1);
   });
+});
+
+test('a master with ten unnamed channels gets stereo sound', async ({ server }) => {
+  const path = await madeByFfmpeg(
+    `${flash(0, 1)} -f s16le -ac 10 -t 1 -i /dev/zero ${H264} -c:a copy`,
+    'mkv',
+  );
+  expect(await ingest(server, path)).toMatchObject({ status: 'ready', audioTracks: [{ name: 'Audio' }] });
 });

@@ -7,7 +7,7 @@ import type { Rung, SubtitleTrack } from '@movietv/domain/media/video';
 export const videoFolder = (key: string): string => `videos/${key}`;
 export const videoFile = (key: string, file: string): string => `${videoFolder(key)}/${file}`;
 
-/** The only file of a package whose content changes. */
+/** Once a video is ready, this is the only one of its files whose content changes. */
 export const MASTER_FILE = 'master.m3u8';
 
 export const rungName = ({ quality }: Rung): string => `${quality}p`;
