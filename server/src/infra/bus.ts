@@ -2,7 +2,7 @@ import { EventEmitter } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { sql, type Expression, type RawBuilder } from 'kysely';
 import pg from 'pg';
-import type { Database } from './database';
+import { KEEP_ALIVE, type Database } from './database';
 import type { Log } from './log';
 
 const CHANNEL = 'bus';
@@ -40,7 +40,7 @@ export async function openBus(connectionString: string, log: Log): Promise<Bus> 
   let closed = false;
 
   async function connect(): Promise<void> {
-    const next = new pg.Client({ connectionString, keepAlive: true, keepAliveInitialDelayMillis: 10_000 });
+    const next = new pg.Client({ connectionString, ...KEEP_ALIVE });
     next.on('error', (err) => log.warn({ err }, 'lost the bus connection'));
     next.on('notification', ({ payload = '' }) => events.emit(...(JSON.parse(payload) as [string, unknown])));
     await next.connect();

@@ -13,8 +13,11 @@ export type Database = Kysely<Tables>;
 // Counts, sizes and serial ids stay far below 2^53.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 
+/** Without it, a query to a machine that has vanished would wait for ever. */
+export const KEEP_ALIVE = { keepAlive: true, keepAliveInitialDelayMillis: 10_000 };
+
 export function createPool(connectionString: string, log: Log): pg.Pool {
-  const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: 10_000 });
+  const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: 10_000, ...KEEP_ALIVE });
   // A cut connection emits `error`, which ends the process unless someone listens. The pool replaces it.
   const noteLoss = (err: Error): void => log.warn({ err }, 'lost a database connection');
   pool.on('error', noteLoss);
@@ -50,5 +53,5 @@ export const isDuplicate = (error: unknown): boolean => hasState(error, /^23505$
 /** The row that a new one points to is not there, or was deleted a moment ago. */
 export const isMissingParent = (error: unknown): boolean => hasState(error, /^23503$/);
 
-/** A value that PostgreSQL cannot hold: a NUL in text, or a number or date out of range. */
-export const isUnstorable = (error: unknown): boolean => hasState(error, /^22(021|P05|003|008)$/);
+/** A value that PostgreSQL cannot hold: a NUL in text, or a number, date or time zone out of range. */
+export const isUnstorable = (error: unknown): boolean => hasState(error, /^22(021|P05|003|00[789])$/);

@@ -1,6 +1,6 @@
 import { authApi } from '@movietv/domain/auth/api';
 import { expect, test } from 'vitest';
-import { withPostgres } from '../../../../dev/databases';
+import { duringOutage } from '../../../../dev/database-faults';
 import { outcomeOf, ownServer } from '../../../../test/support/api-test';
 
 const statusOf = async ({ origin }, path, headers) => (await fetch(origin + path, { headers })).status;
@@ -28,16 +28,12 @@ test.for([
 
 test('a process is not ready while PostgreSQL refuses it, and is again afterwards', async () => {
   const server = await ownServer();
-  const name = new URL(server.services.settings.DATABASE_URL).pathname.slice(1);
-  const run = (statement) => withPostgres((client) => client.query(statement));
   const ready = () => expect.poll(() => statusOf(server, '/ready'), { timeout: 20_000 });
   await ready().toBe(200);
 
-  await run(`alter database ${name} allow_connections false`);
-  await run(`select pg_terminate_backend(pid) from pg_stat_activity where datname = '${name}'`);
-  await ready().toBe(503);
-  expect(await statusOf(server, '/health')).toBe(200);
-
-  await run(`alter database ${name} allow_connections true`);
+  await duringOutage(server.services.settings.DATABASE_URL, async () => {
+    await ready().toBe(503);
+    expect(await statusOf(server, '/health')).toBe(200);
+  });
   await ready().toBe(200);
 });
