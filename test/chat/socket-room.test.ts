@@ -43,6 +43,28 @@ test('a message whose acknowledgement was lost is sent again, and stored once', 
   expect((await world.enter('Jun')).texts()).toEqual(['Once']);
 });
 
+test('a message that the server failed on after saving it is stored once when it is sent again', async ({
+  server,
+}) => {
+  const world = await socketWorld(server);
+  let failures = 0;
+  tapSockets(({ type, key }, socket) => {
+    if (type !== 'accepted' || failures++ > 0) return false;
+    return socket.emit(
+      'message',
+      JSON.stringify({ type: 'refused', key, code: 'server_error', details: {} }),
+    );
+  });
+  const sora = await world.enter('소라');
+  await expect(sora.send('Goal')).rejects.toMatchObject({ code: 'server_error' });
+
+  for (const texts of [['Goal'], ['Goal', 'Goal']]) {
+    server.clock.advance(2);
+    await sora.send('Goal');
+    expect(sora.texts()).toEqual(texts);
+  }
+});
+
 test('what happens while history is on its way is not lost', async ({ server }) => {
   const world = await socketWorld(server);
   const sora = await world.enter('소라');
