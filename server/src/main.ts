@@ -23,11 +23,11 @@ async function run(): Promise<void> {
     await serveMetrics(server.services, server.http, { host: METRICS_HOST, port: METRICS_PORT });
   if (RUN !== 'api') await server.work();
   if (RUN !== 'worker') await server.listen();
-  log.info({ run: RUN, host: HOST, port: PORT }, 'started');
 
   // Under npm, Ctrl-C arrives twice, and the second must not cut the drain short.
   const stopping = new AbortController();
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => stopping.abort());
+  log.info({ run: RUN, host: HOST, port: PORT }, 'started');
   await once(stopping.signal, 'abort');
   log.info('stopping');
   await server.close();

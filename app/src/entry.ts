@@ -1,0 +1,2 @@
+import './platform/no-eval';
+import 'expo-router/entry';
