@@ -3,10 +3,10 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { joinFacts } from '@/strings/format';
 import { LinkRow } from '@/ui/list-row';
+import { SearchField } from '@/ui/search-field';
 import { Sheet } from '@/ui/sheet';
 import { Column } from '@/ui/stack';
 import { Text } from '@/ui/text';
-import { TextField } from '@/ui/text-field';
 
 const SHOWN = 30;
 
@@ -30,7 +30,7 @@ export function PickSheet({ choices, likely, onPick, onClose }: Props): ReactNod
   const shown = [...new Set([...named(matches, likely), ...matches])].slice(0, SHOWN);
   return (
     <Sheet title={t('channels.whichChannel')} onClose={onClose}>
-      <TextField label={t('channels.searchGuide')} inputMode="search" value={typed} onChangeText={setTyped} />
+      <SearchField label={t('channels.searchGuide')} value={typed} onChangeText={setTyped} />
       <Column>
         {shown.map(({ id, names: [name = id, ...others] }) => (
           <LinkRow key={id} label={name} detail={joinFacts(...others)} onPress={() => onPick(id)} />
