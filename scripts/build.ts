@@ -1,8 +1,7 @@
-import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { brotliCompressSync, gzipSync } from 'node:zlib';
 import server from '@movietv/server/package.json' with { type: 'json' };
 import { build } from 'esbuild';
+import { compressWeb } from './compress-web';
 import { expo } from './expo';
 
 const SERVER_DIR = join(import.meta.dirname, '../server');
@@ -20,11 +19,4 @@ await build({
 });
 
 await expo(['export', '--platform', 'web', '--output-dir', WEB_DIR], { stdio: 'inherit' });
-
-for (const name of await readdir(WEB_DIR, { recursive: true })) {
-  if (!/\.(js|html|css)$/.test(name)) continue;
-  const path = join(WEB_DIR, name);
-  const content = await readFile(path);
-  await writeFile(`${path}.br`, brotliCompressSync(content));
-  await writeFile(`${path}.gz`, gzipSync(content, { level: 9 }));
-}
+await compressWeb(WEB_DIR);

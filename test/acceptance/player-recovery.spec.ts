@@ -9,13 +9,12 @@ test.describe('with a lease of three seconds', () => {
   test.use({ env: { LEASE_SEC: '3' } });
 
   test('a longer film plays to its end without reloading', async ({ page, server }) => {
-    const masters = [];
-    page.on('request', (request) => request.url().endsWith('master.m3u8') && masters.push(request.url()));
+    const frames = await recordFrames(page);
     await startWatching(page, server, { seconds: 60 });
     // Half of the film lies beyond the buffer, so at this speed its end is fetched after five seconds.
     await videoOf(page).evaluate((video) => (video.playbackRate = 6));
     await expect(button(page, 'Play again')).toBeVisible({ timeout: 60_000 });
-    expect(masters).toHaveLength(1);
+    expect(new Set((await frames()).map(({ load }) => load)).size).toBe(1);
     await expect.poll(() => savedProgress(server)).toMatchObject([{ completed: true }]);
   });
 });

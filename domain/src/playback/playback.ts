@@ -9,6 +9,7 @@ export type PlaybackEpisode = z.output<typeof episode>;
 /** One video or channel. Its addresses are paths on the server, and work while the lease lasts. */
 const source = z.object({
   url: z.string().describe('The master playlist, with every rung'),
+  openingUrls: z.array(z.string()).describe('What a start from the beginning reads, to be fetched at once'),
   durationSec: z.number().nullable().describe('Null for a live channel'),
   rungs: z
     .array(z.object({ height: z.int().describe('As in "720p"'), url: z.string() }))

@@ -14,6 +14,7 @@ const BROWSING_SCREENS = [
   () => import('./(tabs)/my'),
   () => import('./title/[titleId]'),
   () => import('./browse/[kind]'),
+  () => import('./watch/[episodeId]'),
 ];
 
 const OTHER_SCREENS = [

@@ -4,7 +4,7 @@ import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { playTitle } from '@/panels/titles/title-links';
+import { watchEpisode } from '@/panels/titles/title-links';
 import { describePlace, progressBarOf } from '@/panels/titles/title-text';
 import { Artwork, WIDESCREEN } from '@/ui/artwork';
 import { IconButton } from '@/ui/button';
@@ -26,7 +26,7 @@ export function ResumeCard({ title, width, onOptions }: Props): ReactNode {
   const { name, upNext } = title;
   return (
     <View style={{ width }}>
-      <Touchable onPress={() => playTitle(title, `/watch/${upNext.id}`)} onLongPress={onOptions}>
+      <Touchable onPress={() => watchEpisode(title, upNext.id)} onLongPress={onOptions}>
         <Artwork
           url={title.stillUrl ?? title.posterUrl}
           width={width}

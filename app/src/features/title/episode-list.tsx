@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SectionHeading } from '@/panels/titles/section-heading';
-import { playTitle } from '@/panels/titles/title-links';
+import { watchEpisode } from '@/panels/titles/title-links';
 import { describePlace, progressBarOf } from '@/panels/titles/title-text';
 import { usePageLayout } from '@/panels/titles/use-page-layout';
 import { MediaRow } from '@/ui/media-row';
@@ -37,7 +37,7 @@ export function EpisodeList({ title }: { title: TitleDetail }): ReactNode {
               title={episode.name}
               detail={describePlace(title, episode)}
               progress={episode.positionSec > 0 ? progressBarOf(episode) : undefined}
-              onPress={() => playTitle(title, `/watch/${episode.id}`)}
+              onPress={() => watchEpisode(title, episode.id)}
             />
           </View>
         ))}

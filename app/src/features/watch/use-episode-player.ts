@@ -1,9 +1,9 @@
 import type { EpisodePlayback } from '@movietv/domain/playback/playback';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback, useLayoutEffect, useRef } from 'react';
 import { loadEpisode } from '@/panels/playback/load-episode';
 import { newPlayer } from '@/panels/playback/new-player';
-import { takePrepared } from '@/panels/playback/prepared-episode';
+import { claimPlayer, preparedPlayer } from '@/panels/playback/prepared-episode';
 import { usePlayer } from '@/panels/playback/use-player';
 import type { Player } from '@/player/core/player';
 
@@ -16,7 +16,7 @@ interface EpisodePlayer {
 /** Plays the episode that the address names. */
 export function useEpisodePlayer(): EpisodePlayer {
   const { episodeId } = useLocalSearchParams<{ episodeId: string }>();
-  const player = usePlayer(() => takePrepared(episodeId) ?? newPlayer<EpisodePlayback>());
+  const player = usePlayer(() => preparedPlayer(episodeId) ?? newPlayer<EpisodePlayback>());
   const opened = useRef(episodeId);
 
   const open = useCallback(
@@ -27,7 +27,8 @@ export function useEpisodePlayer(): EpisodePlayer {
     [player],
   );
 
-  useEffect(() => {
+  useLayoutEffect(() => {
+    claimPlayer(player);
     if (opened.current !== episodeId || player.getState().phase === 'closed') open(episodeId);
     else player.play();
   }, [episodeId, open, player]);

@@ -3,6 +3,7 @@ import type { EpisodePlayback } from '@movietv/domain/playback/playback';
 import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 import type { Player } from '@/player/core/player';
+import { isTroubled } from '@/player/core/state';
 import { loadEpisode } from './load-episode';
 import { newPlayer } from './new-player';
 
@@ -20,26 +21,36 @@ function discard(player = prepared?.player): void {
   player?.close();
 }
 
-/** While the screen is open, loads the first seconds of an episode, so that Play has nothing to wait for. */
+/** The paused player that holds this episode, if there is one and all is well with it. */
+export function preparedPlayer(episodeId: string): Player<EpisodePlayback> | null {
+  if (prepared?.episodeId !== episodeId || Date.now() - prepared.at > FRESH_MS) return null;
+  return isTroubled(prepared.player.getState()) ? null : prepared.player;
+}
+
+/** Loads the first seconds of an episode into a paused player, for the watch screen to take. */
+export function prepareEpisode(episodeId: string): void {
+  if (preparedPlayer(episodeId)) return;
+  discard();
+  prepared = { episodeId, player: newPlayer(), at: Date.now() };
+  prepared.player.open(() => loadEpisode(episodeId), { paused: true });
+}
+
+/** Keeps an episode prepared while the screen is open, so that Play has nothing to wait for. */
 export function usePreparedEpisode(episode: Pick<EpisodeCard, 'id' | 'positionSec'> | null): void {
-  const { id: episodeId, positionSec } = episode ?? {};
+  const { id, positionSec } = episode ?? {};
   useFocusEffect(
     useCallback(() => {
-      if (episodeId === undefined || positionSec === undefined) return;
+      if (id === undefined || positionSec === undefined) return;
       discard();
-      const player = newPlayer<EpisodePlayback>();
-      prepared = { episodeId, player, at: Date.now() };
-      player.open(() => loadEpisode(episodeId), { paused: true });
+      prepareEpisode(id);
+      const player = prepared?.player;
       return () => void setTimeout(() => discard(player), HANDOVER_MS);
-    }, [episodeId, positionSec]),
+    }, [id, positionSec]),
   );
 }
 
-/** Hands over the paused player that holds this episode, if there is one and all is well with it. */
-export function takePrepared(episodeId: string): Player<EpisodePlayback> | null {
-  if (prepared?.episodeId !== episodeId || Date.now() - prepared.at > FRESH_MS) return null;
-  const { player } = prepared;
-  if (!['loading', 'ready'].includes(player.getState().phase)) return null;
-  prepared = null;
-  return player;
+/** From now on `player` is the watch screen's to close. Any other that was prepared is not needed. */
+export function claimPlayer(player: Player<EpisodePlayback>): void {
+  if (prepared?.player === player) prepared = null;
+  else discard();
 }

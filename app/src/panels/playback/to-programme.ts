@@ -24,7 +24,7 @@ export function toProgramme<About extends Playback>(
 
 function adRanges(playback: Playback): Range[] {
   if (!playback.ad) return [];
-  const source = toSource(playback, { ...playback.ad, rungs: [], thumbnails: null, episode: null });
+  const source = toSource(playback, { ...playback.ad, openingUrls: [], rungs: [], thumbnails: null, episode: null });
   // A count that is lost is no concern of the viewer's.
   const onWatched = (): void =>
     void Promise.allSettled([call(playbackApi.countAdPlay, { params: { id: playback.id } })]);
@@ -32,9 +32,10 @@ function adRanges(playback: Playback): Range[] {
 }
 
 function toSource({ name, artworkUrl }: Playback, source: PlaybackSource): Source {
-  const { url, rungs, durationSec, thumbnails, episode } = source;
+  const { url, openingUrls, rungs, durationSec, thumbnails, episode } = source;
   return {
     url: serverUrl(url),
+    openingUrls: openingUrls.map(serverUrl),
     rungs: rungs.map((rung) => ({ ...rung, url: serverUrl(rung.url) })),
     durationSec,
     thumbnails: thumbnails && { ...thumbnails, folderUrl: serverUrl(thumbnails.folderUrl) },

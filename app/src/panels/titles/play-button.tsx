@@ -8,7 +8,7 @@ import { StyleSheet } from 'react-native';
 import { formatWon } from '@/strings/format';
 import { Button } from '@/ui/button';
 import { Text } from '@/ui/text';
-import { playTitle } from './title-links';
+import { watchEpisode } from './title-links';
 import { hasEpisodes } from './title-text';
 
 /** A title's main action: Play, Resume, or Buy with any discount beside the full price. */
@@ -16,7 +16,7 @@ export function PlayButton({ title }: { title: TitleSummary }): ReactNode {
   const { t } = useTranslation();
   const { upNext, price, fullPrice } = title;
   if (!upNext) return null;
-  const play = (): void => playTitle(title, `/watch/${upNext.id}`);
+  const play = (): void => watchEpisode(title, upNext.id);
   if (title.owned || price === null) {
     return <Button look="primary" icon={Play} filled label={playLabel(t, title, upNext)} onPress={play} />;
   }

@@ -1,6 +1,7 @@
 import type { Access } from '@movietv/domain/billing/access';
 import type { TitleCard } from '@movietv/domain/library/title-card';
 import { router } from 'expo-router';
+import { prepareEpisode } from '../playback/prepared-episode';
 import { rememberTappedCard } from '@/data/tapped-card';
 
 export function openTitle(card: TitleCard): void {
@@ -13,4 +14,10 @@ export function playTitle({ id, access }: { id: string; access: Access }, player
   if (access === 'allowed') router.push(player);
   else
     router.push({ pathname: access === 'pass_required' ? '/pass' : `/buy/${id}`, params: { next: player } });
+}
+
+/** The video starts loading at the tap, while its screen is still opening. */
+export function watchEpisode(title: { id: string; access: Access }, episodeId: string): void {
+  if (title.access === 'allowed') prepareEpisode(episodeId);
+  playTitle(title, `/watch/${episodeId}`);
 }

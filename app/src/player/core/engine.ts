@@ -10,7 +10,7 @@ export interface Tracks {
   subtitles: Track[];
 }
 
-export interface Stream extends Pick<Source, 'url' | 'nowPlaying'> {
+export interface Stream extends Pick<Source, 'url' | 'openingUrls' | 'nowPlaying'> {
   /** Null joins a live stream at its edge. */
   startSec: number | null;
 }

@@ -4,6 +4,9 @@ import { isActive, type Clock, type PlayerStore } from './state';
 /** Two renewals in a row may be lost before the lease lapses. */
 const RENEWALS_PER_LEASE = 3;
 
+/** Play renews the lease, unless it is as new as this. */
+const NEW_MS = 5000;
+
 export interface LeaseKeeper {
   renew: () => void;
   tick: () => void;
@@ -34,7 +37,7 @@ export function createLeaseKeeper(
 
   subscribe((state, before) => {
     if (state.programme !== before.programme) renewedAt = now();
-    else if (before.paused && !state.paused) renew();
+    else if (before.paused && !state.paused && now() - renewedAt > NEW_MS) renew();
     else if (state.phase !== before.phase) tick();
   });
 

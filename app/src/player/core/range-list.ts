@@ -26,8 +26,9 @@ export function createRangeList({ getState, setState }: PlayerStore): RangeList 
     const { engine, quality } = getState();
     const { source } = range;
     const startSec = isLive(range) ? null : positionSec;
-    const { url } = rungFor(source, quality) ?? source;
-    engine?.load({ url, nowPlaying: source.nowPlaying, startSec });
+    const rung = rungFor(source, quality);
+    const { url, openingUrls } = rung ? { ...rung, openingUrls: [] } : source;
+    engine?.load({ url, openingUrls, nowPlaying: source.nowPlaying, startSec });
   }
 
   function moveTo(range: Range, positionSec = range.resumeSec ?? range.startSec): void {

@@ -1,6 +1,8 @@
 import { BUFFER_SEC, type Engine, type EngineEvents, type Stream } from '../core/engine';
 import type { HlsStream } from './hls-stream';
+import { preloadOpening } from './preload';
 
+/** hls.js is large, so it is downloaded only for the first video. */
 const loadHls = (): Promise<typeof import('./hls-stream')> => import('./hls-stream');
 
 /** A video element fed by hls.js. It is made outside React, so that it can load before any screen shows it. */
@@ -36,6 +38,7 @@ export function createEngine(events: EngineEvents): Engine {
 
   async function load(stream: Stream): Promise<void> {
     unload(stream);
+    preloadOpening(stream);
     const { attachHls } = await loadHls();
     if (latest !== stream) return;
     hls = attachHls(video, stream, events);

@@ -1,5 +1,6 @@
 import Hls, { type LoadPolicy, type MediaPlaylist } from 'hls.js';
 import type { Engine, EngineEvents, Stream, Track } from '../core/engine';
+import { preloadTimeMs } from './preload';
 
 export interface HlsStream extends Pick<Engine, 'selectTracks'> {
   bufferAhead: (seconds: number) => void;
@@ -38,6 +39,12 @@ export function attachHls(
   // hls.js selects its own default just after each of these events, so the viewer's choice has to come later.
   hls.on(Hls.Events.AUDIO_TRACKS_UPDATED, () => queueMicrotask(reportTracks));
   hls.on(Hls.Events.SUBTITLE_TRACKS_UPDATED, () => queueMicrotask(reportTracks));
+
+  // A preloaded segment seems to arrive in no time, which would send a slow connection to the top rung.
+  hls.on(Hls.Events.FRAG_BUFFERED, (_, { frag, stats }) => {
+    const tookMs = frag.elementaryStreams.video && preloadTimeMs(frag.url);
+    if (tookMs) hls.bandwidthEstimate = (stats.loaded * 8000) / tookMs;
+  });
 
   hls.on(Hls.Events.ERROR, (_, { fatal, type, error }) => {
     if (!fatal) return;

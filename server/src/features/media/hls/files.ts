@@ -17,3 +17,10 @@ export const subtitleName = ({ id }: Pick<SubtitleTrack, 'id'>): string => `subt
 export const playlistFile = (rendition: string): string => `${rendition}.m3u8`;
 export const headerFile = (rendition: string): string => `${rendition}-init.mp4`;
 export const cuesFile = (rendition: string): string => `${rendition}.vtt`;
+
+/** What a player reads to show the opening frame: it starts on the first rung, with the first audio. */
+export function openingFiles(rungs: Rung[], hasAudio: boolean): string[] {
+  const renditions = [...rungs.slice(0, 1).map(rungName), ...(hasAudio ? [audioName(0)] : [])];
+  const firstSegments = renditions.map((rendition) => `${rendition}-0.m4s`);
+  return [MASTER_FILE, ...renditions.map(playlistFile), ...firstSegments, ...renditions.map(headerFile)];
+}

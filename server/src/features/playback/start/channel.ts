@@ -29,7 +29,7 @@ export async function playChannel(
     name,
     chatRoom,
     artworkUrl: imageUrl(imageKey),
-    sources: [{ ...addresses, durationSec: null, thumbnails: null, episode: null }],
+    sources: [{ ...addresses, openingUrls: [], durationSec: null, thumbnails: null, episode: null }],
     ranges: WHOLE_SOURCE,
     ad: null,
   };

@@ -5,7 +5,7 @@ import type { Selectable, SelectQueryBuilder } from 'kysely';
 import type { Database, Tables } from '../../../infra/database';
 import type { VideoRow } from '../../media/tables';
 
-const VIDEO_COLUMNS = ['key', 'rungs', 'thumbnails', 'stillKey'] as const;
+const VIDEO_COLUMNS = ['key', 'rungs', 'audioTracks', 'thumbnails', 'stillKey'] as const;
 
 type Episode = Selectable<Tables['episodes']>;
 type ReadyEpisode = Episode & Pick<VideoRow, (typeof VIDEO_COLUMNS)[number]>;

@@ -3,13 +3,14 @@ import { imageUrl } from '@movietv/domain/media/image-address';
 import type { PlaybackEpisode, PlaybackSource, TitlePlayback } from '@movietv/domain/playback/playback';
 import type { Viewer } from '../../../infra/http/viewer';
 import type { Services } from '../../../services';
+import { openingFiles } from '../../media/hls/files';
 import type { VideoRow } from '../../media/tables';
 import { adFor } from '../ad-slot';
 import { checkAccess } from '../check-access';
 import type { Purpose } from '../tables';
 import { masterAddresses, openPlayback, WHOLE_SOURCE, type Opening } from './open-playback';
 
-interface TitleVideo extends Pick<VideoRow, 'key' | 'durationSec' | 'rungs' | 'thumbnails'> {
+interface TitleVideo extends Pick<VideoRow, 'key' | 'durationSec' | 'rungs' | 'audioTracks' | 'thumbnails'> {
   episode?: PlaybackEpisode;
 }
 
@@ -58,12 +59,13 @@ export async function playTitle(
 }
 
 function toSource(
-  { durationSec, rungs, thumbnails, episode }: TitleVideo,
+  { durationSec, rungs, audioTracks, thumbnails, episode }: TitleVideo,
   folderUrl: string,
 ): PlaybackSource {
   const heights = rungs.map(({ quality }) => quality);
   return {
     ...masterAddresses(folderUrl, heights),
+    openingUrls: openingFiles(rungs, audioTracks.length > 0).map((file) => `${folderUrl}/${file}`),
     durationSec,
     thumbnails: thumbnails && { ...thumbnails, folderUrl },
     episode: episode ?? null,
