@@ -24,7 +24,13 @@ export function toProgramme<About extends Playback>(
 
 function adRanges(playback: Playback): Range[] {
   if (!playback.ad) return [];
-  const source = toSource(playback, { ...playback.ad, openingUrls: [], rungs: [], thumbnails: null, episode: null });
+  const source = toSource(playback, {
+    ...playback.ad,
+    openingUrls: [],
+    rungs: [],
+    thumbnails: null,
+    episode: null,
+  });
   // A count that is lost is no concern of the viewer's.
   const onWatched = (): void =>
     void Promise.allSettled([call(playbackApi.countAdPlay, { params: { id: playback.id } })]);
