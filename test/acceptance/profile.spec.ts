@@ -1,6 +1,6 @@
 import { authApi } from '@movietv/domain/auth/api';
-import sharp from 'sharp';
 import { button, expect, openAs, test } from '../support/browser-test';
+import { samplePhoto } from '../support/photos';
 import { insertTitle } from '../support/rows';
 
 test.use({ env: { HELP_LINE: '02-0000-0000' } });
@@ -15,9 +15,7 @@ test('a viewer changes their nickname, photo and language, and finds the help li
   await button(page, 'Save').click();
   await expect(button(page, '등대지기, Change nickname')).toBeVisible();
 
-  const buffer = await sharp({ create: { width: 300, height: 400, channels: 3, background: 'teal' } })
-    .jpeg()
-    .toBuffer();
+  const buffer = await samplePhoto();
   await button(page, 'Change photo').click();
   const chooser = page.waitForEvent('filechooser');
   await button(page, 'Choose from gallery').click();

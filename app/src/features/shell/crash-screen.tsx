@@ -9,7 +9,7 @@ import { Screen } from '@/ui/screen';
 
 export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
   const { t } = useTranslation();
-  useEffect(() => reportError(error, { source: 'screen' }), [error]);
+  useEffect(() => reportError(error, { part: 'screen' }), [error]);
 
   function goHome(): void {
     router.dismissTo('/');
