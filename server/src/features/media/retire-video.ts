@@ -31,21 +31,16 @@ export const removeRetiredVideos: Job = {
   cron: '17 * * * *',
   async run(core) {
     const { db, storage, clock } = core;
-    const dayAgo = addDays(clock.now(), -1);
+    const leased = db
+      .selectFrom('playbacks')
+      .select('encode')
+      .distinct()
+      .where('leaseUntil', '>', addDays(clock.now(), -1));
     const videos = await db
       .selectFrom('videos')
       .select(['key', 'stillKey'])
       .where('retiredAt', '<=', addSeconds(clock.now(), -GRACE_SEC))
-      .where(({ not, exists, selectFrom }) =>
-        not(
-          exists(
-            selectFrom('playbacks')
-              .select('id')
-              .whereRef('videoKey', '=', 'videos.key')
-              .where('leaseUntil', '>', dayAgo),
-          ),
-        ),
-      )
+      .where('key', 'not in', leased)
       .execute();
     for (const { key, stillKey } of videos) {
       await storage.remove(videoFolder(key));
