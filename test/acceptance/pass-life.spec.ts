@@ -1,5 +1,5 @@
 import { billingApi } from '@movietv/domain/billing/api';
-import { renewPasses } from '@movietv/server/features/billing/renew';
+import { renewPasses } from '@movietv/server/features/billing/pass/renew';
 import { checkout } from '../support/billing';
 import { button, expect, openAs, test } from '../support/browser-test';
 

@@ -1,5 +1,5 @@
 import { EventEmitter, once } from 'node:events';
-import { newOrderId } from '@movietv/server/features/billing/orders';
+import { newOrderId } from '@movietv/server/features/billing/orders/orders';
 import fastify from 'fastify';
 import { areStandIns, given } from './providers';
 

@@ -1,6 +1,6 @@
 import { IMAGE_WIDTHS } from '@movietv/domain/media/image-address';
 import { UPLOADS_PATH } from '@movietv/domain/media/rules';
-import { NOTIFICATION_PATH } from '@movietv/server/features/billing/charge';
+import { NOTIFICATION_PATH } from '@movietv/server/features/billing/orders/charge';
 import fc from 'fast-check';
 import { signNotification } from '../../dev/stand-ins/payment-notifications';
 

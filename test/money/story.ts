@@ -1,9 +1,9 @@
 import { billingApi } from '@movietv/domain/billing/api';
-import { giveUpBillingKeys } from '@movietv/server/features/billing/billing-keys';
-import { expirePasses } from '@movietv/server/features/billing/expire';
-import { unsettledOrders } from '@movietv/server/features/billing/open-order';
-import { renewPasses } from '@movietv/server/features/billing/renew';
-import { sweepOrders } from '@movietv/server/features/billing/sweep';
+import { giveUpBillingKeys } from '@movietv/server/features/billing/pass/billing-keys';
+import { expirePasses } from '@movietv/server/features/billing/pass/expire';
+import { unsettledOrders } from '@movietv/server/features/billing/orders/open-order';
+import { renewPasses } from '@movietv/server/features/billing/pass/renew';
+import { sweepOrders } from '@movietv/server/features/billing/settlement/sweep';
 import { expect } from 'vitest';
 import { outcomeOf } from '../support/api-test';
 import { accessTo, alterPayment, checkout, holdsPass, notify } from '../support/billing';

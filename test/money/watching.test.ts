@@ -1,5 +1,5 @@
 import { billingApi } from '@movietv/domain/billing/api';
-import { renewPasses } from '@movietv/server/features/billing/renew';
+import { renewPasses } from '@movietv/server/features/billing/pass/renew';
 import { videoFile } from '@movietv/server/features/media/hls/files';
 import { addMinutes } from 'date-fns/addMinutes';
 import { expect } from 'vitest';

@@ -1,6 +1,6 @@
 import { billingApi } from '@movietv/domain/billing/api';
 import { accessToTitle, hasPass } from '@movietv/server/features/billing/access';
-import { NOTIFICATION_PATH } from '@movietv/server/features/billing/charge';
+import { NOTIFICATION_PATH } from '@movietv/server/features/billing/orders/charge';
 import { signNotification } from '../../dev/stand-ins/payment-notifications';
 import { insertTitle } from './rows';
 

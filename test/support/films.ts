@@ -3,7 +3,7 @@ import { existsSync } from 'node:fs';
 import { mkdir, readFile, rename } from 'node:fs/promises';
 import { tmpdir, userInfo } from 'node:os';
 import { basename, join } from 'node:path';
-import { addEpisode, swapEpisodeVideo } from '@movietv/server/features/catalog/episode-video';
+import { addEpisode, swapEpisodeVideo } from '@movietv/server/features/catalog/episodes/episode-video';
 import { encodeNow } from '@movietv/server/features/media/videos';
 import { execa } from 'execa';
 import { uploadBytes } from '../../dev/demo/upload-footage';

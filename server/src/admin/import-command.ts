@@ -1,6 +1,6 @@
 import { basename } from 'node:path';
 import { Command } from 'commander';
-import { addEpisode, swapEpisodeVideo } from '../features/catalog/episode-video';
+import { addEpisode, swapEpisodeVideo } from '../features/catalog/episodes/episode-video';
 import { MASTER_FILE, videoFile } from '../features/media/hls/files';
 import { retireVideo } from '../features/media/retire-video';
 import { addSubtitleTracks } from '../features/media/subtitle-tracks';

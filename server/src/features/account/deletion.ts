@@ -5,8 +5,8 @@ import { enqueue, type Job } from '../../infra/jobs';
 import { refuseIfLastEditor } from '../auth/editors';
 import { endSessions } from '../auth/sessions';
 import { deleteUser } from '../auth/users';
-import { giveUpBillingKeys } from '../billing/billing-keys';
-import { stopRenewal } from '../billing/pass';
+import { giveUpBillingKeys } from '../billing/pass/billing-keys';
+import { stopRenewal } from '../billing/pass/pass';
 
 export function requestDeletion(db: Database, userId: string, now: Date): Promise<void> {
   return db.transaction().execute(async (transaction) => {

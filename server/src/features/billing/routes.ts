@@ -2,18 +2,18 @@ import { billingApi } from '@movietv/domain/billing/api';
 import { serve } from '../../infra/http/serve';
 import type { Feature } from '../../services';
 import { updateUser } from '../auth/users';
-import { giveUpBillingKeys } from './billing-keys';
-import { startCheckout } from './checkout';
-import { expirePasses } from './expire';
 import { loadFilmOffer } from './film-offer';
 import { saveMembership } from './membership';
-import { listOrders, loadOwnOrder, removeOldOrders } from './orders';
-import { cancelPass, loadPass, resumePass } from './pass';
-import { countHolders, loadPlan, savePlan } from './plan';
-import { serveNotifications, serveReturn } from './provider-routes';
-import { renewPasses } from './renew';
-import { settle } from './settle';
-import { sweepOrders } from './sweep';
+import { startCheckout } from './orders/checkout';
+import { listOrders, loadOwnOrder, removeOldOrders } from './orders/orders';
+import { giveUpBillingKeys } from './pass/billing-keys';
+import { expirePasses } from './pass/expire';
+import { cancelPass, loadPass, resumePass } from './pass/pass';
+import { countHolders, loadPlan, savePlan } from './pass/plan';
+import { renewPasses } from './pass/renew';
+import { serveNotifications, serveReturn } from './settlement/provider-routes';
+import { settle } from './settlement/settle';
+import { sweepOrders } from './settlement/sweep';
 
 export const billing: Feature = {
   jobs: [renewPasses, expirePasses, sweepOrders, giveUpBillingKeys, removeOldOrders],

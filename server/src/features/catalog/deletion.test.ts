@@ -8,7 +8,7 @@ import { madeByFfmpeg, publishFilm, sampleVideo, uploadFile } from '../../../../
 import { insertPurchase, insertTitle, signInWithPass } from '../../../../test/support/rows';
 import { accessToTitle } from '../billing/access';
 import { removeRetiredVideos } from '../media/retire-video';
-import { dropUnusedPosters } from './posters';
+import { dropUnusedPosters } from './titles/posters';
 
 const picture = async () =>
   readFile(await madeByFfmpeg('-f lavfi -i testsrc2=size=200x300 -frames:v 1', 'jpg'));

@@ -4,7 +4,7 @@ import type { Database } from '../../infra/database';
 import { lockTitle, requireEpisode } from './locks';
 import { releaseImages, releaseVideos } from './release-files';
 import { episodeOfMoment } from './sql-fragments';
-import { findStills } from './stills';
+import { findStills } from './titles/stills';
 
 /** A title that someone bought is only withdrawn: it stays, with its files, for its owners. */
 export function deleteTitle(core: Core, id: string): Promise<{ withdrawn: boolean }> {

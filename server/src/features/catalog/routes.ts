@@ -1,11 +1,11 @@
 import type { Feature } from '../../services';
-import { serveEpisodes } from './episode-routes';
-import { swapEpisodeVideo } from './episode-video';
-import { serveMetadata } from './metadata-routes';
-import { dropUnusedPosters } from './posters';
-import { serveSubtitles } from './subtitle-routes';
-import { serveTitles } from './title-routes';
-import { swapTrailer } from './trailer';
+import { swapEpisodeVideo } from './episodes/episode-video';
+import { serveEpisodes } from './episodes/routes';
+import { serveSubtitles } from './episodes/subtitle-routes';
+import { serveMetadata } from './metadata/routes';
+import { dropUnusedPosters } from './titles/posters';
+import { serveTitles } from './titles/routes';
+import { swapTrailer } from './titles/trailer';
 
 export const catalog: Feature = {
   async routes(http, services) {

@@ -9,7 +9,7 @@ import { outcomeOf, test } from '../../../../test/support/api-test';
 import { checkout } from '../../../../test/support/billing';
 import { insertMessages, insertRoom, joinRoom, openSocket } from '../../../../test/support/chat';
 import { insertTitle, signInWithPass } from '../../../../test/support/rows';
-import { savePlan } from '../billing/plan';
+import { savePlan } from '../billing/pass/plan';
 
 /** The socket and the history endpoint must agree. */
 async function expectRefusal(server, viewer, room, code) {

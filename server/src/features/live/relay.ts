@@ -4,8 +4,8 @@ import { FEED_ERRORS } from '@movietv/domain/live/errors';
 import { LRUCache } from 'lru-cache';
 import { createOutbound } from '../../infra/outbound';
 import type { Services } from '../../services';
+import { mediaType } from '../media/hls/media-types';
 import { openFeed, type Feed } from './feed/feed';
-import { mediaType } from './feed/media-types';
 import { createOrigin } from './feed/origin';
 
 const MAX_FEEDS = 1000;

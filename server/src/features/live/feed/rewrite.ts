@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { ApiError } from '@movietv/domain/errors';
 import type { types } from 'hls-parser';
-import { segmentExtension } from './media-types';
+import { segmentExtension } from '../../media/hls/media-types';
 import { addressOf, type Origin, type Playlist, type Source } from './origin';
 
 /** An event's playlist grows for hours. Viewers get its end. */

@@ -1,0 +1,50 @@
+import { sql } from 'kysely';
+import type { Core } from '../../../infra/core';
+import type { Database } from '../../../infra/database';
+import { lockTitle, requireEpisode } from '../locks';
+import { releaseVideos } from '../release-files';
+import type { EpisodeRow } from '../tables';
+import { numbersOf } from './episode-video';
+
+/** They take their numbers now, so the order holds however their uploads fare. */
+export function addEmptyEpisodes(
+  database: Database,
+  titleId: string,
+  names: string[],
+): Promise<EpisodeRow[]> {
+  return database.transaction().execute(async (db) => {
+    await lockTitle(db, titleId);
+    const first = ((await numbersOf(db, titleId)).last ?? 0) + 1;
+    const rows = names.map((name, index) => ({ titleId, name, number: first + index }));
+    return db.insertInto('episodes').values(rows).returningAll().execute();
+  });
+}
+
+export function changeEpisode(
+  database: Database,
+  id: string,
+  { name, number }: Partial<Pick<EpisodeRow, 'name' | 'number'>>,
+): Promise<void> {
+  return database.transaction().execute(async (db) => {
+    const episode = await requireEpisode(db, id);
+    if (name) await db.updateTable('episodes').set({ name }).where('id', '=', id).execute();
+    if (number) await renumber(db, episode, number);
+  });
+}
+
+/** If the number is taken, the episodes up to it each move one place toward the gap. */
+async function renumber(db: Database, { id, titleId, number: from }: EpisodeRow, to: number): Promise<void> {
+  await sql`
+    update episodes set number = case when id = ${id} then ${to} else number + ${Math.sign(from - to)} end
+    where title_id = ${titleId} and number between symmetric ${from} and ${to}
+      and (id = ${id} or exists (select from episodes where title_id = ${titleId} and number = ${to}))
+  `.execute(db);
+}
+
+export function dropPendingVideo(core: Core, id: string): Promise<void> {
+  return core.db.transaction().execute(async (db) => {
+    const { pendingVideoKey } = await requireEpisode(db, id);
+    await db.updateTable('episodes').set({ pendingVideoKey: null }).where('id', '=', id).execute();
+    await releaseVideos({ ...core, db }, [pendingVideoKey]);
+  });
+}

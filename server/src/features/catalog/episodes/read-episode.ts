@@ -1,0 +1,41 @@
+import type { MarkedEpisode } from '@movietv/domain/catalog/episodes-api';
+import { notFound } from '@movietv/domain/errors';
+import type { Database } from '../../../infra/database';
+import { episodeOfMoment } from '../sql-fragments';
+import { loadSlots } from '../video-slots';
+
+export async function readEpisode(db: Database, id: string): Promise<MarkedEpisode> {
+  const episode = await db
+    .selectFrom('episodes')
+    .selectAll()
+    .select((eb) => {
+      const other = eb
+        .selectFrom('episodes as other')
+        .select('other.id')
+        .whereRef('other.titleId', '=', 'episodes.titleId')
+        .limit(1);
+      return [
+        other
+          .whereRef('other.number', '<', 'episodes.number')
+          .orderBy('other.number', 'desc')
+          .as('previousId'),
+        other.whereRef('other.number', '>', 'episodes.number').orderBy('other.number').as('nextId'),
+      ];
+    })
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(notFound);
+  const [slotOf, moments] = await Promise.all([
+    loadSlots(db, [episode]),
+    db
+      .selectFrom('artistMoments')
+      .selectAll()
+      .where('titleId', '=', episode.titleId)
+      .where(episodeOfMoment, '=', id)
+      .orderBy('startSec')
+      .orderBy('position')
+      .execute(),
+  ]);
+  const { introStartSec: startSec, introEndSec: endSec } = episode;
+  const intro = startSec === null || endSec === null ? null : { startSec, endSec };
+  return { ...episode, ...slotOf(episode), intro, moments };
+}

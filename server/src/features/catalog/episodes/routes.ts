@@ -1,0 +1,34 @@
+import { episodesApi } from '@movietv/domain/catalog/episodes-api';
+import { momentsApi } from '@movietv/domain/catalog/moments-api';
+import { videosApi } from '@movietv/domain/media/videos-api';
+import type { Core } from '../../../infra/core';
+import type { Http } from '../../../infra/http/http';
+import { serve } from '../../../infra/http/serve';
+import { retryVideo } from '../../media/videos';
+import { deleteEpisode } from '../deletion';
+import { suggestArtists } from './artists';
+import { replaceEpisodeVideo } from './episode-video';
+import { addEmptyEpisodes, changeEpisode, dropPendingVideo } from './episodes';
+import { addMoment, changeMoment, markEpisode } from './marks';
+import { readEpisode } from './read-episode';
+
+export function serveEpisodes(http: Http, core: Core): void {
+  const { db } = core;
+  serve(http, episodesApi.add, ({ params, body }) => addEmptyEpisodes(db, params.id, body.names));
+  serve(http, episodesApi.get, ({ params }) => readEpisode(db, params.id));
+  serve(http, episodesApi.change, ({ params, body }) => changeEpisode(db, params.id, body));
+  serve(http, episodesApi.remove, ({ params }) => deleteEpisode(core, params.id));
+  serve(http, episodesApi.setVideo, async ({ params, body }) => {
+    await replaceEpisodeVideo(core, params.id, { source: body });
+  });
+  serve(http, videosApi.retry, ({ params }) => retryVideo(db, params.key));
+  serve(http, episodesApi.dropPendingVideo, ({ params }) => dropPendingVideo(core, params.id));
+
+  serve(http, episodesApi.mark, ({ params, body }) => markEpisode(db, params.id, body));
+  serve(http, momentsApi.add, ({ params, body }) => addMoment(db, params.id, body));
+  serve(http, momentsApi.change, ({ params, body }) => changeMoment(db, params.id, body));
+  serve(http, momentsApi.remove, async ({ params }) => {
+    await db.deleteFrom('artistMoments').where('id', '=', params.id).execute();
+  });
+  serve(http, momentsApi.artists, ({ params, query }) => suggestArtists(db, params.id, query.q));
+}

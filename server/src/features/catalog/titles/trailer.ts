@@ -1,0 +1,55 @@
+import type { Core } from '../../../infra/core';
+import type { Job } from '../../../infra/jobs';
+import { requireVideo } from '../../media/find-videos';
+import { queueVideo, type VideoOrder } from '../../media/videos';
+import { lockTitle } from '../locks';
+import { releaseVideos } from '../release-files';
+
+/** Queues a title's next trailer. The present one plays until that is ready. */
+export function replaceTrailer(
+  core: Core,
+  titleId: string,
+  source: VideoOrder<unknown>['source'],
+): Promise<void> {
+  return core.db.transaction().execute(async (db) => {
+    const { pendingTrailerKey } = await lockTitle(db, titleId);
+    const key = await queueVideo(
+      { ...core, db },
+      { source, whenReady: { job: swapTrailer, payload: { titleId } } },
+    );
+    await db.updateTable('titles').set({ pendingTrailerKey: key }).where('id', '=', titleId).execute();
+    await releaseVideos({ ...core, db }, [pendingTrailerKey]);
+  });
+}
+
+export const swapTrailer: Job<{ titleId: string }> = {
+  name: 'swap-trailer',
+  run: (core, { titleId }) =>
+    core.db.transaction().execute(async (db) => {
+      const title = await db
+        .selectFrom('titles')
+        .selectAll()
+        .where('id', '=', titleId)
+        .forNoKeyUpdate()
+        .executeTakeFirst();
+      if (!title?.pendingTrailerKey) return;
+      const { key, status } = await requireVideo(db, title.pendingTrailerKey);
+      if (status !== 'ready') return;
+      await db
+        .updateTable('titles')
+        .set({ trailerKey: key, pendingTrailerKey: null })
+        .where('id', '=', titleId)
+        .execute();
+      await releaseVideos({ ...core, db }, [title.trailerKey]);
+    }),
+};
+
+/** A replacement that is unfinished or has failed goes first. */
+export function removeTrailer(core: Core, titleId: string): Promise<void> {
+  return core.db.transaction().execute(async (db) => {
+    const title = await lockTitle(db, titleId);
+    const newest = title.pendingTrailerKey ? 'pendingTrailerKey' : 'trailerKey';
+    await db.updateTable('titles').set(newest, null).where('id', '=', titleId).execute();
+    await releaseVideos({ ...core, db }, [title[newest]]);
+  });
+}
