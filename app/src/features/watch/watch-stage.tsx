@@ -1,6 +1,6 @@
 import type { TitlePlayback } from '@movietv/domain/playback/playback';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useLeadToPayment } from '@/panels/playback/use-lead-to-payment';
 import { PlaybackStatus } from '@/player/controls/playback-status';
 import { PlayerControls, type ControlSlots } from '@/player/controls/player-controls';
@@ -10,6 +10,7 @@ import { useFullScreen } from '@/player/use-full-screen';
 import { usePlayerState, type PlayerProps } from '@/player/use-player-state';
 import { Video } from '@/player/video';
 import { goBack } from '@/ui/go-back';
+import { space } from '@/ui/tokens';
 
 /** The least height at which the controls fit. */
 const LEAST_BOX = 232;
@@ -25,7 +26,7 @@ interface Props extends PlayerProps<TitlePlayback>, ControlSlots {
 }
 
 /** The screen around any video on demand. */
-export function WatchStage({ player, overlay, aside, asideShown, ...controls }: Props): ReactNode {
+export function WatchStage({ player, overlay, aside, asideShown, prompts, ...controls }: Props): ReactNode {
   const about = usePlayerState(player, (state) => state.programme?.about);
   const onDetour = usePlayerState(player, (state) => state.detour !== null);
   const upright = useUpright();
@@ -35,8 +36,16 @@ export function WatchStage({ player, overlay, aside, asideShown, ...controls }: 
 
   const split = !!aside && asideShown && !onDetour;
   const uprightShape = split ? 'boxed' : 'tall';
+  // In a box, the prompts would cover the play button.
+  const promptsBelow = split && upright;
+  const side = (
+    <>
+      {aside}
+      {promptsBelow && <View style={styles.prompts}>{prompts}</View>}
+    </>
+  );
   return (
-    <Stage aside={split && aside} leastHeight={LEAST_BOX}>
+    <Stage aside={split && side} leastHeight={LEAST_BOX}>
       <Video player={player} style={StyleSheet.absoluteFill}>
         {onDetour ? (
           overlay
@@ -47,6 +56,7 @@ export function WatchStage({ player, overlay, aside, asideShown, ...controls }: 
             shape={upright ? uprightShape : 'wide'}
             title={about?.name}
             onBack={() => goBack(about ? `/title/${about.titleId}` : '/')}
+            prompts={!promptsBelow && prompts}
             {...controls}
           />
         )}
@@ -55,3 +65,5 @@ export function WatchStage({ player, overlay, aside, asideShown, ...controls }: 
     </Stage>
   );
 }
+
+const styles = StyleSheet.create({ prompts: { position: 'absolute', top: space.sm, right: space.sm } });

@@ -99,7 +99,8 @@ export function createEngine(events: EngineEvents): Engine {
         subtitles: availableSubtitleTracks.map(toTrack),
       }),
     ),
-    video.addListener('playToEnd', () => !replacing && events.onEnd()),
+    // Android also reports the end of a player that holds nothing.
+    video.addListener('playToEnd', () => !replacing && video.duration > 0 && events.onEnd()),
   ];
 
   return {

@@ -11,7 +11,8 @@ export function createEngine(events: EngineEvents): Engine {
   void Promise.allSettled([loadHls()]);
   const video = document.createElement('video');
   video.playsInline = true;
-  video.style.cssText = 'position: absolute; width: 100%; height: 100%';
+  // No taller than its picture, because subtitles are drawn at the foot of the element.
+  video.style.cssText = 'position: absolute; inset: 0; margin: auto; width: 100%; max-height: 100%';
   const released = new AbortController();
   let wanted = false;
   let bufferSec = BUFFER_SEC.prepared;
