@@ -9,7 +9,7 @@ type State = PlayerState<EpisodePlayback>;
 
 /** From the credits on, or in the last seconds of an episode whose credits are not marked. */
 export function isFinishing({ programme, range, positionSec, phase }: State): boolean {
-  if (!programme || !range || range.isAd) return false;
+  if (!programme || !range || range.isAd || phase === 'failed') return false;
   const fromSec = Math.min(programme.about.creditsStartSec ?? Infinity, endOf(range) - COUNTDOWN_SEC);
   return phase === 'ended' || positionSec >= fromSec;
 }
