@@ -2,8 +2,8 @@ import { libraryApi } from '@movietv/domain/library/api';
 import { titleCard, type TitleCard } from '@movietv/domain/library/title-card';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useStore } from 'zustand';
-import { withLike } from './cached-likes';
-import { outbox } from './outbox';
+import { withLike } from './offline/cached-likes';
+import { outbox } from './offline/outbox';
 import { usePages } from './queries';
 
 /** Shows at once, online or not. The card goes with it, so that Liked can list the title without the server. */

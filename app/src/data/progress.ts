@@ -1,4 +1,4 @@
-import { outbox } from './outbox';
+import { outbox } from './offline/outbox';
 
 export interface Progress {
   episodeId: string;

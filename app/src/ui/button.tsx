@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, type IconProps } from './icon';
-import { Spinner } from './spinner';
+import { Spinner } from './loading/spinner';
 import { Text } from './text';
 import { colors, radius, space, type Color } from './tokens';
 import { Touchable, type TouchableProps } from './touchable';

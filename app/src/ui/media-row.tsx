@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Artwork, WIDESCREEN } from './artwork';
+import { Bone, Skeleton } from './loading/skeleton';
 import { ProgressBar } from './progress-bar';
-import { Bone, Skeleton } from './skeleton';
 import { Column, Row } from './stack';
 import { Text } from './text';
 import { space } from './tokens';

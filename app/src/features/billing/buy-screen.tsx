@@ -7,8 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { useEndpoint } from '@/data/queries';
 import { useOnward } from '@/panels/checkout/use-checkout';
 import { Button } from '@/ui/button';
-import { EmptyState } from '@/ui/empty-state';
-import { Loaded } from '@/ui/loaded';
+import { EmptyState } from '@/ui/loading/empty-state';
+import { Loaded } from '@/ui/loading/loaded';
 import { Header, Screen } from '@/ui/screen';
 import { FilmSale, FilmSaleSkeleton } from './film-sale';
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
+import { Bone, Skeleton } from '@/ui/loading/skeleton';
 import { ScrollBody } from '@/ui/screen';
-import { Bone, Skeleton } from '@/ui/skeleton';
 import { radius } from '@/ui/tokens';
 
 export function CardSkeleton(): ReactNode {

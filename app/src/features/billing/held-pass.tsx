@@ -8,11 +8,11 @@ import { keyOf } from '@/data/queries';
 import { queryClient } from '@/data/query-client';
 import { formatDate } from '@/strings/format';
 import { Button } from '@/ui/button';
-import { Confirm } from '@/ui/confirm';
 import { LinkRow } from '@/ui/list-row';
 import { Failure } from '@/ui/notice';
 import { ScrollBody } from '@/ui/screen';
-import { Sheet } from '@/ui/sheet';
+import { Confirm } from '@/ui/sheets/confirm';
+import { Sheet } from '@/ui/sheets/sheet';
 import { PassStanding } from './pass-standing';
 import { PlanCard } from './plan-card';
 

@@ -7,7 +7,7 @@ import { usePass } from '@/data/billing';
 import { CheckoutPanel } from '@/panels/checkout/checkout-panel';
 import { useOnward } from '@/panels/checkout/use-checkout';
 import { formatWon } from '@/strings/format';
-import { Loaded } from '@/ui/loaded';
+import { Loaded } from '@/ui/loading/loaded';
 import { Header, Screen, ScrollBody } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { CardSkeleton } from './card-skeleton';

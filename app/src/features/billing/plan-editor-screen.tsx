@@ -5,14 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { useAction } from '@/data/actions';
 import { useEndpoint } from '@/data/queries';
 import { Button } from '@/ui/button';
-import { FormField, useSchemaForm } from '@/ui/form';
-import { Loaded } from '@/ui/loaded';
+import { FormField, useSchemaForm } from '@/ui/forms/form';
+import { NumberField } from '@/ui/forms/number-field';
+import { UnsavedGuard } from '@/ui/forms/unsaved-guard';
+import { Loaded } from '@/ui/loading/loaded';
 import { Failure } from '@/ui/notice';
-import { NumberField } from '@/ui/number-field';
 import { Header, Screen, ScrollBody } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
-import { UnsavedGuard } from '@/ui/unsaved-guard';
 import { CardSkeleton } from './card-skeleton';
 import { PlanCard } from './plan-card';
 

@@ -3,7 +3,7 @@ import { adName } from '@movietv/domain/ads/rules';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '@/data/actions';
-import { ItemMenu } from '@/ui/item-menu';
+import { ItemMenu } from '@/ui/sheets/item-menu';
 
 export function AdMenu({ ad, onClose }: { ad: Ad; onClose: () => void }): ReactNode {
   const { t } = useTranslation();

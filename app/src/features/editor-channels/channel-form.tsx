@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
-import { FormField, useSchemaForm } from '@/ui/form';
+import { FormField, useSchemaForm } from '@/ui/forms/form';
 import { SwitchRow } from '@/ui/list-row';
 
 type Form = UseFormReturn<z.input<typeof channelFields>, unknown, ChannelFields>;

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '@/data/actions';
 import { Button } from '@/ui/button';
+import { FormSheet } from '@/ui/forms/unsaved-guard';
 import { Failure } from '@/ui/notice';
-import { FormSheet } from '@/ui/unsaved-guard';
 import { ChannelForm, useChannelForm } from './channel-form';
 
 interface Props {

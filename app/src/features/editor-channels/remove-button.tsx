@@ -2,8 +2,8 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, IconButton } from '@/ui/button';
-import { Confirm } from '@/ui/confirm';
-import { Sheet } from '@/ui/sheet';
+import { Confirm } from '@/ui/sheets/confirm';
+import { Sheet } from '@/ui/sheets/sheet';
 import { Row } from '@/ui/stack';
 
 interface Props {

@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { useAction } from '@/data/actions';
 import { usePages } from '@/data/queries';
 import { Chips } from '@/ui/choices';
-import { Confirm } from '@/ui/confirm';
-import { EmptyState } from '@/ui/empty-state';
-import { PagedList } from '@/ui/paged-list';
+import { EmptyState } from '@/ui/loading/empty-state';
+import { PagedList } from '@/ui/loading/paged-list';
+import { RowsSkeleton } from '@/ui/loading/skeleton';
 import { Header, Screen } from '@/ui/screen';
-import { Sheet } from '@/ui/sheet';
-import { RowsSkeleton } from '@/ui/skeleton';
+import { Confirm } from '@/ui/sheets/confirm';
+import { Sheet } from '@/ui/sheets/sheet';
 import { RequestRow } from './request-row';
 
 export function DeletionsScreen(): ReactNode {

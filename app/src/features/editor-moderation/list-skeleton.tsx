@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Bone, Skeleton } from '@/ui/skeleton';
+import { Bone, Skeleton } from '@/ui/loading/skeleton';
 import { space } from '@/ui/tokens';
 
 export function ListSkeleton({ rowHeight }: { rowHeight: number }): ReactNode {

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { QuotedMessage } from '@/panels/chat/message-text';
 import { formatDuration } from '@/strings/format';
 import { Button } from '@/ui/button';
-import { Confirm } from '@/ui/confirm';
 import { Failure } from '@/ui/notice';
-import { Sheet } from '@/ui/sheet';
+import { Confirm } from '@/ui/sheets/confirm';
+import { Sheet } from '@/ui/sheets/sheet';
 import { Text } from '@/ui/text';
 import { useVerdict } from './use-verdict';
 

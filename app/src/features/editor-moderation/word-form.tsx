@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useAction } from '@/data/actions';
 import { describeError } from '@/strings/describe-error';
 import { Button } from '@/ui/button';
-import { FormField, useSchemaForm } from '@/ui/form';
+import { FormField, useSchemaForm } from '@/ui/forms/form';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';

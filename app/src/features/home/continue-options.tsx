@@ -8,7 +8,7 @@ import { useAction } from '@/data/actions';
 import { openTitle } from '@/panels/titles/title-links';
 import { LinkRow, ListRow } from '@/ui/list-row';
 import { Failure } from '@/ui/notice';
-import { Sheet } from '@/ui/sheet';
+import { Sheet } from '@/ui/sheets/sheet';
 
 export function ContinueOptions({ title, onClose }: { title: TitleCard; onClose: () => void }): ReactNode {
   const { t } = useTranslation();

@@ -10,7 +10,7 @@ import { HeroSkeleton } from '@/panels/titles/hero-skeleton';
 import { PosterShelf } from '@/panels/titles/poster-shelf';
 import { Shelf } from '@/panels/titles/shelf';
 import { usePageLayout } from '@/panels/titles/use-page-layout';
-import { Loaded } from '@/ui/loaded';
+import { Loaded } from '@/ui/loading/loaded';
 import { Logo } from '@/ui/logo';
 import { useWide } from '@/ui/use-wide';
 import { ContinueShelf } from './continue-shelf';

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { describeChannel } from '@/panels/channels/programme-text';
 import { joinFacts } from '@/strings/format';
-import { Bone, Skeleton } from '@/ui/skeleton';
+import { Bone, Skeleton } from '@/ui/loading/skeleton';
 import { Text } from '@/ui/text';
 import { colors, space } from '@/ui/tokens';
 

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpoint } from '@/data/queries';
 import { FOLLOW_GUIDE } from '@/panels/channels/guide-refresh';
-import { EmptyState } from '@/ui/empty-state';
+import { EmptyState } from '@/ui/loading/empty-state';
 import { Header, Screen } from '@/ui/screen';
 import { LiveStage } from './live-stage';
 

@@ -19,7 +19,7 @@ import { useBackButton } from '@/player/use-back-button';
 import { useFullScreen } from '@/player/use-full-screen';
 import { IconButton } from '@/ui/button';
 import { goBack } from '@/ui/go-back';
-import { Loaded, type Loadable } from '@/ui/loaded';
+import { Loaded, type Loadable } from '@/ui/loading/loaded';
 import { captionOf, ChannelCaption } from './channel-caption';
 
 /** A phone on its side has no room for words under the video. */

@@ -8,11 +8,11 @@ import { useEndpoint } from '@/data/queries';
 import { ChannelCard } from '@/panels/channels/channel-card';
 import { FOLLOW_GUIDE } from '@/panels/channels/guide-refresh';
 import { WIDESCREEN } from '@/ui/artwork';
-import { EmptyState } from '@/ui/empty-state';
-import { Loaded } from '@/ui/loaded';
-import { PullToRefresh } from '@/ui/pull-to-refresh';
+import { EmptyState } from '@/ui/loading/empty-state';
+import { Loaded } from '@/ui/loading/loaded';
+import { PullToRefresh } from '@/ui/loading/pull-to-refresh';
+import { Bone, Skeleton } from '@/ui/loading/skeleton';
 import { Header, Screen, ScrollBody } from '@/ui/screen';
-import { Bone, Skeleton } from '@/ui/skeleton';
 import { Column } from '@/ui/stack';
 import { space } from '@/ui/tokens';
 

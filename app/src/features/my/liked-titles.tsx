@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useLikedTitles } from '@/data/likes';
 import { PosterGrid } from '@/panels/titles/poster-grid';
 import { Button } from '@/ui/button';
-import { EmptyState } from '@/ui/empty-state';
+import { EmptyState } from '@/ui/loading/empty-state';
 
 export function LikedTitles(): ReactNode {
   const { t } = useTranslation();

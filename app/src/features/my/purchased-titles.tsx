@@ -8,9 +8,9 @@ import { openTitle } from '@/panels/titles/title-links';
 import { usePageLayout } from '@/panels/titles/use-page-layout';
 import { formatDate, joinFacts } from '@/strings/format';
 import { Button } from '@/ui/button';
-import { EmptyState } from '@/ui/empty-state';
+import { EmptyState } from '@/ui/loading/empty-state';
+import { PagedList } from '@/ui/loading/paged-list';
 import { MediaRow, MediaRowsSkeleton } from '@/ui/media-row';
-import { PagedList } from '@/ui/paged-list';
 
 export function PurchasedTitles(): ReactNode {
   const { t } = useTranslation();

@@ -9,9 +9,9 @@ import { describePlace, progressBarOf } from '@/panels/titles/title-text';
 import { usePageLayout } from '@/panels/titles/use-page-layout';
 import { formatDate } from '@/strings/format';
 import { Button } from '@/ui/button';
-import { EmptyState } from '@/ui/empty-state';
+import { EmptyState } from '@/ui/loading/empty-state';
+import { PagedList } from '@/ui/loading/paged-list';
 import { MediaRow, MediaRowsSkeleton } from '@/ui/media-row';
-import { PagedList } from '@/ui/paged-list';
 
 export function WatchedTitles(): ReactNode {
   const { t } = useTranslation();

@@ -8,7 +8,7 @@ import { signOut, useFreshAccount } from '@/data/auth';
 import { updateSessionUser } from '@/data/session';
 import { formatDate } from '@/strings/format';
 import { Button } from '@/ui/button';
-import { EmptyState } from '@/ui/empty-state';
+import { EmptyState } from '@/ui/loading/empty-state';
 import { Failure } from '@/ui/notice';
 import { Screen, ScrollBody } from '@/ui/screen';
 

@@ -5,9 +5,9 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '@/data/actions';
 import { forgetSession } from '@/data/session';
-import { Confirm } from '@/ui/confirm';
 import { LinkRow } from '@/ui/list-row';
-import { Sheet } from '@/ui/sheet';
+import { Confirm } from '@/ui/sheets/confirm';
+import { Sheet } from '@/ui/sheets/sheet';
 import { toast } from '@/ui/toast';
 
 export function DeletionRow(): ReactNode {

@@ -8,10 +8,10 @@ import { useEndpoint } from '@/data/queries';
 import { formatDate } from '@/strings/format';
 import { Button } from '@/ui/button';
 import { Icon } from '@/ui/icon';
-import { Loaded } from '@/ui/loaded';
+import { Loaded } from '@/ui/loading/loaded';
+import { RowsSkeleton } from '@/ui/loading/skeleton';
 import { Failure } from '@/ui/notice';
 import { Header, Screen, ScrollBody } from '@/ui/screen';
-import { RowsSkeleton } from '@/ui/skeleton';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { chooseLanguage, useLanguageChoice } from '@/strings/language';
 import { LANGUAGES } from '@/strings/phrases';
 import { ChoiceRow, LinkRow } from '@/ui/list-row';
-import { Sheet } from '@/ui/sheet';
+import { Sheet } from '@/ui/sheets/sheet';
 
 export function LanguageRow(): ReactNode {
   const { t } = useTranslation();

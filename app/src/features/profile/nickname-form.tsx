@@ -6,7 +6,7 @@ import { useAction } from '@/data/actions';
 import { useMe } from '@/data/auth';
 import { updateSessionUser } from '@/data/session';
 import { Button } from '@/ui/button';
-import { FormField, useSchemaForm } from '@/ui/form';
+import { FormField, useSchemaForm } from '@/ui/forms/form';
 import { Failure } from '@/ui/notice';
 
 export function NicknameForm({ onSaved }: { onSaved?: () => void }): ReactNode {

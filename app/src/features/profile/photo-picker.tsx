@@ -14,9 +14,9 @@ import { Avatar } from '@/ui/avatar';
 import { Button } from '@/ui/button';
 import { Icon } from '@/ui/icon';
 import { ListRow } from '@/ui/list-row';
+import { Spinner } from '@/ui/loading/spinner';
 import { Failure, Notice } from '@/ui/notice';
-import { Sheet } from '@/ui/sheet';
-import { Spinner } from '@/ui/spinner';
+import { Sheet } from '@/ui/sheets/sheet';
 import { colors, radius } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 

@@ -6,9 +6,9 @@ import { usePages } from '@/data/queries';
 import { usePageLayout } from '@/panels/titles/use-page-layout';
 import { Button } from '@/ui/button';
 import { Chips } from '@/ui/choices';
-import { EmptyState } from '@/ui/empty-state';
+import { EmptyState } from '@/ui/loading/empty-state';
+import { PagedList } from '@/ui/loading/paged-list';
 import { MediaRowsSkeleton } from '@/ui/media-row';
-import { PagedList } from '@/ui/paged-list';
 import { ResultRow } from './result-row';
 
 const KINDS = [

@@ -8,10 +8,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDictation } from '@/platform/use-dictation';
 import { IconButton } from '@/ui/button';
+import { TextField } from '@/ui/forms/text-field';
 import { Icon } from '@/ui/icon';
 import { Column } from '@/ui/stack';
 import { Text } from '@/ui/text';
-import { TextField } from '@/ui/text-field';
 import { space } from '@/ui/tokens';
 
 interface Props {

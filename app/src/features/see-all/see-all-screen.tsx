@@ -8,7 +8,7 @@ import { usePages } from '@/data/queries';
 import { ListScreen } from '@/panels/titles/list-screen';
 import { PosterGrid } from '@/panels/titles/poster-grid';
 import { Chips } from '@/ui/choices';
-import { EmptyState } from '@/ui/empty-state';
+import { EmptyState } from '@/ui/loading/empty-state';
 import { Header } from '@/ui/screen';
 import { PassFilter } from './pass-filter';
 

@@ -4,7 +4,7 @@ import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { reportError } from '@/platform/monitoring';
 import { Button } from '@/ui/button';
-import { EmptyState } from '@/ui/empty-state';
+import { EmptyState } from '@/ui/loading/empty-state';
 import { Screen } from '@/ui/screen';
 
 export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {

@@ -3,7 +3,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/ui/button';
-import { EmptyState } from '@/ui/empty-state';
+import { EmptyState } from '@/ui/loading/empty-state';
 import { Screen } from '@/ui/screen';
 
 export function NotFoundScreen(): ReactNode {

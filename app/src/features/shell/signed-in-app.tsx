@@ -2,7 +2,7 @@ import type { Me } from '@movietv/domain/auth/api';
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { MeContext, useFreshAccount } from '@/data/auth';
-import { useAccountData } from '@/data/use-account-data';
+import { useAccountData } from '@/data/offline/use-account-data';
 import { BillingNotices } from '@/panels/checkout/billing-notices';
 
 /** The screens of an account, and what runs for as long as it is signed in. */

@@ -6,10 +6,10 @@ import { StyleSheet } from 'react-native';
 import { describeError } from '@/strings/describe-error';
 import { formatClock } from '@/strings/format';
 import { Button } from '@/ui/button';
+import { TextField } from '@/ui/forms/text-field';
 import { Failure } from '@/ui/notice';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
-import { TextField } from '@/ui/text-field';
 import type { SignIn } from './use-sign-in';
 
 export function CodeStep({ signIn, phone }: { signIn: SignIn; phone: string }): ReactNode {

@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { useService } from '@/data/service';
 import { describeCode } from '@/strings/describe-error';
 import { Button } from '@/ui/button';
+import { TextField } from '@/ui/forms/text-field';
 import { Failure } from '@/ui/notice';
 import { Column } from '@/ui/stack';
 import { Text } from '@/ui/text';
-import { TextField } from '@/ui/text-field';
 import type { SignIn } from './use-sign-in';
 
 export function PhoneStep({ signIn }: { signIn: SignIn }): ReactNode {

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { Button } from '@/ui/button';
 import { Icon } from '@/ui/icon';
 import { ChoiceRow } from '@/ui/list-row';
-import { Sheet } from '@/ui/sheet';
+import { Sheet } from '@/ui/sheets/sheet';
 
 export const RANGE_LENGTH = 25;
 

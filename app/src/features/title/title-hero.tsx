@@ -7,7 +7,7 @@ import { LikeButton } from '@/panels/titles/like-button';
 import { Poster } from '@/panels/titles/poster';
 import { TitleHeading } from '@/panels/titles/title-heading';
 import { usePageLayout } from '@/panels/titles/use-page-layout';
-import { Bone, Skeleton } from '@/ui/skeleton';
+import { Bone, Skeleton } from '@/ui/loading/skeleton';
 import { Column, Row } from '@/ui/stack';
 import { COLUMN, TOUCH } from '@/ui/tokens';
 import { Synopsis } from './synopsis';

@@ -6,7 +6,7 @@ import { useAction } from '@/data/actions';
 import { Avatar } from '@/ui/avatar';
 import { Button } from '@/ui/button';
 import { Failure } from '@/ui/notice';
-import { Sheet } from '@/ui/sheet';
+import { Sheet } from '@/ui/sheets/sheet';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 

@@ -5,8 +5,8 @@ import { useStore } from 'zustand';
 import type { ChatRoom } from '@/data/chat/chat';
 import { describeError } from '@/strings/describe-error';
 import { Button } from '@/ui/button';
+import { Spinner } from '@/ui/loading/spinner';
 import { Notice } from '@/ui/notice';
-import { Spinner } from '@/ui/spinner';
 import { space } from '@/ui/tokens';
 
 export function ConnectionBanner({ room }: { room: ChatRoom }): ReactNode {

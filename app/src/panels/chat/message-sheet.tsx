@@ -8,7 +8,7 @@ import { useMe } from '@/data/auth';
 import { Button } from '@/ui/button';
 import { ChoiceRow, ListRow } from '@/ui/list-row';
 import { Failure } from '@/ui/notice';
-import { Sheet } from '@/ui/sheet';
+import { Sheet } from '@/ui/sheets/sheet';
 import { toast } from '@/ui/toast';
 import { QuotedMessage } from './message-text';
 

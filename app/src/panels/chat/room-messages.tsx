@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { ChatRoom } from '@/data/chat/chat';
-import { Bone, Skeleton } from '@/ui/skeleton';
+import { Bone, Skeleton } from '@/ui/loading/skeleton';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
 import { MessageList } from './message-list';

@@ -7,7 +7,7 @@ import { useMe } from '@/data/auth';
 import { storedForAccount } from '@/data/session';
 import { explainPass } from '@/strings/describe-pass';
 import { Button } from '@/ui/button';
-import { Sheet } from '@/ui/sheet';
+import { Sheet } from '@/ui/sheets/sheet';
 import { Text } from '@/ui/text';
 
 /** Opens once when a renewal fails, and once more if the pass then ends. It waits for a tab, so it covers no film. */

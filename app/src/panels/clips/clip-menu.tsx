@@ -3,7 +3,7 @@ import { clipName } from '@movietv/domain/clips/rules';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '@/data/actions';
-import { ItemMenu } from '@/ui/item-menu';
+import { ItemMenu } from '@/ui/sheets/item-menu';
 
 export function ClipMenu({ clip, onClose }: { clip: Clip; onClose: () => void }): ReactNode {
   const { t } = useTranslation();

@@ -8,7 +8,7 @@ import { useService } from '@/data/service';
 import { openDialer } from '@/platform/dialer';
 import { Button } from '@/ui/button';
 import { LinkRow } from '@/ui/list-row';
-import { Sheet } from '@/ui/sheet';
+import { Sheet } from '@/ui/sheets/sheet';
 import { Text } from '@/ui/text';
 
 /** "Call help line", if the service has one. Where no dialer opens, the number is shown to be copied. */

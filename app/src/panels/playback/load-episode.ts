@@ -2,7 +2,7 @@ import { isCompleted } from '@movietv/domain/library/progress';
 import { playbackApi } from '@movietv/domain/playback/api';
 import type { EpisodePlayback } from '@movietv/domain/playback/playback';
 import { call } from '@/data/call';
-import { outbox } from '@/data/outbox';
+import { outbox } from '@/data/offline/outbox';
 import { saveProgress } from '@/data/progress';
 import type { Programme } from '@/player/core/programme';
 import { toProgramme } from './to-programme';

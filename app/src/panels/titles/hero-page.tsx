@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { Animated, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { PullToRefresh } from '@/ui/loading/pull-to-refresh';
 import { OfflineBanner } from '@/ui/notice';
-import { PullToRefresh } from '@/ui/pull-to-refresh';
 import { Row } from '@/ui/stack';
 import { colors, space } from '@/ui/tokens';
 import { BAR_HEIGHT, usePageLayout } from './use-page-layout';

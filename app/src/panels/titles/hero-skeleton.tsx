@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { POSTER } from '@/ui/artwork';
-import { Bone, Skeleton } from '@/ui/skeleton';
+import { Bone, Skeleton } from '@/ui/loading/skeleton';
 import { Column, Row } from '@/ui/stack';
 import { COLUMN, space, TOUCH } from '@/ui/tokens';
 import { usePageLayout } from './use-page-layout';

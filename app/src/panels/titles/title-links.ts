@@ -1,8 +1,8 @@
 import type { Access } from '@movietv/domain/billing/access';
 import type { TitleCard } from '@movietv/domain/library/title-card';
 import { router } from 'expo-router';
+import { rememberTappedCard } from '@/data/offline/tapped-card';
 import { prepareEpisode } from '../playback/prepared-episode';
-import { rememberTappedCard } from '@/data/tapped-card';
 
 export function openTitle(card: TitleCard): void {
   rememberTappedCard(card);

@@ -2,7 +2,7 @@ import UploadIcon from 'lucide-react-native/icons/upload';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from '@/ui/icon';
-import { Spinner } from '@/ui/spinner';
+import { Spinner } from '@/ui/loading/spinner';
 import { Text } from '@/ui/text';
 import { colors, radius, space } from '@/ui/tokens';
 import { useAtDesk } from '@/ui/use-wide';

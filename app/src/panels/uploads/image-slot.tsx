@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Artwork } from '@/ui/artwork';
 import { Icon } from '@/ui/icon';
-import { Spinner } from '@/ui/spinner';
+import { Spinner } from '@/ui/loading/spinner';
 import { Text } from '@/ui/text';
 import { colors, radius, space } from '@/ui/tokens';
 import { FileTarget, type FileTargetProps } from './file-target';

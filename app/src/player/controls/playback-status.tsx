@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { describeError } from '@/strings/describe-error';
 import { Button } from '@/ui/button';
-import { Spinner } from '@/ui/spinner';
+import { Spinner } from '@/ui/loading/spinner';
 import { Text } from '@/ui/text';
 import { colors, radius, space } from '@/ui/tokens';
 import { usePlayerState, type PlayerProps } from '../use-player-state';

@@ -1,10 +1,10 @@
 import Settings2 from 'lucide-react-native/icons/settings-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { OptionList } from '@/ui/sheets/option-list';
 import { rungFor } from '../core/programme';
 import { usePlayerState, type PlayerProps } from '../use-player-state';
 import { SheetAction, type ActionLook } from './control-action';
-import { OptionList } from './option-list';
 
 export function QualityAction({ player, iconOnly }: PlayerProps & ActionLook): ReactNode {
   const { t } = useTranslation();

@@ -1,11 +1,11 @@
 import Moon from 'lucide-react-native/icons/moon';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { OptionList } from '@/ui/sheets/option-list';
 import { isLive } from '../core/programme';
 import { SLEEP_MINUTES } from '../core/sleep-timer';
 import { usePlayerState, type PlayerProps } from '../use-player-state';
 import { SheetAction, type ActionLook } from './control-action';
-import { OptionList } from './option-list';
 
 export function SleepAction({ player, iconOnly }: PlayerProps & ActionLook): ReactNode {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import Gauge from 'lucide-react-native/icons/gauge';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { OptionList } from '@/ui/sheets/option-list';
 import { usePlayerState, type PlayerProps } from '../use-player-state';
 import { SheetAction } from './control-action';
-import { OptionList } from './option-list';
 
 const SPEEDS = [0.5, 0.75, 1, 1.25, 1.5, 2].map((value) => ({ value, label: `${value}×` }));
 

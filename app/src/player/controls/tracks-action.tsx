@@ -2,12 +2,12 @@ import Captions from 'lucide-react-native/icons/captions';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { OptionList } from '@/ui/sheets/option-list';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import type { Tracks } from '../core/engine';
 import { usePlayerState, type PlayerProps } from '../use-player-state';
 import { SheetAction, type ActionLook } from './control-action';
-import { OptionList } from './option-list';
 
 export function TracksAction({ player, iconOnly }: PlayerProps & ActionLook): ReactNode {
   const { t } = useTranslation();

@@ -3,9 +3,9 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { call } from '@/data/call';
+import { DeleteButton } from '@/panels/editor/delete-button';
 import { cancelUpload } from '@/panels/uploads/upload-queue';
 import { Row } from '@/ui/stack';
-import { DeleteButton } from '../delete-button';
 
 export function DeleteEpisode({ episode: { id, titleId } }: { episode: MarkedEpisode }): ReactNode {
   const { t } = useTranslation();

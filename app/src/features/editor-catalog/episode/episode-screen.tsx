@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { useEndpoint } from '@/data/queries';
 import { joinFacts } from '@/strings/format';
 import { IconButton } from '@/ui/button';
-import { Loaded } from '@/ui/loaded';
+import { Loaded } from '@/ui/loading/loaded';
 import { MediaRowsSkeleton } from '@/ui/media-row';
 import { Notice } from '@/ui/notice';
 import { Header, Screen, ScrollBody } from '@/ui/screen';

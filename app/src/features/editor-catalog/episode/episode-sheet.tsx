@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '@/data/actions';
 import { Button } from '@/ui/button';
-import { FormField, useSchemaForm } from '@/ui/form';
+import { FormField, useSchemaForm } from '@/ui/forms/form';
+import { NumberField } from '@/ui/forms/number-field';
+import { FormSheet } from '@/ui/forms/unsaved-guard';
 import { Failure } from '@/ui/notice';
-import { NumberField } from '@/ui/number-field';
-import { FormSheet } from '@/ui/unsaved-guard';
 
 export function EpisodeSheet({
   episode,

@@ -3,12 +3,12 @@ import { subtitlesApi } from '@movietv/domain/catalog/subtitles-api';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { call } from '@/data/call';
+import { DeleteButton } from '@/panels/editor/delete-button';
 import { joinFacts } from '@/strings/format';
+import { Section } from '@/ui/section';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
-import { DeleteButton } from '../delete-button';
 import { ReviewedDropZone } from '../drop/reviewed-drop-zone';
-import { Section } from '../section';
 import { readSubtitles } from '../videos/subtitle-preview';
 
 export function SubtitlesSection({ episode }: { episode: MarkedEpisode }): ReactNode {

@@ -2,8 +2,8 @@ import { episodesApi, type MarkedEpisode } from '@movietv/domain/catalog/episode
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { call } from '@/data/call';
-import { DeleteButton } from '../delete-button';
-import { Section } from '../section';
+import { DeleteButton } from '@/panels/editor/delete-button';
+import { Section } from '@/ui/section';
 import { sendVideo } from '../videos/send-episode-files';
 import { VideoRow } from '../videos/video-row';
 

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { formatWon, joinFacts } from '@/strings/format';
 import { Artwork, POSTER } from '@/ui/artwork';
-import { Bone, Skeleton } from '@/ui/skeleton';
+import { Bone, Skeleton } from '@/ui/loading/skeleton';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';

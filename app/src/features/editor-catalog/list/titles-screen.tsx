@@ -10,12 +10,12 @@ import { StyleSheet } from 'react-native';
 import { usePages } from '@/data/queries';
 import { Button } from '@/ui/button';
 import { Chips } from '@/ui/choices';
-import { EmptyState } from '@/ui/empty-state';
-import { PagedList } from '@/ui/paged-list';
+import { SearchField } from '@/ui/forms/search-field';
+import { useSettled } from '@/ui/forms/use-settled';
+import { EmptyState } from '@/ui/loading/empty-state';
+import { PagedList } from '@/ui/loading/paged-list';
 import { Header, Screen } from '@/ui/screen';
-import { SearchField } from '@/ui/search-field';
 import { space } from '@/ui/tokens';
-import { useSettled } from '@/ui/use-settled';
 import { TitleRow, TitleRowsSkeleton } from './title-row';
 
 const REFRESH_MS = 10_000;

@@ -4,12 +4,12 @@ import type { Span } from '@movietv/domain/catalog/spans';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { call } from '@/data/call';
+import { DeleteButton } from '@/panels/editor/delete-button';
 import { formatClock, joinFacts } from '@/strings/format';
 import { ListRow } from '@/ui/list-row';
+import { Section } from '@/ui/section';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
-import { DeleteButton } from '../delete-button';
-import { Section } from '../section';
 import { overlapsOf } from './lanes';
 
 interface Props {

@@ -2,10 +2,10 @@ import { titlesApi, type EditedTitle } from '@movietv/domain/catalog/titles-api'
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { call } from '@/data/call';
+import { DeleteButton } from '@/panels/editor/delete-button';
 import { cancelUpload } from '@/panels/uploads/upload-queue';
 import { Row } from '@/ui/stack';
 import { toast } from '@/ui/toast';
-import { DeleteButton } from '../delete-button';
 
 export function DeleteTitle({ title, onDeleted }: { title: EditedTitle; onDeleted: () => void }): ReactNode {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { FormField } from '@/ui/form';
-import { NumberField } from '@/ui/number-field';
+import { FormField } from '@/ui/forms/form';
+import { NumberField } from '@/ui/forms/number-field';
 import { Column, Row } from '@/ui/stack';
 import { useWide } from '@/ui/use-wide';
 import { KindField } from './kind-field';

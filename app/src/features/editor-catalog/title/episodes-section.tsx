@@ -6,13 +6,13 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { joinFacts } from '@/strings/format';
 import { Button } from '@/ui/button';
-import { SearchField } from '@/ui/search-field';
+import { SearchField } from '@/ui/forms/search-field';
+import { Section } from '@/ui/section';
 import { Column } from '@/ui/stack';
-import { Section } from '../section';
-import { sendVideo } from '../videos/send-episode-files';
-import { VideoRow } from '../videos/video-row';
 import { planDrop } from '../drop/plan-drop';
 import { ReviewedDropZone } from '../drop/reviewed-drop-zone';
+import { sendVideo } from '../videos/send-episode-files';
+import { VideoRow } from '../videos/video-row';
 
 /** A long list shows its end first, where the new episodes are. */
 export function EpisodesSection({ title }: { title: EditedTitle }): ReactNode {

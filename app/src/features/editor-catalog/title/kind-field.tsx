@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, type ViewProps } from 'react-native';
 import { Icon } from '@/ui/icon';
 import { ChoiceRow } from '@/ui/list-row';
-import { Sheet } from '@/ui/sheet';
+import { Sheet } from '@/ui/sheets/sheet';
 import { Column } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { colors, radius, space, TOUCH } from '@/ui/tokens';

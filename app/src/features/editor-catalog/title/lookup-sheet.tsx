@@ -3,13 +3,13 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpoint } from '@/data/queries';
 import { joinFacts } from '@/strings/format';
+import { SearchField } from '@/ui/forms/search-field';
+import { useSettled } from '@/ui/forms/use-settled';
 import { LinkRow } from '@/ui/list-row';
-import { Loaded } from '@/ui/loaded';
+import { Loaded } from '@/ui/loading/loaded';
+import { Spinner } from '@/ui/loading/spinner';
 import { Notice } from '@/ui/notice';
-import { SearchField } from '@/ui/search-field';
-import { Sheet } from '@/ui/sheet';
-import { Spinner } from '@/ui/spinner';
-import { useSettled } from '@/ui/use-settled';
+import { Sheet } from '@/ui/sheets/sheet';
 import type { TitleForm } from './use-title-form';
 
 interface Props {

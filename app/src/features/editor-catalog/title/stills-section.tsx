@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { call } from '@/data/call';
+import { DeleteButton } from '@/panels/editor/delete-button';
 import { useFileAction } from '@/panels/uploads/file-action';
 import { ImageSlot } from '@/panels/uploads/image-slot';
 import type { PickedFile } from '@/platform/picked-file';
@@ -11,10 +12,9 @@ import { describeError } from '@/strings/describe-error';
 import { joinFacts } from '@/strings/format';
 import { Artwork, WIDESCREEN } from '@/ui/artwork';
 import { Notice } from '@/ui/notice';
+import { Section } from '@/ui/section';
 import { Row } from '@/ui/stack';
 import { colors, space } from '@/ui/tokens';
-import { DeleteButton } from '../delete-button';
-import { Section } from '../section';
 
 const SIZE = { width: 172, ratio: WIDESCREEN };
 

@@ -3,11 +3,11 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { call } from '@/data/call';
+import { DeleteButton } from '@/panels/editor/delete-button';
 import { DropZone } from '@/panels/uploads/drop-zone';
 import { startUpload, useUpload } from '@/panels/uploads/upload-queue';
 import type { PickedFile } from '@/platform/picked-file';
-import { DeleteButton } from '../delete-button';
-import { Section } from '../section';
+import { Section } from '@/ui/section';
 import { VideoRow } from '../videos/video-row';
 
 export function TrailerSection({ title: { id, trailer, standing } }: { title: EditedTitle }): ReactNode {

@@ -14,7 +14,7 @@ import { useEffect, useRef, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { call } from '@/data/call';
 import { queryClient } from '@/data/query-client';
-import { useSchemaForm } from '@/ui/form';
+import { useSchemaForm } from '@/ui/forms/form';
 import { toast } from '@/ui/toast';
 
 export type TitleForm = UseFormReturn<TypedTitleFields, unknown, TitleFields>;

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DropZone } from '@/panels/uploads/drop-zone';
 import { Button } from '@/ui/button';
-import { FormField, useSchemaForm } from '@/ui/form';
+import { FormField, useSchemaForm } from '@/ui/forms/form';
 import { Failure } from '@/ui/notice';
 import { Column } from '@/ui/stack';
 import { Text } from '@/ui/text';

@@ -2,9 +2,9 @@ import type { GuideChannel } from '@movietv/domain/live/guide-api';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { joinFacts } from '@/strings/format';
+import { SearchField } from '@/ui/forms/search-field';
 import { LinkRow } from '@/ui/list-row';
-import { SearchField } from '@/ui/search-field';
-import { Sheet } from '@/ui/sheet';
+import { Sheet } from '@/ui/sheets/sheet';
 import { Column } from '@/ui/stack';
 import { Text } from '@/ui/text';
 

@@ -9,10 +9,10 @@ import { useKeyboard } from '@/player/controls/use-keyboard';
 import { useBackButton } from '@/player/use-back-button';
 import type { PlayerProps } from '@/player/use-player-state';
 import { IconButton } from '@/ui/button';
+import { DiscardQuestion } from '@/ui/forms/unsaved-guard';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { space, TOUCH } from '@/ui/tokens';
-import { DiscardQuestion } from '@/ui/unsaved-guard';
 
 /** Lighter in the middle than under the usual controls, since marks are set by the picture. */
 const SHADE = [

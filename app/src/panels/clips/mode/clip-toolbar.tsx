@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Button } from '@/ui/button';
-import { FormField } from '@/ui/form';
+import { FormField } from '@/ui/forms/form';
 import { Column, Row } from '@/ui/stack';
 import { space } from '@/ui/tokens';
 import type { Mark } from './marking';

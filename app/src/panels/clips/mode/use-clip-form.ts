@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useAction } from '@/data/actions';
 import { formatClock } from '@/strings/format';
-import { useSchemaForm } from '@/ui/form';
+import { useSchemaForm } from '@/ui/forms/form';
 import { toast } from '@/ui/toast';
 
 const fields = z.object({ name: characters(0, CLIP_NAME_LENGTH) });

@@ -1,8 +1,8 @@
 import { useState, type ComponentRef, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
-import { Column, Row } from './stack';
-import { Text } from './text';
-import { colors, radius, space, TOUCH } from './tokens';
+import { Column, Row } from '../stack';
+import { Text } from '../text';
+import { colors, radius, space, TOUCH } from '../tokens';
 
 export interface TextFieldProps extends TextInputProps {
   label: string;

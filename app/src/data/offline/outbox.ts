@@ -4,12 +4,12 @@ import { titleCard } from '@movietv/domain/library/title-card';
 import { id } from '@movietv/domain/values';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { z } from 'zod';
+import { call } from '../call';
+import { keyOf } from '../queries';
+import { queryClient } from '../query-client';
+import { storedForAccount, useSession } from '../session';
 import { cacheLike } from './cached-likes';
-import { call } from './call';
 import { createOfflineQueue } from './offline-queue';
-import { keyOf } from './queries';
-import { queryClient } from './query-client';
-import { storedForAccount, useSession } from './session';
 
 const change = z.discriminatedUnion('type', [
   z.object({ type: z.literal('like'), title: titleCard }),

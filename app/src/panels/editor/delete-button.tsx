@@ -4,8 +4,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { queryClient } from '@/data/query-client';
 import { Button, IconButton } from '@/ui/button';
-import { Confirm } from '@/ui/confirm';
-import { Sheet } from '@/ui/sheet';
+import { Confirm } from '@/ui/sheets/confirm';
+import { Sheet } from '@/ui/sheets/sheet';
 import type { TouchableProps } from '@/ui/touchable';
 
 interface Props extends Pick<TouchableProps, 'style'> {

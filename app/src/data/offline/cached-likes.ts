@@ -4,8 +4,8 @@ import { libraryApi } from '@movietv/domain/library/api';
 import type { TitleCard } from '@movietv/domain/library/title-card';
 import type { Page } from '@movietv/domain/values';
 import type { InfiniteData } from '@tanstack/react-query';
-import { keyOf } from './queries';
-import { queryClient } from './query-client';
+import { keyOf } from '../queries';
+import { queryClient } from '../query-client';
 import { rememberTappedCard } from './tapped-card';
 
 const NONE: InfiniteData<Page<TitleCard>> = { pages: [{ items: [], next: null }], pageParams: [undefined] };

@@ -1,5 +1,5 @@
 import { titleCard, type TitleCard } from '@movietv/domain/library/title-card';
-import { queryClient } from './query-client';
+import { queryClient } from '../query-client';
 
 /** Title detail opens on the card that was tapped, at once and even offline. */
 export function rememberTappedCard(card: TitleCard): void {

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, type IconProps } from './icon';
-import { Text } from './text';
-import { colors, radius, space } from './tokens';
+import { Icon, type IconProps } from '../icon';
+import { Text } from '../text';
+import { colors, radius, space } from '../tokens';
 
 interface Props extends Pick<IconProps, 'icon'> {
   title: string;

@@ -2,7 +2,7 @@ import { NAME_LENGTH } from '@movietv/domain/catalog/limits';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
 import { Icon } from '@/ui/icon';
-import { TextField, type TextFieldProps } from '@/ui/text-field';
+import { TextField, type TextFieldProps } from './text-field';
 
 export function SearchField(props: TextFieldProps): ReactNode {
   return (

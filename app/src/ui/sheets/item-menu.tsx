@@ -5,12 +5,12 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { z } from 'zod';
-import { Button, IconButton } from './button';
+import { Button, IconButton } from '../button';
+import { FormField, useSchemaForm } from '../forms/form';
+import { FormSheet } from '../forms/unsaved-guard';
+import { ListRow } from '../list-row';
+import { Failure } from '../notice';
 import { Confirm } from './confirm';
-import { FormField, useSchemaForm } from './form';
-import { ListRow } from './list-row';
-import { Failure } from './notice';
-import { FormSheet } from './unsaved-guard';
 
 interface Action<Request = unknown> {
   isPending: boolean;

@@ -1,8 +1,8 @@
 import { usePreventRemove } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Confirm } from './confirm';
-import { Sheet, type SheetProps } from './sheet';
+import { Confirm } from '../sheets/confirm';
+import { Sheet, type SheetProps } from '../sheets/sheet';
 
 interface Props {
   /** Make it false while a save or a deletion is under way, if that goes on to leave. */

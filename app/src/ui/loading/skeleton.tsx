@@ -1,8 +1,8 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, Platform, StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
-import { colors, radius, space, TOUCH } from './tokens';
-import { useReducedMotion } from './use-reduced-motion';
+import { colors, radius, space, TOUCH } from '../tokens';
+import { useReducedMotion } from '../use-reduced-motion';
 
 /** Holds the `Bone`s that stand for a screen while it loads. */
 export function Skeleton({ style, children }: Pick<ViewProps, 'style' | 'children'>): ReactNode {

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from './button';
-import { Failure } from './notice';
-import { Text } from './text';
+import { Button } from '../button';
+import { Failure } from '../notice';
+import { Text } from '../text';
 
 interface Props {
   /** What will be lost. */

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import type { ViewProps } from 'react-native';
 import { useOnline } from '@/platform/network';
+import { colors } from '../tokens';
 import { RefreshControl } from './refresh-control';
-import { colors } from './tokens';
 
 /** A scroll view on Android and the web hands in its style and itself, to be wrapped. */
 interface Props extends Pick<ViewProps, 'style' | 'children'> {

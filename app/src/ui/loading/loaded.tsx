@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOnline } from '@/platform/network';
 import { describeError } from '@/strings/describe-error';
-import { Button } from './button';
+import { Button } from '../button';
 import { EmptyState } from './empty-state';
 
 export interface Loadable<Data> {

@@ -1,7 +1,7 @@
 import { useRef, useState, type ReactNode, type TouchEvent } from 'react';
 import { StyleSheet, View, type RefreshControlProps } from 'react-native';
+import { colors, radius, space } from '../tokens';
 import { Spinner } from './spinner';
-import { colors, radius, space } from './tokens';
 
 const FULL_PULL = 96;
 

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
+import { queryClient } from '../query-client';
+import { isSignedIn, storedForAccount } from '../session';
 import { collectAnswers, isKept, keptAnswers, restoreAnswers } from './kept-answers';
 import { openOutbox, outbox } from './outbox';
-import { queryClient } from './query-client';
-import { isSignedIn, storedForAccount } from './session';
 
 /** For a change that the server itself failed on. Reconnecting, returning and any new change send it sooner. */
 const RESEND_MS = 30_000;

@@ -3,10 +3,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button } from './button';
+import { Button } from '../button';
+import { space } from '../tokens';
 import { Loaded, type Loadable } from './loaded';
 import { Spinner } from './spinner';
-import { space } from './tokens';
 
 export interface Pages<Item> extends Loadable<Item[]> {
   hasNextPage: boolean;
