@@ -42,7 +42,7 @@ async function run(program: string, args: string[], { signal, cwd, onLine }: Run
 
   const { failed, exitCode, code, signal: killedBy } = await child;
   signal.throwIfAborted();
-  // The HLS muxer only logs a failed write, and still exits with 0.
+  // It may only log a failed write, and still exit with 0.
   if (failed || saysDiskFull(log)) {
     throw new FfmpegError(`${program} ended with ${exitCode ?? killedBy ?? code}`, log, Boolean(exitCode));
   }

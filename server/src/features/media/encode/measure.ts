@@ -1,8 +1,10 @@
-import { readFile, stat } from 'node:fs/promises';
+import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { ApiError } from '@movietv/domain/errors';
 import { parse, type types } from 'hls-parser';
 import { headerFile, playlistFile } from '../hls/files';
 import type { BitRates } from '../tables';
+import { wholeFileSize } from './whole-file';
 
 export interface Segment {
   file: string;
@@ -18,12 +20,14 @@ export interface Measured {
 
 /** What ffmpeg really wrote for a rendition. Its own master playlist understates the bit rates. */
 export async function measure(folder: string, rendition: string): Promise<Measured> {
-  const playlist = parse(
-    await readFile(join(folder, playlistFile(rendition)), 'utf8'),
-  ) as types.MediaPlaylist;
+  const text = await readFile(join(folder, playlistFile(rendition)), 'utf8');
+  if (!text.endsWith('#EXT-X-ENDLIST\n')) throw new ApiError('video_disk_full');
+  await wholeFileSize(join(folder, headerFile(rendition)), 'moov');
+
+  const playlist = parse(text) as types.MediaPlaylist;
   const segments: Segment[] = [];
   for (const { uri, duration } of playlist.segments) {
-    segments.push({ file: uri, seconds: duration, bytes: (await stat(join(folder, uri))).size });
+    segments.push({ file: uri, seconds: duration, bytes: await wholeFileSize(join(folder, uri), 'mdat') });
   }
   return {
     segments,
