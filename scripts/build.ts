@@ -11,6 +11,8 @@ await build({
   entryPoints: [join(SERVER_DIR, 'src/main.ts')],
   outdir: join(SERVER_DIR, 'dist'),
   bundle: true,
+  // In a single file, the packages of a module that is imported on demand would load at start.
+  splitting: true,
   platform: 'node',
   format: 'esm',
   target: 'node20',

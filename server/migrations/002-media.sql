@@ -29,3 +29,11 @@ create table videos (
   created_at timestamptz not null
 );
 create unique index on videos ((source ->> 'uploadId'));
+
+-- The one request that may touch an upload. It beats while it lives, and stops when another wants its turn.
+create table upload_locks (
+  upload_id text primary key,
+  holder uuid not null,
+  beat_at timestamptz not null,
+  wanted boolean not null
+);

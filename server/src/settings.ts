@@ -2,6 +2,7 @@ import { join } from 'node:path';
 import { DEFAULT_COUNTRIES } from '@movietv/domain/auth/rules';
 import { z } from 'zod';
 import { SERVER_FOLDER } from './infra/server-folder';
+import { bucketAddress } from './infra/storage/bucket-address';
 
 const count = z.coerce.number().int().positive();
 const port = count.max(65535);
@@ -16,6 +17,11 @@ const list = z.string().transform((text) => text.split(/[\s,;]+/).filter(Boolean
 export const coreSettings = z.object({
   DATABASE_URL: z.string().describe('The address of PostgreSQL'),
   MEDIA_DIR: z.string().describe('The folder for media, uploads and scratch files'),
+  MEDIA_BUCKET: bucketAddress
+    .optional()
+    .describe(
+      '`s3://BUCKET` or `https://HOST/BUCKET`: keeps media and uploads there, and only scratch files on disk',
+    ),
   SIGN_IN_COUNTRIES: z
     .string()
     .toUpperCase()

@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { playbackApi } from '@movietv/domain/playback/api';
 import { videoFile } from '@movietv/server/features/media/hls/files';
+import { execa } from 'execa';
 import { insertTitle, signInWithPass } from './rows';
 
 export const playEpisode = (viewer, { id }) => viewer.call(playbackApi.playEpisode, { params: { id } });
@@ -14,6 +15,13 @@ export async function statusOf({ origin }, path) {
   const response = await fetch(origin + path);
   await response.arrayBuffer();
   return response.status;
+}
+
+/** How many frames a player decodes from the playlist at `path`. It fails at any damage. */
+export async function countFrames({ origin }, path) {
+  const { stdout } =
+    await execa`ffmpeg -nostdin -v error -xerror -i ${origin + path} -map 0:v:0 -f framecrc -`;
+  return stdout.match(/^0,/gm).length;
 }
 
 /** A pass holder's playback of a film whose one segment is random bytes, at `path`. */

@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import { Readable } from 'node:stream';
 import { text } from 'node:stream/consumers';
 import { expect, test } from 'vitest';
@@ -20,6 +20,17 @@ export function testStorage(openStorage) {
     expect(await storage.readInto(key, () => undefined)).toBe(10);
     expect(await storage.readInto(key, (size) => memory.subarray(0, size))).toBe(10);
     expect(String(memory)).toBe('0123456789..');
+  });
+
+  test.for([0, 23 * 2 ** 20])('%i bytes are stored from a buffer or a stream', async (size) => {
+    const { storage, key } = await withDigits();
+    for (const asContent of [(bytes) => bytes, (bytes) => Readable.from([bytes])]) {
+      const bytes = randomBytes(size);
+      await storage.put(key, asContent(bytes));
+      const memory = Buffer.alloc(size);
+      expect(await storage.readInto(key, () => memory)).toBe(size);
+      expect(memory.equals(bytes)).toBe(true);
+    }
   });
 
   test('a write that fails leaves the object as it was', async () => {
@@ -44,6 +55,29 @@ export function testStorage(openStorage) {
     expect(await storage.stream(key)).toBeUndefined();
     expect(await storage.readInto(key, Buffer.alloc)).toBeUndefined();
     expect(String(await storage.read(`${folder}-2/digits`))).toBe('kept');
+  });
+
+  test('removing one object keeps another whose name starts alike', async () => {
+    const { storage, key } = await withDigits();
+    await storage.put(`${key}.txt`, Buffer.from('kept'));
+
+    await storage.remove(key);
+
+    expect([await storage.read(key), String(await storage.read(`${key}.txt`))]).toEqual([undefined, 'kept']);
+  });
+
+  test('a folder of more than 1,000 objects is removed whole', async () => {
+    const { storage, folder } = await withDigits();
+    const batches = Array.from({ length: 21 }, (_, rung) =>
+      Array.from({ length: 50 }, (_, segment) => `${folder}/${rung}-${segment}.m4s`),
+    );
+    for (const keys of batches) await Promise.all(keys.map((key) => storage.put(key, Buffer.from('video'))));
+
+    await storage.remove(folder);
+
+    for (const keys of batches) {
+      expect((await Promise.all(keys.map((key) => storage.read(key)))).filter(Boolean)).toEqual([]);
+    }
   });
 
   test('no key leaves the store', async () => {

@@ -27,7 +27,12 @@ export async function startTestServer({ env = {}, ...options } = {}) {
     ...first,
     /** Another server of the same service: the same database, media, clock and stand-ins. */
     async startSibling(siblingOptions = {}) {
-      const sibling = await startProcess({ ...siblingOptions, env: shared, clock, standIns: first.standIns });
+      const sibling = await startProcess({
+        ...siblingOptions,
+        env: { ...shared, ...siblingOptions.env },
+        clock,
+        standIns: first.standIns,
+      });
       processes.push(sibling);
       return sibling;
     },

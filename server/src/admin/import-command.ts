@@ -13,7 +13,7 @@ import { withCore } from './with-core';
 
 interface Imported {
   episodeId: string;
-  /** Relative to MEDIA_DIR. */
+  /** Its path under MEDIA_DIR, or its key in MEDIA_BUCKET. */
   master: string;
 }
 

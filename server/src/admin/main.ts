@@ -4,7 +4,7 @@ import { importCommand } from './import-command';
 
 program
   .name('npm run admin --')
-  .description('Commands for the operator. They need DATABASE_URL and MEDIA_DIR.')
+  .description('Commands for the operator. They need DATABASE_URL, MEDIA_DIR and any MEDIA_BUCKET.')
   .addCommand(importCommand)
   .addCommand(grantEditorCommand)
   .addCommand(revokeEditorCommand);

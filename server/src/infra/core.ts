@@ -4,15 +4,13 @@ import { systemClock, type Clock } from './clock';
 import { createDatabase, createPool, type Database } from './database';
 import { createLog, type Log } from './log';
 import { migrate } from './migrate';
-import { diskStorage } from './storage/disk-storage';
-import type { Storage } from './storage/storage';
+import { openStorage, type MediaStore } from './storage/open-storage';
 
 /** What the server and the operator's commands both stand on. */
-export interface Core {
+export interface Core extends MediaStore {
   settings: CoreSettings;
   pool: Pool;
   db: Database;
-  storage: Storage;
   clock: Clock;
   log: Log;
 }
@@ -22,15 +20,9 @@ export async function openCore(
   settings: CoreSettings,
   { clock = systemClock, log = createLog(settings.LOG_LEVEL) }: { clock?: Clock; log?: Log } = {},
 ): Promise<Core> {
+  const mediaStore = await openStorage(settings);
   const pool = createPool(settings.DATABASE_URL, log);
-  const core = {
-    settings,
-    pool,
-    db: createDatabase(pool),
-    storage: diskStorage(settings.MEDIA_DIR),
-    clock,
-    log,
-  };
+  const core = { settings, pool, db: createDatabase(pool), ...mediaStore, clock, log };
   try {
     await migrate(core);
   } catch (error) {

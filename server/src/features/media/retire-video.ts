@@ -45,8 +45,8 @@ export const removeRetiredVideos: Job = {
     for (const { key, stillKey } of videos) {
       await storage.remove(videoFolder(key));
       if (stillKey) await storage.remove(stillKey);
-      await clearScratch(core, key);
       await db.deleteFrom('videos').where('key', '=', key).execute();
     }
+    await clearScratch(core);
   },
 };

@@ -41,6 +41,7 @@ declare module '../../infra/database' {
       retiredAt: Date | null;
       createdAt: Date;
     };
+    uploadLocks: { uploadId: string; holder: string; beatAt: Date; wanted: boolean };
   }
 }
 

@@ -123,6 +123,6 @@ test('retiring stops an encode and removes its files, but a video being watched 
   server.clock.advance(DAY_SEC);
   await server.runJob(removeRetiredVideos);
   const left = await readdir(server.services.settings.MEDIA_DIR, { recursive: true });
-  expect(left.sort()).toEqual(['images', 'scratch', 'uploads', 'videos']);
+  expect(left.sort()).toEqual(['images', 'scratch', 'videos']);
   expect(await server.db.selectFrom('videos').selectAll().execute()).toEqual([]);
 });

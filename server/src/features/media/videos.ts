@@ -7,7 +7,7 @@ import { enqueue, type Job } from '../../infra/jobs';
 import { encodeVideo, standBy } from './encode/encode-video';
 import { lockVideo, requireVideo } from './find-videos';
 import type { VideoRow, VideoSource } from './tables';
-import { findUpload } from './uploads/upload-store';
+import { findUpload, type UploadNeeds } from './uploads/upload-store';
 
 export interface VideoOrder<Payload> {
   source: VideoSource;
@@ -21,11 +21,11 @@ export interface VideoOrder<Payload> {
 
 /** Makes a video's row and queues its encode. Gives its key. Pass `{ ...core, db: transaction }` to join one. */
 export async function queueVideo<Payload>(
-  { db, clock, settings }: Pick<Core, 'db' | 'clock' | 'settings'>,
+  { db, clock, ...uploads }: Pick<Core, 'db' | 'clock'> & UploadNeeds,
   { source, maxSeconds, whenReady, inline }: VideoOrder<Payload>,
 ): Promise<string> {
   const key = randomUUID();
-  const fileName = 'path' in source ? basename(source.path) : await uploadedName(settings, source.uploadId);
+  const fileName = 'path' in source ? basename(source.path) : await uploadedName(uploads, source.uploadId);
   await inTransaction(db, async (transaction) => {
     await transaction
       .insertInto('videos')
@@ -45,8 +45,8 @@ export async function queueVideo<Payload>(
   return key;
 }
 
-async function uploadedName(settings: Core['settings'], uploadId: string): Promise<string> {
-  const upload = await findUpload(settings, uploadId);
+async function uploadedName(uploads: UploadNeeds, uploadId: string): Promise<string> {
+  const upload = await findUpload(uploads, uploadId);
   if (!upload || upload.offset !== upload.size) throw new ApiError('upload_incomplete');
   return upload.metadata?.filename ?? uploadId;
 }

@@ -1,13 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { mkdir, open, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import { isStorageKey, type Storage } from './storage';
+import { checkedKey, type Storage } from './storage';
 
 export function diskStorage(root: string): Storage {
-  function pathOf(key: string): string {
-    if (!isStorageKey(key)) throw new Error(`Not a storage key: ${key}`);
-    return join(root, key);
-  }
+  const pathOf = (key: string): string => join(root, checkedKey(key));
 
   return {
     async put(key, content) {

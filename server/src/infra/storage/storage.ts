@@ -25,3 +25,8 @@ export interface Storage {
 
 /** Names of letters, digits, `_`, `-` and `.`, none starting with a dot, so no key leaves the store. */
 export const isStorageKey = (key: string): boolean => /^[\w-][\w.-]{0,199}(\/[\w-][\w.-]{0,199})*$/.test(key);
+
+export function checkedKey(key: string): string {
+  if (!isStorageKey(key)) throw new Error(`Not a storage key: ${key}`);
+  return key;
+}

@@ -8,10 +8,10 @@ import { enqueue, type Job } from '../../../infra/jobs';
 import { FfmpegError, saysDiskFull } from '../ffmpeg';
 import { inspect } from '../source/inspect';
 import { removeUnusedUpload } from '../uploads/remove-unused-upload';
-import { sourcePath } from '../uploads/upload-store';
 import { startAttempt, type Attempt } from './attempt';
+import { fetchSource } from './fetch-source';
 import { packageVideo } from './package-video';
-import { clearScratch } from './workspace';
+import { inWorkspace } from './workspace';
 
 const STAND_BY_SEC = 10;
 const UNDECODABLE = /while decoding|decoding error|decoder .*not found|no decoder|invalid data/i;
@@ -52,13 +52,13 @@ export async function standBy(db: Database, key: string): Promise<void> {
 }
 
 async function encode(core: Core, attempt: Attempt): Promise<void> {
-  const { key, source: origin, maxSeconds, whenReady } = attempt.video;
-  await clearScratch(core, key);
-  const source = await inspect(await sourcePath(core.settings, origin), attempt.signal);
-  const length = { seconds: Math.round(source.seconds), maxSeconds: maxSeconds ?? MAX_VIDEO_SEC };
-  if (length.seconds > length.maxSeconds) throw new ApiError('video_too_long', length);
-
-  await packageVideo(core, attempt, source);
+  const { source: origin, maxSeconds, whenReady } = attempt.video;
+  await inWorkspace(core, attempt, async (workspace) => {
+    const source = await inspect(await fetchSource(core, origin, workspace), attempt.signal);
+    const length = { seconds: Math.round(source.seconds), maxSeconds: maxSeconds ?? MAX_VIDEO_SEC };
+    if (length.seconds > length.maxSeconds) throw new ApiError('video_too_long', length);
+    await packageVideo({ core, attempt, source, workspace });
+  });
 
   await attempt.save({ status: 'ready', progress: 1, secondsLeft: null, source: null }, async (db) => {
     if (whenReady) await enqueue(db, whenReady, whenReady.payload);

@@ -1,7 +1,9 @@
-import { mkdir, readFile, rm, rmdir } from 'node:fs/promises';
+import { existsSync } from 'node:fs';
+import { mkdir, readdir, readFile, rm } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
 import type { Core } from '../../../infra/core';
 import { videoFile } from '../hls/files';
+import type { VideoRow } from '../tables';
 import type { Attempt } from './attempt';
 
 const FILES_AT_ONCE = 8;
@@ -12,23 +14,41 @@ export interface Workspace {
   signal: AbortSignal;
   /** Copies files from the folder into the video's stored package. */
   store(files: string[]): Promise<void>;
+  /** Waits until all the tasks have ended. The first to fail stops the others. */
+  finish(tasks: Promise<void>[]): Promise<void>;
 }
 
-const scratchOf = ({ settings }: Core, key: string): string => resolve(settings.MEDIA_DIR, 'scratch', key);
+const scratchOf = ({ settings }: Core): string => resolve(settings.MEDIA_DIR, 'scratch');
+const folderOf = ({ key, attempt }: Pick<VideoRow, 'key' | 'attempt'>): string => `${key}.${attempt}`;
 const remove = (folder: string): Promise<void> => rm(folder, { recursive: true, force: true, maxRetries: 3 });
 
-/** Removes whatever a killed run left behind. */
-export const clearScratch = (core: Core, key: string): Promise<void> => remove(scratchOf(core, key));
+/** Removes whatever killed runs left on this machine, though another machine may have finished their videos. */
+export async function clearScratch(core: Core): Promise<void> {
+  const scratch = scratchOf(core);
+  if (!existsSync(scratch)) return;
+  // Listed first, so that an attempt which starts meanwhile is not taken for a dead one.
+  const dead = new Set(await readdir(scratch));
+  const running = await core.db
+    .selectFrom('videos')
+    .select(['key', 'attempt'])
+    .where('status', '=', 'encoding')
+    .execute();
+  for (const video of running) dead.delete(folderOf(video));
+  for (const folder of dead) await remove(join(scratch, folder));
+}
 
-/** Lends some tasks an empty folder until all have ended. The first to fail stops the others. */
+/** Lends an empty folder until `work` has ended. */
 export async function inWorkspace(
   core: Core,
-  { video, signal }: Attempt,
-  startTasks: (workspace: Workspace) => Promise<void>[],
+  attempt: Attempt,
+  work: (workspace: Workspace) => Promise<void>,
 ): Promise<void> {
-  const cwd = join(scratchOf(core, video.key), String(video.attempt));
+  const cwd = join(scratchOf(core), folderOf(attempt.video));
+  const ending = new AbortController();
+  const signal = AbortSignal.any([attempt.signal, ending.signal]);
+
   const storeFile = async (file: string): Promise<void> =>
-    core.storage.put(videoFile(video.key, file), await readFile(join(cwd, file)));
+    core.storage.put(videoFile(attempt.video.key, file), await readFile(join(cwd, file)));
   async function store(files: string[]): Promise<void> {
     for (let next = 0; next < files.length; next += FILES_AT_ONCE) {
       signal.throwIfAborted();
@@ -36,16 +56,20 @@ export async function inWorkspace(
     }
   }
 
+  async function finish(tasks: Promise<void>[]): Promise<void> {
+    try {
+      await Promise.all(tasks);
+    } finally {
+      ending.abort();
+      await Promise.allSettled(tasks);
+    }
+  }
+
+  await clearScratch(core);
   await mkdir(cwd, { recursive: true });
-  const ending = new AbortController();
-  const tasks = startTasks({ cwd, store, signal: AbortSignal.any([signal, ending.signal]) });
   try {
-    await Promise.all(tasks);
+    await work({ cwd, signal, store, finish });
   } finally {
-    ending.abort();
-    await Promise.allSettled(tasks);
     await remove(cwd);
-    // It is not empty if a later attempt has taken over.
-    await rmdir(scratchOf(core, video.key)).catch(() => {});
   }
 }

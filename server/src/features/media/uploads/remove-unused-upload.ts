@@ -2,20 +2,22 @@ import { addDays } from 'date-fns/addDays';
 import { sql } from 'kysely';
 import type { Core } from '../../../infra/core';
 import { enqueue, type Job } from '../../../infra/jobs';
-import { findUpload, uploadStore } from './upload-store';
+import { findUpload, openUploadStore } from './upload-store';
 
 /** Long enough to resume after a weekend. */
 const IDLE_DAYS = 3;
 
 export const removeUnusedUpload: Job<{ uploadId: string }> = {
   name: 'remove-unused-upload',
-  async run({ db, settings }, { uploadId }) {
-    const user = await db
+  async run(core, { uploadId }) {
+    const user = await core.db
       .selectFrom('videos')
       .select('key')
       .where(sql`source ->> 'uploadId'`, '=', uploadId)
       .executeTakeFirst();
-    if (!user && (await findUpload(settings, uploadId))) await uploadStore(settings).remove(uploadId);
+    if (user) return;
+    if (await findUpload(core, uploadId)) await (await openUploadStore(core)).remove(uploadId);
+    await core.db.deleteFrom('uploadLocks').where('uploadId', '=', uploadId).execute();
   },
 };
 

@@ -1,36 +1,27 @@
-import { existsSync } from 'node:fs';
-import { statfs } from 'node:fs/promises';
+import { mkdir } from 'node:fs/promises';
 import { resolve } from 'node:path';
-import { ApiError } from '@movietv/domain/errors';
 import { FileStore } from '@tus/file-store';
-import type { DataStore, Upload } from '@tus/server';
-import type { CoreSettings } from '../../../settings';
-import type { VideoSource } from '../tables';
+import type { Upload } from '@tus/server';
+import type { Core } from '../../../infra/core';
+import type { BucketUploads } from './bucket-uploads';
 
-const FULL_BELOW_BYTES = 16 * 1024 ** 2;
+export type UploadNeeds = Pick<Core, 'settings' | 'bucket'>;
 
-/** Only this file knows where uploads are kept. */
-export const uploadStore = ({ MEDIA_DIR }: CoreSettings): DataStore =>
-  new FileStore({ directory: resolve(MEDIA_DIR, 'uploads') });
-
-export async function isStoreFull({ MEDIA_DIR }: CoreSettings): Promise<boolean> {
-  const { bavail, bsize } = await statfs(MEDIA_DIR);
-  return bavail * bsize < FULL_BELOW_BYTES;
+/** Open one for each use: a store that is kept would remember uploads that other processes have changed. */
+export async function openUploadStore({ settings, bucket }: UploadNeeds): Promise<FileStore | BucketUploads> {
+  if (bucket) return new (await import('./bucket-uploads')).BucketUploads(bucket);
+  const directory = resolve(settings.MEDIA_DIR, 'uploads');
+  // FileStore makes it too, but ends the process if it cannot.
+  await mkdir(directory, { recursive: true });
+  return new FileStore({ directory });
 }
 
-export async function findUpload(settings: CoreSettings, id: string): Promise<Upload | undefined> {
+export async function findUpload(needs: UploadNeeds, id: string): Promise<Upload | undefined> {
+  const store = await openUploadStore(needs);
   try {
-    return await uploadStore(settings).getUpload(id);
+    return await store.getUpload(id);
   } catch (error) {
     if ([404, 410].includes((error as { status_code: number }).status_code)) return undefined;
     throw error;
   }
-}
-
-/** The local file from which ffmpeg reads a video. */
-export async function sourcePath(settings: CoreSettings, source: VideoSource | null): Promise<string> {
-  const path =
-    source && ('path' in source ? source.path : (await findUpload(settings, source.uploadId))?.storage?.path);
-  if (!path || !existsSync(path)) throw new ApiError('video_source_gone');
-  return path;
 }

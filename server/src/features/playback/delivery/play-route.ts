@@ -26,7 +26,7 @@ interface PlayRoute {
 }
 
 export function servePlayFiles(http: Http, services: Services): void {
-  const { db, storage, settings } = services;
+  const { db, storage, bucket, settings } = services;
   const findLease = rememberLeases(services, (signature, encode) => loadLease(services, signature, encode));
   const cache = createFileCache(storage, settings.SEGMENT_CACHE_MB * 2 ** 20);
 
@@ -61,7 +61,7 @@ export function servePlayFiles(http: Http, services: Services): void {
         sendBytes(reply.type(type), body);
       } else if (file === MASTER_FILE) {
         sendBytes(reply, Buffer.from(masterPlaylist(await requireVideo(db, encode), rung)));
-      } else if (headers['x-sendfile-type'] === 'X-Accel-Redirect') {
+      } else if (!bucket && headers['x-sendfile-type'] === 'X-Accel-Redirect') {
         reply.header('x-accel-redirect', NGINX_MEDIA + key).send();
       } else if (purpose === 'preview') {
         // An encode that runs again writes its files anew, so nothing may be kept of one that is not ready.
