@@ -5,10 +5,9 @@ import type { Result } from '@movietv/domain/endpoint';
 import type { TitleCard } from '@movietv/domain/library/title-card';
 import type { Database } from '../../infra/database';
 import type { Viewer } from '../../infra/http/viewer';
-import { toTitleCard } from '../library/title-cards';
 import { listChannelCards } from '../live/channel-cards';
 import { listContinueWatching } from './continue-watching';
-import { selectShelf } from './title-lists';
+import { listNewest } from './title-lists';
 import { findTitleSummary } from './title-summary';
 
 const ROW_LENGTH = 15;
@@ -35,8 +34,6 @@ export async function readHome(
 }
 
 async function listNewestOfEachKind(db: Database, viewer: Viewer): Promise<TitleCard[]> {
-  const shelves = titleKind.options.map((kind) =>
-    selectShelf(db, viewer, { kind, order: 'newest' }).limit(ROW_LENGTH).execute(),
-  );
-  return (await Promise.all(shelves)).flat().map((row) => toTitleCard(row, viewer));
+  const shelves = titleKind.options.map((kind) => listNewest(db, viewer, kind, ROW_LENGTH));
+  return (await Promise.all(shelves)).flat();
 }

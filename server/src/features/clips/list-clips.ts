@@ -3,14 +3,10 @@ import type { clipsApi } from '@movietv/domain/clips/api';
 import { fitMarks } from '@movietv/domain/clips/rules';
 import type { Result } from '@movietv/domain/endpoint';
 import { imageUrl } from '@movietv/domain/media/image-address';
-import { id, timestamp } from '@movietv/domain/values';
-import { z } from 'zod';
 import type { Core } from '../../infra/core';
 import type { Database } from '../../infra/database';
-import { PAGE_LIMIT, readCursor, toPage } from '../../infra/paging';
+import { byTime, mapPage, readPage } from '../../infra/paging';
 import { holdsPass, ownsTitle } from '../billing/access';
-
-const position = z.tuple([timestamp, id]);
 
 export async function countClips(db: Database, userId: string): Promise<number> {
   const { count } = await db
@@ -26,7 +22,7 @@ export async function listClips(
   userId: string,
   cursor?: string,
 ): Promise<Result<typeof clipsApi.list>> {
-  let query = db
+  const own = db
     .selectFrom('clips')
     .innerJoin('episodes', 'episodes.id', 'clips.episodeId')
     .innerJoin('titles', 'titles.id', 'episodes.titleId')
@@ -38,20 +34,14 @@ export async function listClips(
     .select((eb) => [
       ownsTitle(userId, eb.ref('titles.id')).as('owned'),
       holdsPass(userId, clock.now()).as('hasPass'),
-    ])
-    .orderBy('clips.createdAt', 'desc')
-    .orderBy('clips.id', 'desc')
-    .limit(PAGE_LIMIT);
-  const after = readCursor(cursor, position);
-  if (after)
-    query = query.where((eb) => eb(eb.refTuple('clips.createdAt', 'clips.id'), '<', eb.tuple(...after)));
-
-  const [rows, total] = await Promise.all([query.execute(), countClips(db, userId)]);
-  const clips = rows.map((row) => ({
+    ]);
+  const order = byTime('desc', 'clips.createdAt', 'clips.id');
+  const [page, total] = await Promise.all([readPage(own, order, cursor), countClips(db, userId)]);
+  const clips = mapPage(page, (row) => ({
     ...row,
     ...fitMarks(row, row.durationSec),
     frameUrl: imageUrl(row.frameKey ?? row.stillKey),
     access: titleAccess(row),
   }));
-  return { ...toPage(clips, (clip) => [clip.createdAt, clip.id]), total };
+  return { ...clips, total };
 }

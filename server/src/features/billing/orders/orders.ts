@@ -1,12 +1,12 @@
 import { randomInt } from 'node:crypto';
 import { notFound } from '@movietv/domain/errors';
-import { timestamp, type Page } from '@movietv/domain/values';
+import type { Page } from '@movietv/domain/values';
 import { subYears } from 'date-fns/subYears';
 import type { Insertable, Selectable, Updateable } from 'kysely';
 import { z } from 'zod';
 import type { Database, Tables } from '../../../infra/database';
 import type { Job } from '../../../infra/jobs';
-import { PAGE_LIMIT, readCursor, toPage } from '../../../infra/paging';
+import { byTime, readPage } from '../../../infra/paging';
 
 const ID_CHARACTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ0123456789';
 const ID_LENGTH = 20;
@@ -56,12 +56,9 @@ export async function latestPendingCheckout(db: Database, userId: string): Promi
   return order?.id ?? null;
 }
 
-export async function listOrders(db: Database, userId: string, cursor?: string): Promise<Page<OrderRow>> {
-  const after = readCursor(cursor, z.tuple([timestamp, z.string()]));
-  let query = db.selectFrom('orders').where('userId', '=', userId).selectAll();
-  if (after) query = query.where((eb) => eb(eb.refTuple('createdAt', 'id'), '<', eb.tuple(...after)));
-  const rows = await query.orderBy('createdAt', 'desc').orderBy('id', 'desc').limit(PAGE_LIMIT).execute();
-  return toPage(rows, ({ createdAt, id }) => [createdAt, id]);
+export function listOrders(db: Database, userId: string, cursor?: string): Promise<Page<OrderRow>> {
+  const orders = db.selectFrom('orders').where('userId', '=', userId).selectAll();
+  return readPage(orders, byTime('desc', 'createdAt', 'id', z.string()), cursor);
 }
 
 /** Korea's E-Commerce Act has records of payment kept for five years. */

@@ -2,11 +2,9 @@ import type { moderationApi } from '@movietv/domain/chat/moderation-api';
 import type { Result } from '@movietv/domain/endpoint';
 import { ApiError } from '@movietv/domain/errors';
 import { secondsUntil } from '@movietv/domain/time';
-import { id, timestamp } from '@movietv/domain/values';
 import { sql, type RawBuilder } from 'kysely';
-import { z } from 'zod';
 import type { Database, Tables } from '../../../infra/database';
-import { PAGE_LIMIT, readCursor, toPage } from '../../../infra/paging';
+import { byTime, readPage } from '../../../infra/paging';
 
 /** SQL: this row of `chat_mutes` is a ban, or a time-out that has not run out. */
 export const inForce = (now: Date): RawBuilder<boolean> => sql`(until is null or until > ${now})`;
@@ -40,20 +38,15 @@ export async function requireUnmuted(db: Database, userId: string, now: Date): P
   if (mute) throw new ApiError('chat_banned');
 }
 
-export async function listMutes(
+export function listMutes(
   db: Database,
   now: Date,
   cursor: string | undefined,
 ): Promise<Result<typeof moderationApi.mutes>> {
-  const after = readCursor(cursor, z.tuple([timestamp, id]));
-  let query = db
+  const mutes = db
     .selectFrom('chatMutes')
     .innerJoin('users', 'users.id', 'userId')
     .where(inForce(now))
-    .select(['userId', 'nickname', 'mutedAt', 'until'])
-    .orderBy('mutedAt', 'desc')
-    .orderBy('userId', 'desc')
-    .limit(PAGE_LIMIT);
-  if (after) query = query.where(sql<boolean>`(muted_at, user_id) < (${sql.join(after)})`);
-  return toPage(await query.execute(), (mute) => [mute.mutedAt, mute.userId]);
+    .select(['userId', 'nickname', 'mutedAt', 'until']);
+  return readPage(mutes, byTime('desc', 'mutedAt', 'userId'), cursor);
 }

@@ -1,10 +1,10 @@
 import type { ChatMessage } from '@movietv/domain/chat/api';
 import type { ReportedMessage } from '@movietv/domain/chat/moderation-api';
-import { timestamp, type Page } from '@movietv/domain/values';
+import type { Page } from '@movietv/domain/values';
 import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
 import type { Database } from '../../../infra/database';
-import { PAGE_LIMIT, readCursor, toPage } from '../../../infra/paging';
+import { byTime, mapPage, readPage } from '../../../infra/paging';
 import { messageJson } from '../history';
 import { findSubject } from '../room-access';
 
@@ -27,26 +27,21 @@ const reasons = sql<ReportedMessage['reasons']>`(
 
 /** In the order of their first reports, so that a new report never moves what an editor is about to tap. */
 export async function loadQueue(db: Database, cursor: string | undefined): Promise<Page<ReportedMessage>> {
-  const position = readCursor(cursor, z.tuple([timestamp, z.int()]));
   const waiting = db
     .selectFrom('reports')
     .where('status', '=', 'open')
     .groupBy('messageId')
     .select((eb) => ['messageId', eb.fn.min('createdAt').as('since')]);
-  let query = db
+  const queue = db
     .selectFrom(waiting.as('waiting'))
     .innerJoin('chatMessages as reported', 'reported.id', 'messageId')
-    .select(['since', 'id', 'room', messageJson.as('message'), reasons.as('reasons')])
-    .select([neighbours('<').as('before'), neighbours('>').as('after')])
-    .orderBy('since')
-    .orderBy('id')
-    .limit(PAGE_LIMIT);
-  if (position) query = query.where(sql<boolean>`(since, id) > (${sql.join(position)})`);
-  const { items, next } = toPage(await query.execute(), (row) => [row.since, row.id]);
+    .select(['room', messageJson.as('message'), reasons.as('reasons')])
+    .select([neighbours('<').as('before'), neighbours('>').as('after')]);
+  const page = await readPage(queue, byTime('asc', 'since', 'id', z.int()), cursor);
 
   const names = new Map<string, string | undefined>();
-  for (const room of new Set(items.map((item) => item.room))) {
+  for (const room of new Set(page.items.map((item) => item.room))) {
     names.set(room, (await findSubject(db, room))?.name);
   }
-  return { items: items.map((item) => ({ ...item, roomName: names.get(item.room) ?? null })), next };
+  return mapPage(page, (item) => ({ ...item, roomName: names.get(item.room) ?? null }));
 }

@@ -4,17 +4,21 @@ import type { BlockedWord } from '@movietv/domain/chat/moderation-api';
 import { MAX_BLOCKED_WORDS, MAX_WORD_CHARACTERS } from '@movietv/domain/chat/rules';
 import { ApiError } from '@movietv/domain/errors';
 import type { Page } from '@movietv/domain/values';
+import { sql } from 'kysely';
 import { z } from 'zod';
 import { publish } from '../../../infra/bus';
 import { takeTurn, type Database } from '../../../infra/database';
-import { PAGE_LIMIT, readCursor, toPage } from '../../../infra/paging';
+import { readPage, type ListOrder } from '../../../infra/paging';
 import { wordsChanged } from './word-filter';
 
-export async function listWords(db: Database, cursor: string | undefined): Promise<Page<BlockedWord>> {
-  const after = readCursor(cursor, z.int32());
-  let query = db.selectFrom('blockedWords').selectAll().orderBy('position', 'desc').limit(PAGE_LIMIT);
-  if (after) query = query.where('position', '<', after);
-  return toPage(await query.execute(), (word) => word.position);
+const LATEST_FIRST: ListOrder = {
+  keys: [sql.ref('position')],
+  direction: 'desc',
+  position: z.tuple([z.int32()]),
+};
+
+export function listWords(db: Database, cursor: string | undefined): Promise<Page<BlockedWord>> {
+  return readPage(db.selectFrom('blockedWords').select(['id', 'word']), LATEST_FIRST, cursor);
 }
 
 function readWords(list: string): { word: string; key: string }[] {
