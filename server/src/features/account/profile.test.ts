@@ -1,9 +1,10 @@
 import { accountApi } from '@movietv/domain/account/api';
 import { authApi } from '@movietv/domain/auth/api';
-import { expect } from 'vitest';
+import { expect, vi } from 'vitest';
 import { outcomeOf, test } from '../../../../test/support/api-test';
 import { samplePhoto } from '../../../../test/support/photos';
 import { statusOf } from '../../../../test/support/playbacks';
+import { deleteUser } from '../auth/users';
 
 test('a refused file keeps the photo, and a replaced or removed photo leaves no file', async ({ server }) => {
   const { call } = await server.signIn();
@@ -18,6 +19,15 @@ test('a refused file keeps the photo, and a replaced or removed photo leaves no 
   for (const { photoUrl } of [first, second]) {
     await expect.poll(() => statusOf(server, photoUrl), { timeout: 20_000 }).toBe(404);
   }
+});
+
+test('a photo that arrives as its account is deleted leaves no file', async ({ server }) => {
+  const { id, call } = await server.signIn();
+  const { storage } = server.services;
+  const put = vi.spyOn(storage, 'put').mockImplementationOnce(() => deleteUser(server.db, id));
+
+  expect(await outcomeOf(call(accountApi.setPhoto, { file: await samplePhoto() }))).toBe('not_found');
+  expect(await storage.read(put.mock.lastCall[0])).toBeUndefined();
 });
 
 test("a viewer neither sees nor signs out another's device", async ({ server }) => {

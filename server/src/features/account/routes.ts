@@ -5,7 +5,7 @@ import { serve } from '../../infra/http/serve';
 import type { Feature } from '../../services';
 import { endSessions } from '../auth/sessions';
 import { loadAccount, updateUser } from '../auth/users';
-import { storeImage } from '../media/images';
+import { attachImage } from '../media/images';
 import { completeDeletion, completeOverdueDeletions, requestDeletion, withdrawDeletion } from './deletion';
 import { listDeletionRequests } from './deletion-list';
 import { replacePhoto } from './photo';
@@ -23,10 +23,12 @@ export const account: Feature = {
     }));
 
     serve(http, accountApi.setNickname, ({ viewer, body }) => updateUser(db, viewer.id, body));
-    serve(http, accountApi.setPhoto, async ({ viewer, file }) =>
-      replacePhoto(db, viewer.id, await storeImage(services, file)),
+    serve(http, accountApi.setPhoto, ({ viewer, file }) =>
+      attachImage(services, file, (transaction, key) => replacePhoto(transaction, viewer.id, key)),
     );
-    serve(http, accountApi.removePhoto, ({ viewer }) => replacePhoto(db, viewer.id, null));
+    serve(http, accountApi.removePhoto, ({ viewer }) =>
+      db.transaction().execute((transaction) => replacePhoto(transaction, viewer.id, null)),
+    );
 
     serve(http, accountApi.devices, async ({ viewer }) => {
       const sessions = await db

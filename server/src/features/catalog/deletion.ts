@@ -1,8 +1,9 @@
 import { ApiError } from '@movietv/domain/errors';
 import type { Core } from '../../infra/core';
 import type { Database } from '../../infra/database';
+import { releaseImages } from '../media/images';
 import { lockTitle, requireEpisode } from './locks';
-import { releaseImages, releaseVideos } from './release-files';
+import { releaseVideos } from './release-files';
 import { episodeOfMoment } from './sql-fragments';
 import { findStills } from './titles/stills';
 

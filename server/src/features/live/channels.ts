@@ -4,9 +4,7 @@ import { ownRoom, type ChannelFields } from '@movietv/domain/live/rules';
 import type { Selectable } from 'kysely';
 import type { Core } from '../../infra/core';
 import type { Database, Tables } from '../../infra/database';
-import { enqueue } from '../../infra/jobs';
-import { removeFiles } from '../../infra/storage/remove-files';
-import { storeImage } from '../media/images';
+import { attachImage, releaseImages } from '../media/images';
 
 export const findChannel = (db: Database, id: string): Promise<Selectable<Tables['channels']>> =>
   db.selectFrom('channels').selectAll().where('id', '=', id).executeTakeFirstOrThrow(notFound);
@@ -31,23 +29,24 @@ export async function updateChannel(db: Database, id: string, fields: ChannelFie
 
 export function deleteChannel(db: Database, id: string): Promise<void> {
   return db.transaction().execute(async (transaction) => {
-    const deletion = transaction.deleteFrom('channels').where('id', '=', id).returning('imageKey');
-    await dropPicture(transaction, (await deletion.executeTakeFirst())?.imageKey);
+    const deleted = await transaction
+      .deleteFrom('channels')
+      .where('id', '=', id)
+      .returning('imageKey')
+      .executeTakeFirst();
+    if (deleted) await releaseImages(transaction, [deleted.imageKey]);
   });
 }
 
-export async function setChannelPicture(core: Core, id: string, bytes: Buffer): Promise<void> {
-  const imageKey = await storeImage(core, bytes);
-  const before = await core.db.transaction().execute(async (transaction) => {
-    const channel = transaction.selectFrom('channels').select('imageKey').where('id', '=', id).forUpdate();
-    const found = await channel.executeTakeFirst();
+export function setChannelPicture(core: Core, id: string, bytes: Buffer): Promise<void> {
+  return attachImage(core, bytes, async (transaction, imageKey) => {
+    const before = await transaction
+      .selectFrom('channels')
+      .select('imageKey')
+      .where('id', '=', id)
+      .forNoKeyUpdate()
+      .executeTakeFirstOrThrow(notFound);
     await transaction.updateTable('channels').set({ imageKey }).where('id', '=', id).execute();
-    await dropPicture(transaction, found ? found.imageKey : imageKey);
-    return found;
+    await releaseImages(transaction, [before.imageKey]);
   });
-  if (!before) throw notFound();
-}
-
-async function dropPicture(transaction: Database, key: string | null | undefined): Promise<void> {
-  if (key) await enqueue(transaction, removeFiles, { keys: [key] });
 }

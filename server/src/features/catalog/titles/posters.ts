@@ -3,8 +3,7 @@ import { subDays } from 'date-fns/subDays';
 import type { Core } from '../../../infra/core';
 import type { Database } from '../../../infra/database';
 import type { Job } from '../../../infra/jobs';
-import { storeImage } from '../../media/images';
-import { releaseImages } from '../release-files';
+import { releaseImages, storeImage } from '../../media/images';
 
 /** A poster belongs to no title until the form that shows it is saved. */
 export async function draftPoster(core: Core, bytes: Buffer): Promise<{ posterKey: string }> {

@@ -2,9 +2,8 @@ import { MAX_STILLS } from '@movietv/domain/catalog/limits';
 import { ApiError } from '@movietv/domain/errors';
 import type { Core } from '../../../infra/core';
 import type { Database } from '../../../infra/database';
-import { storeImage } from '../../media/images';
+import { attachImage, releaseImages } from '../../media/images';
 import { lockTitle } from '../locks';
-import { releaseImages } from '../release-files';
 
 export function findStills(db: Database, titleId: string): Promise<{ id: string; imageKey: string }[]> {
   return db
@@ -15,19 +14,13 @@ export function findStills(db: Database, titleId: string): Promise<{ id: string;
     .execute();
 }
 
-export async function addStill(core: Core, titleId: string, bytes: Buffer): Promise<void> {
-  const imageKey = await storeImage(core, bytes);
-  try {
-    await core.db.transaction().execute(async (transaction) => {
-      await lockTitle(transaction, titleId);
-      const stills = await findStills(transaction, titleId);
-      if (stills.length >= MAX_STILLS) throw new ApiError('too_many_stills', { limit: MAX_STILLS });
-      await transaction.insertInto('stills').values({ titleId, imageKey }).execute();
-    });
-  } catch (error) {
-    await core.storage.remove(imageKey);
-    throw error;
-  }
+export function addStill(core: Core, titleId: string, bytes: Buffer): Promise<void> {
+  return attachImage(core, bytes, async (transaction, imageKey) => {
+    await lockTitle(transaction, titleId);
+    const stills = await findStills(transaction, titleId);
+    if (stills.length >= MAX_STILLS) throw new ApiError('too_many_stills', { limit: MAX_STILLS });
+    await transaction.insertInto('stills').values({ titleId, imageKey }).execute();
+  });
 }
 
 export function removeStill(db: Database, id: string): Promise<void> {
