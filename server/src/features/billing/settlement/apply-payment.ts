@@ -44,13 +44,13 @@ async function entitlementOf(
   return userId && (kind !== 'film' || titleId) ? findEntitlement(db, userId, titleId) : undefined;
 }
 
-/** Whether its viewer has asked to be deleted, or its film is kept only for earlier buyers. */
+/** Whether its viewer has asked to be deleted, or its film was withdrawn or has lost its video. */
 async function isOrphaned(db: Database, { userId, titleId }: OrderRow): Promise<boolean> {
   const leaving = db.selectFrom('deletionRequests').where('userId', '=', userId).select('id');
-  const withdrawn = db
+  const unplayable = db
     .selectFrom('titles')
     .where('id', '=', titleId)
-    .where('withdrawn', '=', true)
+    .where((eb) => eb('withdrawn', '=', true).or('readyEpisodes', '=', 0))
     .select('id');
-  return (await leaving.unionAll(withdrawn).execute()).length > 0;
+  return (await leaving.unionAll(unplayable).execute()).length > 0;
 }

@@ -81,6 +81,8 @@ test.for(
     'a deleted film': (db, _viewer, film) => db.deleteFrom('titles').where('id', '=', film.id),
     'a withdrawn film': (db, _viewer, film) =>
       db.updateTable('titles').set({ withdrawn: true }).where('id', '=', film.id),
+    'a film whose video was deleted': (db, _viewer, film) =>
+      db.deleteFrom('episodes').where('titleId', '=', film.id),
     'a deleted account': (db, viewer) => db.deleteFrom('users').where('id', '=', viewer.id),
     'an account that is being deleted': (db, viewer) =>
       db.insertInto('deletionRequests').values({ userId: viewer.id, requestedAt: new Date() }),
