@@ -37,3 +37,4 @@ create table upload_locks (
   beat_at timestamptz not null,
   wanted boolean not null
 );
+create index on videos (retired_at) where retired_at is not null;

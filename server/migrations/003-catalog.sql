@@ -23,6 +23,8 @@ create table titles (
   check (not is_new_release or (kind = 'movie' and price is not null))
 );
 create index on titles (created_at, id);
+create index on titles (trailer_key) where trailer_key is not null;
+create index on titles (pending_trailer_key) where pending_trailer_key is not null;
 
 -- Posters that were chosen in a form that has not been saved.
 create table poster_drafts (
@@ -46,6 +48,7 @@ create table episodes (
   unique (title_id, number) deferrable
 );
 create index on episodes (video_key);
+create index on episodes (pending_video_key) where pending_video_key is not null;
 
 create function count_ready_episodes() returns trigger language plpgsql as $$
 declare

@@ -17,5 +17,8 @@ create table playbacks (
 ) with (fillfactor = 70);
 -- lease_until has no index, and pages keep room, so that a renewal touches no index.
 create index on playbacks (session_id);
+create index on playbacks (title_id);
 create index on playbacks (episode_id);
+create index on playbacks (channel_id) where channel_id is not null;
+create index on playbacks (ad_id) where ad_id is not null;
 create index on playbacks (video_key);
