@@ -1,4 +1,4 @@
-interface Moment {
+export interface Moment {
   episodeId: string | null;
   startSec: number;
   endSec: number;
@@ -19,16 +19,24 @@ export interface ArtistRange extends Moment {
  * `episodes` are all of the title's, in order. A moment with no episode belongs to the first.
  */
 export function artistRanges(moments: Moment[], episodes: Episode[]): ArtistRange[] {
-  const byStart = [...moments].sort((a, b) => a.startSec - b.startSec);
-  return episodes.flatMap(({ id: episodeId, durationSec }) => {
-    const ranges: ArtistRange[] = [];
-    for (const moment of byStart) {
-      if ((moment.episodeId ?? episodes[0]?.id) !== episodeId || moment.startSec >= durationSec) continue;
-      const endSec = Math.min(moment.endSec, durationSec);
-      const last = ranges.at(-1);
-      if (last && moment.startSec <= last.endSec) last.endSec = Math.max(last.endSec, endSec);
-      else ranges.push({ episodeId, startSec: moment.startSec, endSec });
-    }
-    return ranges;
-  });
+  const places = new Map(episodes.map(({ id }, place) => [id, place]));
+  const ordered = moments
+    .map(({ episodeId, startSec, endSec }) => ({
+      place: episodeId ? (places.get(episodeId) ?? -1) : 0,
+      startSec,
+      endSec,
+    }))
+    .sort((a, b) => a.place - b.place || a.startSec - b.startSec);
+
+  const ranges: ArtistRange[] = [];
+  for (const moment of ordered) {
+    const episode = episodes[moment.place];
+    if (!episode || moment.startSec >= episode.durationSec) continue;
+    const endSec = Math.min(moment.endSec, episode.durationSec);
+    const last = ranges.at(-1);
+    if (last?.episodeId === episode.id && moment.startSec <= last.endSec)
+      last.endSec = Math.max(last.endSec, endSec);
+    else ranges.push({ episodeId: episode.id, startSec: moment.startSec, endSec });
+  }
+  return ranges;
 }

@@ -1,8 +1,8 @@
 import { notFound } from '@movietv/domain/errors';
-import { artistRanges } from '@movietv/domain/playback/artist-ranges';
 import type { TitlePlayback } from '@movietv/domain/playback/playback';
 import type { Viewer } from '../../../infra/http/viewer';
 import type { Services } from '../../../services';
+import { loadArtistRanges } from '../artist-ranges';
 import { describeEpisode, readyEpisodes } from './ready-episodes';
 import { playTitle } from './title';
 
@@ -13,21 +13,8 @@ export async function playArtist(
   artistName: string,
 ): Promise<TitlePlayback> {
   const { db } = services;
-  const [moments, episodes] = await Promise.all([
-    db
-      .selectFrom('artistMoments')
-      .where('titleId', '=', titleId)
-      .where('artistName', '=', artistName)
-      .selectAll()
-      .execute(),
-    db
-      .selectFrom('episodes')
-      .where('titleId', '=', titleId)
-      .select(['id', 'durationSec'])
-      .orderBy('number')
-      .execute(),
-  ]);
-  const ranges = artistRanges(moments, episodes);
+  const [artist] = await loadArtistRanges(db, { titleId, artistName });
+  const ranges = artist?.ranges ?? [];
   if (ranges.length === 0) throw notFound();
 
   const episodeIds = [...new Set(ranges.map(({ episodeId }) => episodeId))];
