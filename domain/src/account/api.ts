@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { me } from '../auth/api';
 import { nickname } from '../auth/rules';
 import { endpoint } from '../endpoint';
+import { IMAGE_ERRORS } from '../media/errors';
 import { MAX_IMAGE_BYTES } from '../media/rules';
 import { id, timestamp } from '../values';
 
@@ -35,7 +36,7 @@ export const accountApi = {
     role: 'viewer',
     file: { maxBytes: MAX_IMAGE_BYTES },
     output: me,
-    errors: ['too_large', 'image_unreadable', 'image_too_many_pixels'],
+    errors: IMAGE_ERRORS,
   }),
   removePhoto: endpoint({
     summary: 'Go back to the default avatar',

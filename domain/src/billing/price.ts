@@ -10,6 +10,18 @@ export function filmPrice(
   return (hundredths - (hundredths % 1000)) / 100;
 }
 
+/** `filmPrice` for a new release. Any other title is not sold by itself. */
+export function salePrice(
+  {
+    isNewRelease,
+    price,
+    discountEligible,
+  }: { isNewRelease: boolean; price: number | null; discountEligible: boolean },
+  hasMembership: boolean,
+): number | null {
+  return isNewRelease && price !== null ? filmPrice({ price, discountEligible }, hasMembership) : null;
+}
+
 /** A subscriber gains from a cut in the plan's price, and never pays more than they agreed to. */
 export const renewalPrice = (planPrice: number, agreedPrice: number | null = null): number =>
   Math.min(planPrice, agreedPrice ?? planPrice);

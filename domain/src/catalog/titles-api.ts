@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { characters } from '../characters';
 import { endpoint } from '../endpoint';
+import { IMAGE_ERRORS } from '../media/errors';
 import { MAX_IMAGE_BYTES } from '../media/rules';
 import { uploadId } from '../media/video';
 import { cursor, id, pageOf } from '../values';
@@ -11,7 +12,6 @@ import { standing } from './standing';
 import { titleFields, validTitleFields } from './title-fields';
 
 const params = z.object({ id });
-const imageRefusals = ['image_unreadable', 'image_too_many_pixels', 'too_large'] as const;
 
 const listedTitle = titleFields
   .pick({ kind: true, name: true, year: true, isNewRelease: true, price: true })
@@ -91,7 +91,7 @@ export const titlesApi = {
     role: 'editor',
     file: { maxBytes: MAX_IMAGE_BYTES },
     output: z.object({ posterKey: z.string() }),
-    errors: imageRefusals,
+    errors: IMAGE_ERRORS,
   }),
   addStill: endpoint({
     summary: 'Add a still to a title',
@@ -100,7 +100,7 @@ export const titlesApi = {
     role: 'editor',
     params,
     file: { maxBytes: MAX_IMAGE_BYTES },
-    errors: ['not_found', 'too_many_stills', ...imageRefusals],
+    errors: ['not_found', 'too_many_stills', ...IMAGE_ERRORS],
   }),
   removeStill: endpoint({
     summary: 'Delete a still',

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { endpoint } from '../endpoint';
 import { errorBody } from '../errors';
+import { IMAGE_ERRORS } from '../media/errors';
 import { MAX_IMAGE_BYTES } from '../media/rules';
 import { id } from '../values';
 import { channelCard } from './api';
@@ -78,7 +79,7 @@ export const channelEditorApi = {
     role: 'editor',
     params,
     file: { maxBytes: MAX_IMAGE_BYTES },
-    errors: ['not_found', 'too_large', 'image_unreadable', 'image_too_many_pixels'],
+    errors: ['not_found', ...IMAGE_ERRORS],
   }),
   health: endpoint({
     summary: "Whether a channel's feed is sending video, and if not, why",

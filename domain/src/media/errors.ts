@@ -21,3 +21,6 @@ export const mediaErrors = {
   image_unreadable: 422,
   image_too_many_pixels: 422,
 } as const;
+
+/** Why an image can be refused. */
+export const IMAGE_ERRORS = ['too_large', 'image_unreadable', 'image_too_many_pixels'] as const;

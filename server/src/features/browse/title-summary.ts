@@ -1,10 +1,11 @@
 import { titleAccess } from '@movietv/domain/billing/access';
+import { salePrice } from '@movietv/domain/billing/price';
 import type { TitleSummary } from '@movietv/domain/browse/api';
 import type { Database } from '../../infra/database';
 import type { Viewer } from '../../infra/http/viewer';
 import { holdsPass } from '../billing/access';
 import { toEpisodeCard } from '../library/episode-cards';
-import { priceOf, selectTitleCards, toTitleCard } from '../library/title-cards';
+import { selectTitleCards, toTitleCard } from '../library/title-cards';
 import { episodeToPlay } from './up-next';
 
 export async function findTitleSummary(
@@ -27,7 +28,7 @@ export async function findTitleSummary(
   return {
     ...toTitleCard(row, viewer),
     access: titleAccess(row),
-    fullPrice: priceOf(row, false),
+    fullPrice: salePrice(row, false),
     hasTrailer: row.trailerKey !== null,
     upNext: row.upNext && toEpisodeCard(row.upNext),
   };

@@ -1,4 +1,4 @@
-import { filmPrice } from '@movietv/domain/billing/price';
+import { salePrice } from '@movietv/domain/billing/price';
 import type { TitleCard } from '@movietv/domain/library/title-card';
 import { imageUrl } from '@movietv/domain/media/image-address';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
@@ -50,17 +50,12 @@ export function selectTitleCards(
     ]);
 }
 
-export function priceOf(row: TitleCardRow, hasMembership: boolean): number | null {
-  const { isNewRelease, price, discountEligible } = row;
-  return isNewRelease && price !== null ? filmPrice({ price, discountEligible }, hasMembership) : null;
-}
-
 /** Whatever else was selected stays on the card. */
 export function toTitleCard<Row extends TitleCardRow>(row: Row, viewer: Viewer): Row & TitleCard {
   return {
     ...row,
     posterUrl: imageUrl(row.posterKey),
     stillUrl: imageUrl(row.stillKey),
-    price: priceOf(row, viewer.hasMembership),
+    price: salePrice(row, viewer.hasMembership),
   };
 }

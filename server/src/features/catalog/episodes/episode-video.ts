@@ -6,7 +6,9 @@ import { retireVideo } from '../../media/retire-video';
 import { carrySubtitlesOver } from '../../media/subtitle-tracks';
 import { queueVideo, type VideoOrder } from '../../media/videos';
 import { lockEpisode, lockTitle, requireEpisode } from '../locks';
+import { episodeOfMoment } from '../sql-fragments';
 import type { EpisodeRow } from '../tables';
+import { nextNumber } from './episodes';
 
 type Order = Pick<VideoOrder<unknown>, 'source' | 'inline'>;
 
@@ -17,10 +19,9 @@ export function addEpisode(
 ): Promise<{ episodeId: string; videoKey: string }> {
   return inTransaction(core.db, async (db) => {
     await lockTitle(db, titleId);
-    const { last } = await numbersOf(db, titleId);
     const { id: episodeId } = await db
       .insertInto('episodes')
-      .values({ titleId, name, number: number ?? (last ?? 0) + 1 })
+      .values({ titleId, name, number: number ?? (await nextNumber(db, titleId)) })
       .returning('id')
       .executeTakeFirstOrThrow();
     return { episodeId, videoKey: await replaceEpisodeVideo({ ...core, db }, episodeId, order) };
@@ -64,17 +65,6 @@ async function succeed(core: Core, oldKey: string | null, newKey: string): Promi
   await retireVideo(core, oldKey);
 }
 
-export function numbersOf(
-  db: Database,
-  titleId: string,
-): Promise<{ first: number | null; last: number | null }> {
-  return db
-    .selectFrom('episodes')
-    .select(({ fn }) => [fn.min('number').as('first'), fn.max('number').as('last')])
-    .where('titleId', '=', titleId)
-    .executeTakeFirstOrThrow();
-}
-
 /** A mark that the new video does not reach would skip or end it, so it is dropped. */
 function marksWithin({ introEndSec, creditsStartSec }: EpisodeRow, durationSec: number): Partial<EpisodeRow> {
   return {
@@ -83,20 +73,13 @@ function marksWithin({ introEndSec, creditsStartSec }: EpisodeRow, durationSec: 
   };
 }
 
-async function fitMoments(
-  db: Database,
-  { id, titleId, number }: EpisodeRow,
-  durationSec: number,
-): Promise<void> {
-  const { first } = await numbersOf(db, titleId);
+async function fitMoments(db: Database, { id, titleId }: EpisodeRow, durationSec: number): Promise<void> {
   const overrunning = db
     .selectFrom('artistMoments')
     .select('id')
     .where('titleId', '=', titleId)
     .where('endSec', '>', durationSec)
-    .where((row) =>
-      number === first ? row('episodeId', '=', id).or('episodeId', 'is', null) : row('episodeId', '=', id),
-    );
+    .where(episodeOfMoment, '=', id);
   await db
     .deleteFrom('artistMoments')
     .where('id', 'in', overrunning)

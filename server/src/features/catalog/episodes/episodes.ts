@@ -4,7 +4,16 @@ import type { Database } from '../../../infra/database';
 import { lockTitle, requireEpisode } from '../locks';
 import { releaseVideos } from '../release-files';
 import type { EpisodeRow } from '../tables';
-import { numbersOf } from './episode-video';
+
+/** The number after a title's last episode. The transaction must hold the title. */
+export async function nextNumber(transaction: Database, titleId: string): Promise<number> {
+  const { last } = await transaction
+    .selectFrom('episodes')
+    .select((eb) => eb.fn.max<number | null>('number').as('last'))
+    .where('titleId', '=', titleId)
+    .executeTakeFirstOrThrow();
+  return (last ?? 0) + 1;
+}
 
 /** They take their numbers now, so the order holds however their uploads fare. */
 export function addEmptyEpisodes(
@@ -14,7 +23,7 @@ export function addEmptyEpisodes(
 ): Promise<EpisodeRow[]> {
   return database.transaction().execute(async (db) => {
     await lockTitle(db, titleId);
-    const first = ((await numbersOf(db, titleId)).last ?? 0) + 1;
+    const first = await nextNumber(db, titleId);
     const rows = names.map((name, index) => ({ titleId, name, number: first + index }));
     return db.insertInto('episodes').values(rows).returningAll().execute();
   });

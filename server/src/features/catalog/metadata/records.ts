@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import type { MetadataMatch } from '@movietv/domain/catalog/metadata-api';
 import { rating, year } from '@movietv/domain/catalog/title-fields';
+import { spell } from '@movietv/domain/search/spelling';
 import { z } from 'zod';
 
 const MAX_MATCHES = 10;
@@ -28,12 +29,7 @@ const entry = z.object({
   Response: maybe.refine((response) => response?.toLowerCase() !== 'false'),
 });
 
-/** Letters and digits alone, without case or accents. */
-const comparable = (text: string): string =>
-  text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[^\p{L}\p{N}]/gu, '');
+const comparable = (text: string): string => spell(text).jamo;
 
 /** Entries that describe no title, such as a `Response` of "False", are left out. */
 export async function readRecords(file: string): Promise<MetadataRecord[]> {
