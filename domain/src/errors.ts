@@ -1,6 +1,4 @@
 import { z } from 'zod';
-import { accountErrors } from './account/errors';
-import { adsErrors } from './ads/errors';
 import { authErrors } from './auth/errors';
 import { billingErrors } from './billing/errors';
 import { catalogErrors } from './catalog/errors';
@@ -28,13 +26,11 @@ export const errorStatuses = {
   ...authErrors,
   ...mediaErrors,
   ...catalogErrors,
-  ...adsErrors,
   ...billingErrors,
   ...clipsErrors,
   ...liveErrors,
   ...chatErrors,
   ...playbackErrors,
-  ...accountErrors,
 } as const;
 
 export type ErrorCode = keyof typeof errorStatuses;

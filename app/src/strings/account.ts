@@ -1,4 +1,3 @@
-import type { accountErrors } from '@movietv/domain/account/errors';
 import type { Phrases } from './phrases';
 
 export const account = {
@@ -75,5 +74,3 @@ export const account = {
   },
   deleteAccount: { en: 'Delete account', ko: '계정 삭제' },
 } as const satisfies Phrases;
-
-export const accountRefusals: Phrases<keyof typeof accountErrors> = {};

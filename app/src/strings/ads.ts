@@ -1,4 +1,3 @@
-import type { adsErrors } from '@movietv/domain/ads/errors';
 import type { Phrases } from './phrases';
 
 export const ads = {
@@ -23,5 +22,3 @@ export const ads = {
     ko: '광고와 영상, 재생 수가 모두 삭제돼요. 노출만 멈추려면 스위치를 꺼 주세요.',
   },
 } as const satisfies Phrases;
-
-export const adsRefusals: Phrases<keyof typeof adsErrors> = {};

@@ -1,5 +1,5 @@
-import { account, accountRefusals } from './account';
-import { ads, adsRefusals } from './ads';
+import { account } from './account';
+import { ads } from './ads';
 import { auth, authRefusals } from './auth';
 import { billing, billingRefusals } from './billing';
 import { browse } from './browse';
@@ -25,13 +25,11 @@ const error = {
   ...authRefusals,
   ...mediaRefusals,
   ...catalogRefusals,
-  ...adsRefusals,
   ...billingRefusals,
   ...clipsRefusals,
   ...liveRefusals,
   ...chatRefusals,
   ...playbackRefusals,
-  ...accountRefusals,
 };
 
 const subjects = {

@@ -3,7 +3,7 @@ import type { Core } from '../../infra/core';
 import type { Database } from '../../infra/database';
 import { releaseImages } from '../media/images';
 import { lockTitle, requireEpisode } from './locks';
-import { releaseVideos } from './release-files';
+import { releaseVideos } from './release-videos';
 import { episodeOfMoment } from './sql-fragments';
 import { findStills } from './titles/stills';
 

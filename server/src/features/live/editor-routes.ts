@@ -9,7 +9,7 @@ import { listAllChannelCards } from './channel-cards';
 import { createChannel, deleteChannel, findChannel, setChannelPicture, updateChannel } from './channels';
 import { findGuide } from './guide/guides';
 
-export function editorRoutes(http: Http, services: Services): void {
+export function serveChannelEditor(http: Http, services: Services): void {
   const { db, clock } = services;
 
   /** Any other fault is allowed, since a channel is often set up before its feed starts. */

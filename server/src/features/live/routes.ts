@@ -2,9 +2,9 @@ import { liveApi } from '@movietv/domain/live/api';
 import { serve } from '../../infra/http/serve';
 import type { Feature } from '../../services';
 import { findChannelCard, listChannelCards } from './channel-cards';
-import { editorRoutes } from './editor-routes';
+import { serveChannelEditor } from './editor-routes';
 import { refreshGuide, refreshGuides } from './guide/refresh';
-import { guideRoutes } from './guide/routes';
+import { serveGuides } from './guide/routes';
 import { createRelay } from './relay';
 
 export const live: Feature = {
@@ -16,8 +16,8 @@ export const live: Feature = {
 
     serve(http, liveApi.channel, ({ params }) => findChannelCard(db, clock.now(), params.id));
 
-    editorRoutes(http, services);
-    guideRoutes(http, services);
+    serveChannelEditor(http, services);
+    serveGuides(http, services);
   },
   jobs: [refreshGuides, refreshGuide],
 };

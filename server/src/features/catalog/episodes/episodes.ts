@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import type { Core } from '../../../infra/core';
 import type { Database } from '../../../infra/database';
 import { lockTitle, requireEpisode } from '../locks';
-import { releaseVideos } from '../release-files';
+import { releaseVideos } from '../release-videos';
 import type { EpisodeRow } from '../tables';
 
 /** The number after a title's last episode. The transaction must hold the title. */

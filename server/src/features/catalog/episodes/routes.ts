@@ -1,10 +1,8 @@
 import { episodesApi } from '@movietv/domain/catalog/episodes-api';
 import { momentsApi } from '@movietv/domain/catalog/moments-api';
-import { videosApi } from '@movietv/domain/media/videos-api';
 import type { Core } from '../../../infra/core';
 import type { Http } from '../../../infra/http/http';
 import { serve } from '../../../infra/http/serve';
-import { retryVideo } from '../../media/videos';
 import { deleteEpisode } from '../deletion';
 import { suggestArtists } from './artists';
 import { replaceEpisodeVideo } from './episode-video';
@@ -21,7 +19,6 @@ export function serveEpisodes(http: Http, core: Core): void {
   serve(http, episodesApi.setVideo, async ({ params, body }) => {
     await replaceEpisodeVideo(core, params.id, { source: body });
   });
-  serve(http, videosApi.retry, ({ params }) => retryVideo(db, params.key));
   serve(http, episodesApi.dropPendingVideo, ({ params }) => dropPendingVideo(core, params.id));
 
   serve(http, episodesApi.mark, ({ params, body }) => markEpisode(db, params.id, body));

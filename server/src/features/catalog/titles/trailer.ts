@@ -3,7 +3,7 @@ import type { Job } from '../../../infra/jobs';
 import { requireVideo } from '../../media/find-videos';
 import { queueVideo, type VideoOrder } from '../../media/videos';
 import { lockTitle } from '../locks';
-import { releaseVideos } from '../release-files';
+import { releaseVideos } from '../release-videos';
 
 /** Queues a title's next trailer. The present one plays until that is ready. */
 export function replaceTrailer(

@@ -5,7 +5,7 @@ import type { Services } from '../../../services';
 import { importGuide } from './guides';
 import { downloadGuide } from './refresh';
 
-export function guideRoutes(http: Http, services: Services): void {
+export function serveGuides(http: Http, services: Services): void {
   serve(http, guideApi.upload, ({ params, query: { fileName, pick }, file }) =>
     importGuide(services, { channelId: params.id, source: fileName, linked: false }, file, pick),
   );
