@@ -37,7 +37,7 @@ export const adsApi = {
     body: z.object({ name: adName, enabled: z.boolean() }).partial(),
     errors: ['not_found'],
   }),
-  delete: endpoint({
+  remove: endpoint({
     summary: 'Delete an ad and its video',
     method: 'DELETE',
     path: '/api/editor/ads/:id',

@@ -60,7 +60,7 @@ export const episodesApi = {
     output: markedEpisode,
     errors: ['not_found'],
   }),
-  change: endpoint({
+  update: endpoint({
     summary: 'Rename or renumber an episode. What is left out stays',
     method: 'PATCH',
     path: '/api/editor/episodes/:id',

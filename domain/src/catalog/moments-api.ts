@@ -24,7 +24,7 @@ export const momentsApi = {
     output: moment,
     errors: ['not_found', 'range_past_end'],
   }),
-  change: endpoint({
+  update: endpoint({
     summary: 'Change an artist moment',
     method: 'PUT',
     path: '/api/editor/moments/:id',

@@ -58,7 +58,7 @@ export const clipsApi = {
     body: z.object({ name: clipName }),
     errors: ['not_found'],
   }),
-  delete: endpoint({
+  remove: endpoint({
     summary: 'Delete a clip',
     method: 'DELETE',
     path: '/api/clips/:id',

@@ -47,7 +47,7 @@ export const channelEditorApi = {
     output: z.object({ id }),
     errors: ['address_private'],
   }),
-  read: endpoint({
+  get: endpoint({
     summary: 'A channel with its feed and guide',
     method: 'GET',
     path: '/api/editor/channels/:id',

@@ -8,7 +8,7 @@ import { ItemMenu } from '@/ui/sheets/item-menu';
 export function AdMenu({ ad, onClose }: { ad: Ad; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const renaming = useAction(adsApi.update, onClose);
-  const deleting = useAction(adsApi.delete, onClose);
+  const deleting = useAction(adsApi.remove, onClose);
   return (
     <ItemMenu
       item={ad}

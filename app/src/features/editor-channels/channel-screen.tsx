@@ -29,7 +29,7 @@ const PICTURE_WIDTH = 240;
 export function ChannelScreen(): ReactNode {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useEndpoint(channelEditorApi.read, { params: { id } }, { gcTime: 0 });
+  const query = useEndpoint(channelEditorApi.get, { params: { id } }, { gcTime: 0 });
   return (
     <Screen>
       {!query.data && <Header title={t('editor.channels')} />}

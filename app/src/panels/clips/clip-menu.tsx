@@ -8,7 +8,7 @@ import { ItemMenu } from '@/ui/sheets/item-menu';
 export function ClipMenu({ clip, onClose }: { clip: Clip; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const renaming = useAction(clipsApi.rename, onClose);
-  const deleting = useAction(clipsApi.delete, onClose);
+  const deleting = useAction(clipsApi.remove, onClose);
   return (
     <ItemMenu
       item={clip}

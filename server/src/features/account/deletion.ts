@@ -6,12 +6,12 @@ import { refuseIfLastEditor } from '../auth/editors';
 import { endSessions } from '../auth/sessions';
 import { deleteUser } from '../auth/users';
 import { giveUpBillingKeys } from '../billing/pass/billing-keys';
-import { stopRenewal } from '../billing/pass/pass';
+import { cancelIfActive } from '../billing/pass/pass';
 
 export function requestDeletion(db: Database, userId: string, now: Date): Promise<void> {
   return db.transaction().execute(async (transaction) => {
     await refuseIfLastEditor(transaction, userId);
-    await stopRenewal(transaction, userId);
+    await cancelIfActive(transaction, userId);
     await transaction
       .insertInto('deletionRequests')
       .values({ userId, requestedAt: now })

@@ -101,7 +101,7 @@ test('an ad is renamed and found by name, and deleting it ends no playback', asy
   expect(await listAds(editor, { q: 'SUMMER' })).toMatchObject([{ name: 'Summer sale', enabled: true }]);
   expect(await listAds(editor, { q: 'spring' })).toEqual([]);
 
-  await editor.call(adsApi.delete, { params });
+  await editor.call(adsApi.remove, { params });
   expect(await listAds(editor)).toEqual([]);
   expect(await outcomeOf(renew(viewer, playback))).toBe('ok');
 });

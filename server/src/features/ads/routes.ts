@@ -31,7 +31,7 @@ export const ads: Feature = {
         .executeTakeFirstOrThrow(notFound);
     });
 
-    serve(http, adsApi.delete, ({ params }) =>
+    serve(http, adsApi.remove, ({ params }) =>
       services.db.transaction().execute(async (db) => {
         const { videoKey } = await db
           .deleteFrom('ads')

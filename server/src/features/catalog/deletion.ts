@@ -25,10 +25,10 @@ export function deleteTitle(core: Core, id: string): Promise<{ withdrawn: boolea
   });
 }
 
-export function restoreTitle(database: Database, id: string): Promise<void> {
-  return database.transaction().execute(async (db) => {
-    await lockTitle(db, id);
-    await db.updateTable('titles').set({ withdrawn: false }).where('id', '=', id).execute();
+export function restoreTitle(db: Database, id: string): Promise<void> {
+  return db.transaction().execute(async (transaction) => {
+    await lockTitle(transaction, id);
+    await transaction.updateTable('titles').set({ withdrawn: false }).where('id', '=', id).execute();
   });
 }
 

@@ -52,7 +52,7 @@ test('only its owner sees, plays, renames or deletes a clip', async ({ server })
   const [owner, stranger] = [await signInWithPass(server), await signInWithPass(server)];
   const params = await save(owner, await insertTitle(server), 10, 30);
   const rename = (viewer) => viewer.call(clipsApi.rename, { params, body: { name: '앵콜 무대' } });
-  const remove = (viewer) => viewer.call(clipsApi.delete, { params });
+  const remove = (viewer) => viewer.call(clipsApi.remove, { params });
 
   expect(await list(stranger)).toMatchObject({ items: [], total: 0 });
   for (const attempt of [play, rename, remove])
@@ -107,7 +107,7 @@ test("a clip's frame is from inside it, and goes with the clip, its account or i
   const soon = (read) => expect.poll(read, { timeout: 30_000 });
 
   for (const remove of [
-    (viewer, params) => viewer.call(clipsApi.delete, { params }),
+    (viewer, params) => viewer.call(clipsApi.remove, { params }),
     (viewer) => server.db.deleteFrom('users').where('id', '=', viewer.id).execute(),
     () => server.db.deleteFrom('episodes').execute(),
   ]) {

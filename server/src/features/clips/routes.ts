@@ -25,7 +25,7 @@ export const clips: Feature = {
         .executeTakeFirstOrThrow(notFound);
     });
 
-    serve(http, clipsApi.delete, async ({ viewer, params }) => {
+    serve(http, clipsApi.remove, async ({ viewer, params }) => {
       await db
         .deleteFrom('clips')
         .where('id', '=', params.id)

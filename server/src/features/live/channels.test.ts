@@ -23,7 +23,7 @@ test("viewers see a channel only while it is live, and never its feed's address"
   const params = await create({ isLive: false, streamUrl: ` ${FIELDS.streamUrl}\u200b\n` });
   expect(await viewer.call(liveApi.channels)).toEqual([]);
   expect(await outcomeOf(viewer.call(liveApi.channel, { params }))).toBe('not_found');
-  expect(await editor.call(channelEditorApi.read, { params })).toMatchObject({ streamUrl: FIELDS.streamUrl });
+  expect(await editor.call(channelEditorApi.get, { params })).toMatchObject({ streamUrl: FIELDS.streamUrl });
 
   await editor.call(channelEditorApi.update, { params, body: FIELDS });
   for (const path of ['/api/channels', `/api/channels/${params.id}`]) {

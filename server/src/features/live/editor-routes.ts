@@ -27,7 +27,7 @@ export function serveChannelEditor(http: Http, services: Services): void {
     return createChannel(services, body);
   });
 
-  serve(http, channelEditorApi.read, async ({ params: { id } }) => {
+  serve(http, channelEditorApi.get, async ({ params: { id } }) => {
     const [channel, guide] = await Promise.all([findChannel(db, id), findGuide(services, id)]);
     const chatRoom = channel.chatRoom === ownRoom(id) ? '' : channel.chatRoom;
     return { ...channel, chatRoom, imageUrl: imageUrl(channel.imageKey), guide };

@@ -21,7 +21,7 @@ export function EpisodeSheet({
     number: episode.number,
   });
   const { isDirty, dirtyFields } = formState;
-  const change = useAction(episodesApi.change, onClose);
+  const change = useAction(episodesApi.update, onClose);
   const save = handleSubmit(({ name, number }) => {
     // Only what was changed, so that another editor's change to the other field stands.
     const body = {

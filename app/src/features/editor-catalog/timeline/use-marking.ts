@@ -70,7 +70,7 @@ export function useMarking(episodeId: string, playheadSec: number): Marking {
       saveSpan((marked) => {
         const body = { ...marked, artistName: artist.data };
         return id
-          ? call(momentsApi.change, { params: { id }, body })
+          ? call(momentsApi.update, { params: { id }, body })
           : call(momentsApi.add, { params, body });
       });
     },

@@ -23,7 +23,7 @@ export async function loadPass(db: Database, userId: string, now: Date): Promise
 }
 
 /** Cancels the viewer's pass, if they have one. The billing key stays until it ends, so this can be undone. */
-export async function stopRenewal(transaction: Database, userId: string): Promise<void> {
+export async function cancelIfActive(transaction: Database, userId: string): Promise<void> {
   await lockViewer(transaction, userId);
   const pass = await findEntitlement(transaction, userId);
   if (pass?.status === 'active') await updateEntitlement(transaction, pass.id, { status: 'cancelled' });
@@ -31,7 +31,7 @@ export async function stopRenewal(transaction: Database, userId: string): Promis
 
 export function cancelPass(db: Database, userId: string, now: Date): Promise<Pass> {
   return db.transaction().execute(async (transaction) => {
-    await stopRenewal(transaction, userId);
+    await cancelIfActive(transaction, userId);
     return loadPass(transaction, userId, now);
   });
 }

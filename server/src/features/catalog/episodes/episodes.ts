@@ -16,28 +16,24 @@ export async function nextNumber(transaction: Database, titleId: string): Promis
 }
 
 /** They take their numbers now, so the order holds however their uploads fare. */
-export function addEmptyEpisodes(
-  database: Database,
-  titleId: string,
-  names: string[],
-): Promise<EpisodeRow[]> {
-  return database.transaction().execute(async (db) => {
-    await lockTitle(db, titleId);
-    const first = await nextNumber(db, titleId);
+export function addEmptyEpisodes(db: Database, titleId: string, names: string[]): Promise<EpisodeRow[]> {
+  return db.transaction().execute(async (transaction) => {
+    await lockTitle(transaction, titleId);
+    const first = await nextNumber(transaction, titleId);
     const rows = names.map((name, index) => ({ titleId, name, number: first + index }));
-    return db.insertInto('episodes').values(rows).returningAll().execute();
+    return transaction.insertInto('episodes').values(rows).returningAll().execute();
   });
 }
 
-export function changeEpisode(
-  database: Database,
+export function updateEpisode(
+  db: Database,
   id: string,
   { name, number }: Partial<Pick<EpisodeRow, 'name' | 'number'>>,
 ): Promise<void> {
-  return database.transaction().execute(async (db) => {
-    const episode = await requireEpisode(db, id);
-    if (name) await db.updateTable('episodes').set({ name }).where('id', '=', id).execute();
-    if (number) await renumber(db, episode, number);
+  return db.transaction().execute(async (transaction) => {
+    const episode = await requireEpisode(transaction, id);
+    if (name) await transaction.updateTable('episodes').set({ name }).where('id', '=', id).execute();
+    if (number) await renumber(transaction, episode, number);
   });
 }
 

@@ -32,7 +32,7 @@ test('a name typed another way is the same artist, and a lone spelling can be co
 }) => {
   const { call, add } = await series(server);
   const first = await add('han seo jin');
-  await call(momentsApi.change, { params: first, body: { ...first, artistName: 'Han Seo-jin' } });
+  await call(momentsApi.update, { params: first, body: { ...first, artistName: 'Han Seo-jin' } });
   expect((await add(' HAN SEOJIN ')).artistName).toBe('Han Seo-jin');
 });
 

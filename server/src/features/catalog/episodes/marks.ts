@@ -9,11 +9,11 @@ import type { EpisodeRow } from '../tables';
 import { loadSlots } from '../video-slots';
 import { usualSpelling } from './artists';
 
-export function addMoment(database: Database, episodeId: string, fields: MomentFields): Promise<Moment> {
-  return database.transaction().execute(async (db) => {
-    const { titleId } = await episodeReaching(db, episodeId, fields.endSec);
-    const artistName = await usualSpelling(db, { ...fields, titleId });
-    return db
+export function addMoment(db: Database, episodeId: string, fields: MomentFields): Promise<Moment> {
+  return db.transaction().execute(async (transaction) => {
+    const { titleId } = await episodeReaching(transaction, episodeId, fields.endSec);
+    const artistName = await usualSpelling(transaction, { ...fields, titleId });
+    return transaction
       .insertInto('artistMoments')
       .values({ ...fields, artistName, titleId, episodeId })
       .returningAll()
@@ -21,17 +21,17 @@ export function addMoment(database: Database, episodeId: string, fields: MomentF
   });
 }
 
-export function changeMoment(database: Database, id: string, fields: MomentFields): Promise<Moment> {
-  return database.transaction().execute(async (db) => {
-    const moment = await db
+export function updateMoment(db: Database, id: string, fields: MomentFields): Promise<Moment> {
+  return db.transaction().execute(async (transaction) => {
+    const moment = await transaction
       .selectFrom('artistMoments')
       .select(episodeOfMoment.as('episodeId'))
       .where('id', '=', id)
       .executeTakeFirst();
     if (!moment?.episodeId) throw notFound();
-    const { titleId } = await episodeReaching(db, moment.episodeId, fields.endSec);
-    const artistName = await usualSpelling(db, { ...fields, id, titleId });
-    return db
+    const { titleId } = await episodeReaching(transaction, moment.episodeId, fields.endSec);
+    const artistName = await usualSpelling(transaction, { ...fields, id, titleId });
+    return transaction
       .updateTable('artistMoments')
       .set({ ...fields, artistName })
       .where('id', '=', id)
@@ -41,13 +41,13 @@ export function changeMoment(database: Database, id: string, fields: MomentField
 }
 
 export function markEpisode(
-  database: Database,
+  db: Database,
   id: string,
   { intro, creditsStartSec }: ValidInput<typeof episodesApi.mark>['body'],
 ): Promise<void> {
-  return database.transaction().execute(async (db) => {
-    await episodeReaching(db, id, Math.max(intro?.endSec ?? 0, creditsStartSec ?? 0));
-    const episode = db.updateTable('episodes').where('id', '=', id);
+  return db.transaction().execute(async (transaction) => {
+    await episodeReaching(transaction, id, Math.max(intro?.endSec ?? 0, creditsStartSec ?? 0));
+    const episode = transaction.updateTable('episodes').where('id', '=', id);
     if (creditsStartSec !== undefined) await episode.set({ creditsStartSec }).execute();
     if (intro !== undefined) {
       await episode

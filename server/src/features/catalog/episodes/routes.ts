@@ -6,15 +6,15 @@ import { serve } from '../../../infra/http/serve';
 import { deleteEpisode } from '../deletion';
 import { suggestArtists } from './artists';
 import { replaceEpisodeVideo } from './episode-video';
-import { addEmptyEpisodes, changeEpisode, dropPendingVideo } from './episodes';
-import { addMoment, changeMoment, markEpisode } from './marks';
+import { addEmptyEpisodes, dropPendingVideo, updateEpisode } from './episodes';
+import { addMoment, markEpisode, updateMoment } from './marks';
 import { readEpisode } from './read-episode';
 
 export function serveEpisodes(http: Http, core: Core): void {
   const { db } = core;
   serve(http, episodesApi.add, ({ params, body }) => addEmptyEpisodes(db, params.id, body.names));
   serve(http, episodesApi.get, ({ params }) => readEpisode(db, params.id));
-  serve(http, episodesApi.change, ({ params, body }) => changeEpisode(db, params.id, body));
+  serve(http, episodesApi.update, ({ params, body }) => updateEpisode(db, params.id, body));
   serve(http, episodesApi.remove, ({ params }) => deleteEpisode(core, params.id));
   serve(http, episodesApi.setVideo, async ({ params, body }) => {
     await replaceEpisodeVideo(core, params.id, { source: body });
@@ -23,7 +23,7 @@ export function serveEpisodes(http: Http, core: Core): void {
 
   serve(http, episodesApi.mark, ({ params, body }) => markEpisode(db, params.id, body));
   serve(http, momentsApi.add, ({ params, body }) => addMoment(db, params.id, body));
-  serve(http, momentsApi.change, ({ params, body }) => changeMoment(db, params.id, body));
+  serve(http, momentsApi.update, ({ params, body }) => updateMoment(db, params.id, body));
   serve(http, momentsApi.remove, async ({ params }) => {
     await db.deleteFrom('artistMoments').where('id', '=', params.id).execute();
   });

@@ -6,7 +6,7 @@ import type { Http } from '../../../infra/http/http';
 import { serve } from '../../../infra/http/serve';
 import { labelTrack } from '../../media/hls/track-label';
 import { addSubtitleTracks, removeSubtitleTrack } from '../../media/subtitle-tracks';
-import type { SubtitleTrack } from '../../media/subtitles/cue';
+import type { CueTrack } from '../../media/subtitles/cue';
 import { readSubtitles } from '../../media/subtitles/read-subtitles';
 import { requireEpisode } from '../locks';
 
@@ -38,7 +38,7 @@ export function serveSubtitles(http: Http, core: Core): void {
   );
 }
 
-function toPreview({ language, cues }: SubtitleTrack): TrackPreview {
+function toPreview({ language, cues }: CueTrack): TrackPreview {
   return {
     ...labelTrack({ language }, '', []),
     cueCount: cues.length,

@@ -76,7 +76,7 @@ test('one download refreshes every channel that links a guide, and a failure is 
 
   mock.files['/epg.xml'] = undefined;
   await server.runJob(refreshGuide, { source: url });
-  const { guide } = await editor.call(channelEditorApi.read, { params: { id: channels.One.id } });
+  const { guide } = await editor.call(channelEditorApi.get, { params: { id: channels.One.id } });
   expect(guide.problem).toEqual({ code: 'address_failed', details: { status: 404 } });
   expect(guide.coming.map(({ title }) => title.en)).toEqual(['Extra time', 'Review']);
 });

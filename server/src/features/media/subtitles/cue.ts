@@ -5,7 +5,7 @@ export interface Cue {
   text: string;
 }
 
-export interface SubtitleTrack {
+export interface CueTrack {
   /** ISO 639-1, if the file gives it away. */
   language: string | null;
   cues: Cue[];

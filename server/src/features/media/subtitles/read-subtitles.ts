@@ -2,13 +2,13 @@ import { ApiError } from '@movietv/domain/errors';
 import chardet from 'chardet';
 import iconv from 'iconv-lite';
 import { isAss, readAss } from './ass';
-import { BadTimeError, type Cue, type SubtitleTrack } from './cue';
+import { BadTimeError, type Cue, type CueTrack } from './cue';
 import { languageOfCues, languageOfFileName } from './language';
 import { isSami, readSami } from './sami';
 import { isSrtOrVtt, readSrtOrVtt } from './srt-and-vtt';
 
 /** Reads SRT, WebVTT, ASS or SMI. The content decides the format, since files are often misnamed. */
-export function readSubtitles(bytes: Buffer, fileName: string): SubtitleTrack[] {
+export function readSubtitles(bytes: Buffer, fileName: string): CueTrack[] {
   const encoding = chardet.detect(bytes) ?? '';
   if (!iconv.encodingExists(encoding)) throw new ApiError('subtitle_unreadable', { fileName });
 
@@ -24,7 +24,7 @@ export function readSubtitles(bytes: Buffer, fileName: string): SubtitleTrack[] 
   }));
 }
 
-function readTracks(source: string, fileName: string): SubtitleTrack[] {
+function readTracks(source: string, fileName: string): CueTrack[] {
   try {
     if (isSami(source)) return readSami(source);
     if (isSrtOrVtt(source)) return [{ language: null, cues: readSrtOrVtt(source) }];

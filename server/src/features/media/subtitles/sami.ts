@@ -1,4 +1,4 @@
-import { BadTimeError, type Cue, type SubtitleTrack } from './cue';
+import { BadTimeError, type Cue, type CueTrack } from './cue';
 import { cueText } from './cue-text';
 import { languageOfLabel } from './language';
 
@@ -12,7 +12,7 @@ const PARAGRAPH = /<p(?:\s[^<>]*?\bclass|\sclass)\s*=\s*["']?([\w-]*)(?:[^<>\n]*
 export const isSami = (source: string): boolean => /<(sami>|sync\s+start)/i.test(source);
 
 /** One track for each class of paragraph, which is how SAMI holds several languages. */
-export function readSami(source: string): SubtitleTrack[] {
+export function readSami(source: string): CueTrack[] {
   const classes = new Map<string, Map<number, string[]>>();
   let name = '';
   let line = 1;

@@ -7,7 +7,7 @@ import { LIVE_ENV, startLiveChannel } from '../../../../../test/support/live';
 import { beside, playEpisode, renew, statusOf } from '../../../../../test/support/playbacks';
 import { insertPurchase, insertTitle, signInWithPass } from '../../../../../test/support/rows';
 
-const changeEpisode = ({ db }, { id }, changes) =>
+const updateEpisode = ({ db }, { id }, changes) =>
   db.updateTable('episodes').set(changes).where('id', '=', id).execute();
 
 test('a pass opens the catalogue, and only a purchase opens a new release', async ({ server }) => {
@@ -34,8 +34,8 @@ test('a pass opens the catalogue, and only a purchase opens a new release', asyn
 test('one request carries the marks, the next ready episode and the chat room', async ({ server }) => {
   const viewer = await signInWithPass(server);
   const [first, second, third] = (await insertTitle(server, { kind: 'entertainment', episodes: 3 })).episodes;
-  await changeEpisode(server, first, { introStartSec: 0, introEndSec: 40, creditsStartSec: 2900 });
-  await changeEpisode(server, second, { videoKey: null });
+  await updateEpisode(server, first, { introStartSec: 0, introEndSec: 40, creditsStartSec: 2900 });
+  await updateEpisode(server, second, { videoKey: null });
 
   expect(await playEpisode(viewer, first)).toMatchObject({
     name: 'Harbor Lights',
@@ -103,7 +103,7 @@ test('an editor with no pass previews a draft, and gets its next video as soon a
     .insertInto('videos')
     .values({ key, fileName: 'recut.mp4', status: 'encoding', createdAt: server.clock.now() })
     .execute();
-  await changeEpisode(server, episode, { pendingVideoKey: key });
+  await updateEpisode(server, episode, { pendingVideoKey: key });
   const rungs = JSON.stringify([{ quality: 360, frameRate: 24 }]);
   const addRung = (videoKey) =>
     server.db.updateTable('videos').set({ rungs }).where('key', '=', videoKey).execute();
