@@ -4,6 +4,7 @@ import { expect, vi } from 'vitest';
 import { outcomeOf, test } from '../../../../test/support/api-test';
 import { samplePhoto } from '../../../../test/support/photos';
 import { statusOf } from '../../../../test/support/playbacks';
+import { FILES_A_MINUTE } from '../../infra/http/admission';
 import { deleteUser } from '../auth/users';
 
 test('a refused file keeps the photo, and a replaced or removed photo leaves no file', async ({ server }) => {
@@ -28,6 +29,15 @@ test('a photo that arrives as its account is deleted leaves no file', async ({ s
 
   expect(await outcomeOf(call(accountApi.setPhoto, { file: await samplePhoto() }))).toBe('not_found');
   expect(await storage.read(put.mock.lastCall[0])).toBeUndefined();
+});
+
+test('a viewer who sends too many files is refused more, and nothing else', async ({ server }) => {
+  const { call } = await server.signIn();
+  const send = () => outcomeOf(call(accountApi.setPhoto, { file: 'not a picture' }));
+  for (let sent = 0; sent < FILES_A_MINUTE; sent++) expect(await send()).toBe('image_unreadable');
+
+  expect(await send()).toBe('too_many_requests');
+  expect(await outcomeOf(call(authApi.me))).toBe('ok');
 });
 
 test("a viewer neither sees nor signs out another's device", async ({ server }) => {

@@ -5,8 +5,11 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Settings } from '../../settings';
 import { bearerToken, requireRole } from './viewer';
 
+/** A file is held in memory and decoded, which costs as much as thousands of other requests. */
+export const FILES_A_MINUTE = 10;
+
 /** Sets `request.viewer`, and refuses a caller who lacks the role or asks too often. */
-export type Admit = (request: FastifyRequest, role: Role) => Promise<void>;
+export type Admit = (request: FastifyRequest, role: Role, counted?: 'requests' | 'files') => Promise<void>;
 
 /** An IPv6 client has a whole /64 to choose from, so that is its address. */
 export const clientAddress = (request: FastifyRequest): string => normalizeIP(request.ip, 64);
@@ -22,13 +25,13 @@ export async function createAdmission(http: FastifyInstance, settings: Settings)
     // Dropping a season on a series sends a few requests for each file at once.
     allowList: (request) => request.viewer?.role === 'editor',
   });
-  const count = http.createRateLimit();
+  const count = { requests: http.createRateLimit(), files: http.createRateLimit({ max: FILES_A_MINUTE }) };
 
-  return async (request, role) => {
+  return async (request, role, counted = 'requests') => {
     const viewer =
       role === 'anyone' ? undefined : await http.findViewer(bearerToken(request.headers.authorization));
     request.viewer = viewer ?? null;
-    const limit = await count(request);
+    const limit = await count[counted](request);
     if (!limit.isAllowed && limit.isExceeded)
       throw new ApiError('too_many_requests', { retryAfterSec: limit.ttlInSeconds });
     if (role !== 'anyone') requireRole(viewer, role);

@@ -33,7 +33,7 @@ export function serve<E extends Endpoint>(
     bodyLimit: file?.maxBytes,
     async onRequest(request, reply) {
       reply.header('cache-control', 'no-store');
-      await http.admit(request, role);
+      await http.admit(request, role, file ? 'files' : 'requests');
     },
     onResponse({ log }, { statusCode, elapsedTime }, done) {
       log.info({ method, route: path, status: statusCode, ms: Math.round(elapsedTime) }, 'answered');

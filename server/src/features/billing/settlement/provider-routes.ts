@@ -41,6 +41,7 @@ export function serveReturn(http: Http, services: Services): void {
   http
     .withTypeProvider<ZodTypeProvider>()
     .get(`${RETURN_PATH}/:orderId`, { schema }, async (request, reply) => {
+      await http.admit(request, 'anyone');
       const order = await findOrder(services.db, request.params.orderId);
       if (!order?.returnUrl) throw notFound();
       await settle(services, order, request.query).catch((err: unknown) =>

@@ -2,7 +2,7 @@ import { billingApi } from '@movietv/domain/billing/api';
 import { DAY_SEC, HOUR_SEC } from '@movietv/domain/time';
 import { expect, vi } from 'vitest';
 import { signNotification } from '../../../../../dev/stand-ins/payment-notifications';
-import { test } from '../../../../../test/support/api-test';
+import { ownServer, test } from '../../../../../test/support/api-test';
 import {
   accessTo,
   alterPayment,
@@ -15,6 +15,7 @@ import {
   waitingOrder,
 } from '../../../../../test/support/billing';
 import { accessEnded } from '../../auth/access-ended';
+import { RETURN_PATH } from '../orders/charge';
 import { findOrder, removeOldOrders } from '../orders/orders';
 import { giveUpBillingKeys } from '../pass/billing-keys';
 import { sweepOrders } from './sweep';
@@ -181,4 +182,12 @@ test('a deleted account leaves no billing key, and orders that go after five yea
   server.clock.advance(3 * DAY_SEC);
   await server.runJob(removeOldOrders);
   expect(await findOrder(server.db, orderId)).toBeUndefined();
+});
+
+test('a return address that is opened over and over stops reaching the provider', async () => {
+  const server = await ownServer({ env: { REQUESTS_PER_ADDRESS: '1' } });
+  const orderId = await waitingOrder(server, await server.signIn());
+  const comeBack = async () => (await server.http.inject(`${RETURN_PATH}/${orderId}`)).statusCode;
+
+  expect([await comeBack(), await comeBack()]).toEqual([303, 429]);
 });
