@@ -10,6 +10,7 @@ import { checkout } from '../../../../test/support/billing';
 import { insertMessages, insertRoom, joinRoom, openSocket } from '../../../../test/support/chat';
 import { insertTitle, signInWithPass } from '../../../../test/support/rows';
 import { savePlan } from '../billing/pass/plan';
+import { addEmptyEpisodes } from '../catalog/episodes/episodes';
 
 /** The socket and the history endpoint must agree. */
 async function expectRefusal(server, viewer, room, code) {
@@ -109,4 +110,14 @@ test('nothing is accepted once the pass has run out', async ({ server }) => {
 
   expect(await viewer.closed).toBe('pass_required');
   expect(await (await signInWithPass(server)).call(chatApi.history, { query: { room } })).toEqual([]);
+});
+
+test('an episode has no room until its video is ready', async ({ server }) => {
+  const { id: titleId } = await insertTitle(server, { kind: 'entertainment' });
+  const [episode] = await addEmptyEpisodes(server.db, titleId, ['Part 2']);
+  const { call } = await signInWithPass(server);
+
+  expect(await outcomeOf(call(chatApi.history, { query: { room: episodeRoom(episode.id) } }))).toBe(
+    'not_found',
+  );
 });

@@ -27,6 +27,7 @@ export function findSubject(db: Database, room: string): Promise<Subject | undef
     .selectFrom('episodes')
     .innerJoin('titles', 'titles.id', 'episodes.titleId')
     .where('episodes.id', '=', episodeId)
+    .where('videoKey', 'is not', null)
     .where('kind', '=', 'entertainment')
     .select(['titles.name', 'visible', 'titleId'])
     .executeTakeFirst();
