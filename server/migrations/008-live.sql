@@ -4,6 +4,8 @@ create table channels (
   stream_url text not null,
   chat_room text not null,
   is_live boolean not null,
+  -- Its feed sent no new video when it was last checked.
+  off_air boolean not null default false,
   image_key text,
   created_at timestamptz not null
 );

@@ -14,6 +14,7 @@ export const channelCard = z.object({
   id,
   name: z.string(),
   imageUrl: z.string().nullable(),
+  offAir: z.boolean().describe('As of the last check, which is made every minute'),
   now: programme.nullable(),
   next: programme.nullable(),
 });

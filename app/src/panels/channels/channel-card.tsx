@@ -28,7 +28,11 @@ export function ChannelCard({ channel, width = CHANNEL_CARD_WIDTH, detailed }: P
   return (
     <Touchable role="link" style={{ width }} onPress={() => router.push(`/channel/${channel.id}`)}>
       <Artwork url={channel.imageUrl} width={width} ratio={WIDESCREEN} style={styles.picture}>
-        <Badge tone="live" label={t('live.badge')} style={styles.badge} />
+        <Badge
+          tone={channel.offAir ? 'raised' : 'live'}
+          label={t(channel.offAir ? 'live.offAir' : 'live.badge')}
+          style={styles.badge}
+        />
         {channel.now && <ProgrammeProgress programme={channel.now} />}
       </Artwork>
       <Text variant={detailed ? 'strong' : 'label'} numberOfLines={1}>

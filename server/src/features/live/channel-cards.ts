@@ -23,7 +23,7 @@ export async function findChannelCard(db: Database, now: Date, id: string): Prom
 async function findCards(db: Database, now: Date, filter: { id?: string; isLive?: true }): Promise<Card[]> {
   const channels = await db
     .selectFrom('channels')
-    .select(['id', 'name', 'imageKey', 'chatRoom', 'isLive'])
+    .select(['id', 'name', 'imageKey', 'chatRoom', 'isLive', 'offAir'])
     .select((channel) =>
       jsonArrayFrom(
         channel

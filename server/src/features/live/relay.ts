@@ -57,6 +57,7 @@ export function createRelay({ db, clock, settings }: Services): Relay {
     async health(streamUrl) {
       try {
         const feed = feeds.memo(streamUrl);
+        await feed.sample();
         return { state: (await feed.isMoving()) ? 'healthy' : 'checking', rungs: await feed.rungs() };
       } catch (error) {
         if (!isApiError(error, ...FEED_ERRORS)) throw error;

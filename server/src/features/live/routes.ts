@@ -2,6 +2,7 @@ import { liveApi } from '@movietv/domain/live/api';
 import { serve } from '../../infra/http/serve';
 import type { Feature } from '../../services';
 import { findChannelCard, listChannelCards } from './channel-cards';
+import { checkFeeds } from './check-feeds';
 import { serveChannelEditor } from './editor-routes';
 import { refreshGuide, refreshGuides } from './guide/refresh';
 import { serveGuides } from './guide/routes';
@@ -19,5 +20,5 @@ export const live: Feature = {
     serveChannelEditor(http, services);
     serveGuides(http, services);
   },
-  jobs: [refreshGuides, refreshGuide],
+  jobs: [checkFeeds, refreshGuides, refreshGuide],
 };

@@ -9,6 +9,7 @@ declare module '../../infra/database' {
       streamUrl: string;
       chatRoom: string;
       isLive: boolean;
+      offAir: Generated<boolean>;
       imageKey: string | null;
       createdAt: Date;
     };

@@ -14,8 +14,10 @@ const SESSION_IDLE_MS = 30_000;
 /** Each method fails with the reason while the feed is not live. */
 export interface Feed {
   rungs(): Promise<number[]>;
-  /** Whether new video has been seen to arrive. Now and then it also tries a segment, as a viewer would. */
+  /** Whether new video has been seen to arrive. */
   isMoving(): Promise<boolean>;
+  /** Now and then tries a segment, as a viewer would. */
+  sample(): Promise<void>;
   file(name: string, rung?: number): Promise<Buffer>;
 }
 
@@ -53,13 +55,12 @@ export function openFeed(needs: { origin: Origin; clock: Clock }, streamUrl: str
       await lead();
       return (await ladder()).rungs;
     },
-    async isMoving() {
-      const { pulse, newest } = await lead();
-      if (+clock.now() - sampledAt > SAMPLE_EVERY_MS) {
-        await track(0).file(newest);
-        sampledAt = +clock.now();
-      }
-      return pulse.hasGrown;
+    isMoving: async () => (await lead()).pulse.hasGrown,
+
+    async sample() {
+      if (+clock.now() - sampledAt <= SAMPLE_EVERY_MS) return;
+      await track(0).file((await lead()).newest);
+      sampledAt = +clock.now();
     },
     async file(name, rung) {
       if (name === ENTRY) {
