@@ -6,7 +6,7 @@ export interface Connection {
   token?: string;
 }
 
-export type FileBody = NonNullable<RequestInit['body']>;
+type FileBody = NonNullable<RequestInit['body']>;
 
 /** `keepalive` lets a request outlive the web page that sent it. */
 interface FetchOptions {

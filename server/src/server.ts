@@ -41,7 +41,7 @@ const features = [
   account,
 ];
 
-export const jobs = [removeFiles, ...features.flatMap((feature) => feature.jobs ?? [])];
+const jobs = [removeFiles, ...features.flatMap((feature) => feature.jobs ?? [])];
 
 export interface ServerOptions extends Providers {
   settings: Settings;

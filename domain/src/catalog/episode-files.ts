@@ -14,7 +14,7 @@ export interface Named {
   name: string;
 }
 
-export interface EpisodeFiles<File> {
+interface EpisodeFiles<File> {
   name: string;
   video: File;
   subtitles: File[];

@@ -5,20 +5,20 @@ import { thumbnailSheets } from './thumbnails';
 
 export const uploadId = z.string().regex(/^[0-9a-f]{32}$/);
 
-export const rung = z.object({
+const rung = z.object({
   quality: z.int().describe('As in "720p": the height of the 16:9 frame that just holds the picture'),
   width: z.int(),
   height: z.int(),
 });
 export type Rung = z.output<typeof rung>;
 
-export const track = z.object({
+const track = z.object({
   name: z.string().describe('Its name in the master playlist, unique among the tracks of its kind'),
   language: z.string().nullable().describe('A BCP 47 tag'),
 });
 export type Track = z.output<typeof track>;
 
-export const subtitleTrack = track.extend({
+const subtitleTrack = track.extend({
   id,
   cueCount: z.int(),
   embedded: z.boolean().describe('It came inside the video file'),

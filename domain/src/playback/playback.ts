@@ -24,10 +24,9 @@ const range = z.object({
   startSec: z.number(),
   endSec: z.number().nullable().describe('Null runs to the end of the source'),
 });
-export type PlaybackRange = z.output<typeof range>;
 
 /** Whatever is played is a list of ranges over sources, under one lease. */
-export const playback = z.object({
+const playback = z.object({
   id,
   leaseSec: z.int().describe('How long the addresses work without a renewal'),
   name: z.string().describe('The name of the title or channel'),

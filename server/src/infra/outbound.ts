@@ -17,7 +17,7 @@ interface Limits {
   headers?: Record<string, string>;
 }
 
-export interface Download {
+interface Download {
   body: Buffer;
   status: number;
   /** Where the redirects ended. */

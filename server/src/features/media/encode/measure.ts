@@ -6,7 +6,7 @@ import { headerFile, playlistFile } from '../hls/files';
 import type { BitRates } from '../tables';
 import { wholeFileSize } from './whole-file';
 
-export interface Segment {
+interface Segment {
   file: string;
   seconds: number;
   bytes: number;
