@@ -11,8 +11,7 @@ import { Button } from '@/ui/button';
 import { LinkRow } from '@/ui/list-row';
 import { Failure } from '@/ui/notice';
 import { ScrollBody } from '@/ui/screen';
-import { Confirm } from '@/ui/sheets/confirm';
-import { Sheet } from '@/ui/sheets/sheet';
+import { ConfirmSheet } from '@/ui/sheets/confirm';
 import { PassStanding } from './pass-standing';
 import { PlanCard } from './plan-card';
 
@@ -52,15 +51,14 @@ function CancelSheet({ periodEnd, onClose }: { periodEnd: string; onClose: () =>
     onClose();
   });
   return (
-    <Sheet title={t('billing.cancelTitle')} onClose={onClose}>
-      <Confirm
-        message={t('billing.cancelBody', { date: formatDate(periodEnd) })}
-        confirmLabel={t('billing.cancelPass')}
-        cancelLabel={t('billing.keepPass')}
-        action={cancel}
-        onConfirm={() => cancel.mutate({})}
-        onCancel={onClose}
-      />
-    </Sheet>
+    <ConfirmSheet
+      title={t('billing.cancelTitle')}
+      message={t('billing.cancelBody', { date: formatDate(periodEnd) })}
+      confirmLabel={t('billing.cancelPass')}
+      cancelLabel={t('billing.keepPass')}
+      action={cancel}
+      onConfirm={() => cancel.mutate({})}
+      onCancel={onClose}
+    />
   );
 }

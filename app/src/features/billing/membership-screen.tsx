@@ -11,8 +11,7 @@ import { Button } from '@/ui/button';
 import { FormField, useSchemaForm } from '@/ui/forms/form';
 import { goBack } from '@/ui/go-back';
 import { Header, Screen, ScrollBody } from '@/ui/screen';
-import { Confirm } from '@/ui/sheets/confirm';
-import { Sheet } from '@/ui/sheets/sheet';
+import { ConfirmSheet } from '@/ui/sheets/confirm';
 import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
 import { GlowCard } from './glow-card';
@@ -80,15 +79,14 @@ function RemoveNumber(): ReactNode {
     <>
       <Button look="danger" label={t('billing.removeMembership')} onPress={() => setAsking(true)} />
       {asking && (
-        <Sheet title={t('billing.removeMembershipTitle')} onClose={() => setAsking(false)}>
-          <Confirm
-            message={t('billing.removeMembershipBody')}
-            confirmLabel={t('common.remove')}
-            action={remove}
-            onConfirm={() => remove.mutate({})}
-            onCancel={() => setAsking(false)}
-          />
-        </Sheet>
+        <ConfirmSheet
+          title={t('billing.removeMembershipTitle')}
+          message={t('billing.removeMembershipBody')}
+          confirmLabel={t('common.remove')}
+          action={remove}
+          onConfirm={() => remove.mutate({})}
+          onCancel={() => setAsking(false)}
+        />
       )}
     </>
   );

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAction } from '@/data/actions';
 import { useEndpoint } from '@/data/queries';
+import { DeleteButton } from '@/panels/editor/delete-button';
 import { useFileAction } from '@/panels/uploads/file-action';
 import { ImageSlot } from '@/panels/uploads/image-slot';
 import { WIDESCREEN } from '@/ui/artwork';
@@ -15,14 +16,13 @@ import { Loaded } from '@/ui/loading/loaded';
 import { MediaRowsSkeleton } from '@/ui/media-row';
 import { Failure } from '@/ui/notice';
 import { Header, Screen, ScrollBody } from '@/ui/screen';
-import { Column } from '@/ui/stack';
+import { Column, Row } from '@/ui/stack';
 import { toast } from '@/ui/toast';
 import { space } from '@/ui/tokens';
 import { useWide } from '@/ui/use-wide';
 import { ChannelForm, useChannelForm } from './channel-form';
 import { FeedSection } from './feed-section';
 import { GuideSection } from './guide/guide-section';
-import { RemoveButton } from './remove-button';
 
 const PICTURE_WIDTH = 240;
 
@@ -76,12 +76,13 @@ function ChannelEditor({ channel }: { channel: EditedChannel }): ReactNode {
         <Column fill={wide} gap="xl">
           <FeedSection key={channel.streamUrl} channelId={channel.id} />
           <GuideSection channel={channel} />
-          <RemoveButton
-            label={t('channels.delete')}
-            warning={t('channels.deleteWarning')}
-            action={remove}
-            onConfirm={() => remove.mutate({ params })}
-          />
+          <Row>
+            <DeleteButton
+              label={t('channels.delete')}
+              warning={t('channels.deleteWarning')}
+              onDelete={() => remove.mutateAsync({ params })}
+            />
+          </Row>
         </Column>
       </ScrollBody>
       <UnsavedGuard unsaved={form.formState.isDirty && !remove.isPending} />

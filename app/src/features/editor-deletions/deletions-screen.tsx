@@ -9,8 +9,7 @@ import { EmptyState } from '@/ui/loading/empty-state';
 import { PagedList } from '@/ui/loading/paged-list';
 import { RowsSkeleton } from '@/ui/loading/skeleton';
 import { Header, Screen } from '@/ui/screen';
-import { Confirm } from '@/ui/sheets/confirm';
-import { Sheet } from '@/ui/sheets/sheet';
+import { ConfirmSheet } from '@/ui/sheets/confirm';
 import { RequestRow } from './request-row';
 
 export function DeletionsScreen(): ReactNode {
@@ -45,17 +44,13 @@ function CompleteSheet({
   const { t } = useTranslation();
   const complete = useAction(deletionApi.complete, onClose);
   return (
-    <Sheet
+    <ConfirmSheet
       title={t('account.completeQuestion', { name: nickname ?? t('account.unnamed') })}
-      onClose={onClose}
-    >
-      <Confirm
-        message={t('account.completeWarning')}
-        confirmLabel={t('account.deleteAccount')}
-        action={complete}
-        onConfirm={() => complete.mutate({ params: { id } })}
-        onCancel={onClose}
-      />
-    </Sheet>
+      message={t('account.completeWarning')}
+      confirmLabel={t('account.deleteAccount')}
+      action={complete}
+      onConfirm={() => complete.mutate({ params: { id } })}
+      onCancel={onClose}
+    />
   );
 }

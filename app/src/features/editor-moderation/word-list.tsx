@@ -9,8 +9,7 @@ import { usePages } from '@/data/queries';
 import { IconButton } from '@/ui/button';
 import { EmptyState } from '@/ui/loading/empty-state';
 import { PagedList } from '@/ui/loading/paged-list';
-import { Confirm } from '@/ui/sheets/confirm';
-import { Sheet } from '@/ui/sheets/sheet';
+import { ConfirmSheet } from '@/ui/sheets/confirm';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { colors, space, TOUCH } from '@/ui/tokens';
@@ -52,15 +51,14 @@ function RemoveSheet({ id, word, onClose }: BlockedWord & { onClose: () => void 
   const { t } = useTranslation();
   const remove = useAction(moderationApi.removeWord, onClose);
   return (
-    <Sheet title={t('moderation.removeWord', { word })} onClose={onClose}>
-      <Confirm
-        message={t('moderation.removeWordBody')}
-        confirmLabel={t('common.remove')}
-        action={remove}
-        onConfirm={() => remove.mutate({ params: { id } })}
-        onCancel={onClose}
-      />
-    </Sheet>
+    <ConfirmSheet
+      title={t('moderation.removeWord', { word })}
+      message={t('moderation.removeWordBody')}
+      confirmLabel={t('common.remove')}
+      action={remove}
+      onConfirm={() => remove.mutate({ params: { id } })}
+      onCancel={onClose}
+    />
   );
 }
 

@@ -6,8 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useAction } from '@/data/actions';
 import { forgetSession } from '@/data/session';
 import { LinkRow } from '@/ui/list-row';
-import { Confirm } from '@/ui/sheets/confirm';
-import { Sheet } from '@/ui/sheets/sheet';
+import { ConfirmSheet } from '@/ui/sheets/confirm';
 import { toast } from '@/ui/toast';
 
 export function DeletionRow(): ReactNode {
@@ -22,15 +21,14 @@ export function DeletionRow(): ReactNode {
     <>
       <LinkRow icon={UserX} label={t('account.requestDeletion')} onPress={() => setOpen(true)} />
       {open && (
-        <Sheet title={t('account.deletionQuestion')} onClose={close}>
-          <Confirm
-            message={t('account.deletionWarning', { days: DELETION_DAYS })}
-            confirmLabel={t('account.deleteMyData')}
-            action={request}
-            onConfirm={() => request.mutate({})}
-            onCancel={close}
-          />
-        </Sheet>
+        <ConfirmSheet
+          title={t('account.deletionQuestion')}
+          message={t('account.deletionWarning', { days: DELETION_DAYS })}
+          confirmLabel={t('account.deleteMyData')}
+          action={request}
+          onConfirm={() => request.mutate({})}
+          onCancel={close}
+        />
       )}
     </>
   );

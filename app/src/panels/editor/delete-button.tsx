@@ -4,8 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { queryClient } from '@/data/query-client';
 import { Button, IconButton } from '@/ui/button';
-import { Confirm } from '@/ui/sheets/confirm';
-import { Sheet } from '@/ui/sheets/sheet';
+import { ConfirmSheet } from '@/ui/sheets/confirm';
 import type { TouchableProps } from '@/ui/touchable';
 
 interface Props extends Pick<TouchableProps, 'style'> {
@@ -34,15 +33,14 @@ export function DeleteButton({ label, iconOnly, warning, confirmLabel, style, on
     <>
       {iconOnly ? <IconButton size={18} {...button} /> : <Button look="danger" {...button} />}
       {asking && (
-        <Sheet title={label} onClose={close}>
-          <Confirm
-            message={warning ?? t('catalog.noUndo')}
-            confirmLabel={confirmLabel ?? t('common.delete')}
-            action={deletion}
-            onConfirm={() => deletion.mutate()}
-            onCancel={close}
-          />
-        </Sheet>
+        <ConfirmSheet
+          title={label}
+          message={warning ?? t('catalog.noUndo')}
+          confirmLabel={confirmLabel ?? t('common.delete')}
+          action={deletion}
+          onConfirm={() => deletion.mutate()}
+          onCancel={close}
+        />
       )}
     </>
   );

@@ -1,7 +1,7 @@
 import { usePreventRemove } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Confirm } from '../sheets/confirm';
+import { ConfirmSheet } from '../sheets/confirm';
 import { Sheet, type SheetProps } from '../sheets/sheet';
 
 interface Props {
@@ -42,13 +42,12 @@ export function DiscardQuestion({
 }): ReactNode {
   const { t } = useTranslation();
   return (
-    <Sheet title={t('common.discardTitle')} onClose={onKeep}>
-      <Confirm
-        message={t('common.discardBody')}
-        confirmLabel={t('common.discard')}
-        onConfirm={onDiscard}
-        onCancel={onKeep}
-      />
-    </Sheet>
+    <ConfirmSheet
+      title={t('common.discardTitle')}
+      message={t('common.discardBody')}
+      confirmLabel={t('common.discard')}
+      onConfirm={onDiscard}
+      onCancel={onKeep}
+    />
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../button';
 import { Failure } from '../notice';
 import { Text } from '../text';
+import { Sheet } from './sheet';
 
 interface Props {
   /** What will be lost. */
@@ -33,5 +34,14 @@ export function Confirm({
       <Button look="danger" label={confirmLabel} busy={action?.isPending} onPress={onConfirm} />
       <Button look="quiet" label={cancelLabel ?? t('common.cancel')} onPress={onCancel} />
     </>
+  );
+}
+
+/** A sheet that holds nothing but the question. */
+export function ConfirmSheet({ title, ...confirm }: Props & { title: string }): ReactNode {
+  return (
+    <Sheet title={title} onClose={confirm.onCancel}>
+      <Confirm {...confirm} />
+    </Sheet>
   );
 }

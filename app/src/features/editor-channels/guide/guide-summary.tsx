@@ -2,19 +2,18 @@ import { guideApi, type Guide } from '@movietv/domain/live/guide-api';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useAction } from '@/data/actions';
+import { call } from '@/data/call';
 import { formatWhen, titleOf } from '@/panels/channels/programme-text';
+import { DeleteButton } from '@/panels/editor/delete-button';
 import { describeCode } from '@/strings/describe-error';
 import { joinFacts } from '@/strings/format';
 import { Notice } from '@/ui/notice';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { colors, radius, space } from '@/ui/tokens';
-import { RemoveButton } from '../remove-button';
 
 export function GuideSummary({ channelId: id, guide }: { channelId: string; guide: Guide }): ReactNode {
   const { t } = useTranslation();
-  const remove = useAction(guideApi.remove);
   const reason = guide.problem && describeCode(guide.problem.code, guide.problem.details);
   return (
     <Column gap="sm" style={styles.card}>
@@ -33,12 +32,11 @@ export function GuideSummary({ channelId: id, guide }: { channelId: string; guid
             )}
           </Text>
         </Column>
-        <RemoveButton
+        <DeleteButton
           iconOnly
           label={t('channels.removeGuide')}
           warning={t('channels.removeGuideWarning')}
-          action={remove}
-          onConfirm={() => remove.mutate({ params: { id } })}
+          onDelete={() => call(guideApi.remove, { params: { id } })}
         />
       </Row>
       {!!reason && <Notice color="danger" text={t('channels.refreshFailed', { reason })} />}
