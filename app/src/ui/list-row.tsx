@@ -1,4 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -38,15 +37,6 @@ export function LinkRow(props: Props): ReactNode {
   return (
     <ListRow {...props}>
       <Icon icon={ChevronRight} size={18} color="muted" />
-    </ListRow>
-  );
-}
-
-/** One of several, of which one is chosen. */
-export function ChoiceRow({ chosen, ...props }: Props & { chosen: boolean }): ReactNode {
-  return (
-    <ListRow role="radio" aria-checked={chosen} color={chosen ? 'accent' : undefined} {...props}>
-      {chosen && <Icon icon={Check} size={20} color="accent" />}
     </ListRow>
   );
 }

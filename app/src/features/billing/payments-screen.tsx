@@ -7,11 +7,11 @@ import { usePages } from '@/data/queries';
 import { formatDate, formatWon, joinFacts } from '@/strings/format';
 import { EmptyState } from '@/ui/loading/empty-state';
 import { PagedList } from '@/ui/loading/paged-list';
-import { Bone, Skeleton } from '@/ui/loading/skeleton';
+import { RowsSkeleton } from '@/ui/loading/skeleton';
 import { Header, Screen, ScrollBody } from '@/ui/screen';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
-import { COLUMN, space, TOUCH, type Color } from '@/ui/tokens';
+import { COLUMN, space, type Color } from '@/ui/tokens';
 
 const STATUS_COLORS: Record<Order['status'], Color> = {
   pending: 'accent',
@@ -36,11 +36,7 @@ export function PaymentsScreen(): ReactNode {
         }
         skeleton={
           <ScrollBody>
-            <Skeleton>
-              {[0, 1, 2].map((row) => (
-                <Bone key={row} height={TOUCH} />
-              ))}
-            </Skeleton>
+            <RowsSkeleton />
           </ScrollBody>
         }
       />

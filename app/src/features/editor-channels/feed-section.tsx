@@ -8,6 +8,7 @@ import { ChannelVideo } from '@/panels/channels/channel-video';
 import { useChannelPlayer } from '@/panels/channels/use-channel-player';
 import { WIDESCREEN } from '@/ui/artwork';
 import { Button } from '@/ui/button';
+import { Section } from '@/ui/section';
 import { Column, Row } from '@/ui/stack';
 import { Status } from '@/ui/status';
 import { Text } from '@/ui/text';
@@ -19,8 +20,7 @@ export function FeedSection({ channelId }: { channelId: string }): ReactNode {
   const { status, detail } = useFeedHealth(channelId);
   const [previewing, setPreviewing] = useState(false);
   return (
-    <Column gap="sm">
-      <Text variant="heading">{t('channels.feed')}</Text>
+    <Section title={t('channels.feed')}>
       <Row gap="md">
         <Column fill role="status">
           <Status {...status} />
@@ -37,7 +37,7 @@ export function FeedSection({ channelId }: { channelId: string }): ReactNode {
         />
       </Row>
       {previewing && <Preview id={channelId} />}
-    </Column>
+    </Section>
   );
 }
 

@@ -11,18 +11,18 @@ import { Avatar } from '@/ui/avatar';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/loading/empty-state';
 import { PagedList } from '@/ui/loading/paged-list';
+import { RowsSkeleton } from '@/ui/loading/skeleton';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
-import { space, TOUCH } from '@/ui/tokens';
-import { ListSkeleton } from './list-skeleton';
+import { space } from '@/ui/tokens';
 
 export function MutedViewers(): ReactNode {
   const { t } = useTranslation();
   return (
     <PagedList
       query={usePages(moderationApi.mutes, { query: {} })}
-      skeleton={<ListSkeleton rowHeight={TOUCH} />}
+      skeleton={<RowsSkeleton padded />}
       empty={
         <EmptyState
           icon={MessageCircleOff}

@@ -5,11 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { usePages } from '@/data/queries';
 import { EmptyState } from '@/ui/loading/empty-state';
 import { PagedList } from '@/ui/loading/paged-list';
-import { ListSkeleton } from './list-skeleton';
+import { RowsSkeleton } from '@/ui/loading/skeleton';
 import { MuteSheet, type MuteQuestion } from './mute-sheet';
 import { ReportCard } from './report-card';
 
 const REFRESH_MS = 5000;
+const CARD_HEIGHT = 240;
 
 export function ReportQueue(): ReactNode {
   const { t } = useTranslation();
@@ -19,7 +20,7 @@ export function ReportQueue(): ReactNode {
     <>
       <PagedList
         query={queue}
-        skeleton={<ListSkeleton rowHeight={240} />}
+        skeleton={<RowsSkeleton padded height={CARD_HEIGHT} />}
         empty={
           <EmptyState
             icon={ShieldCheck}

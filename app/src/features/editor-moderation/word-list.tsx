@@ -9,11 +9,11 @@ import { usePages } from '@/data/queries';
 import { IconButton } from '@/ui/button';
 import { EmptyState } from '@/ui/loading/empty-state';
 import { PagedList } from '@/ui/loading/paged-list';
+import { RowsSkeleton } from '@/ui/loading/skeleton';
 import { ConfirmSheet } from '@/ui/sheets/confirm';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
-import { colors, space, TOUCH } from '@/ui/tokens';
-import { ListSkeleton } from './list-skeleton';
+import { colors, space } from '@/ui/tokens';
 import { WordForm } from './word-form';
 
 export function WordList(): ReactNode {
@@ -24,7 +24,7 @@ export function WordList(): ReactNode {
       <WordForm />
       <PagedList
         query={usePages(moderationApi.words, { query: {} })}
-        skeleton={<ListSkeleton rowHeight={TOUCH} />}
+        skeleton={<RowsSkeleton padded />}
         empty={<EmptyState icon={Ban} title={t('moderation.noWords')} hint={t('moderation.noWordsHint')} />}
         keyExtractor={(word) => word.id}
         renderItem={({ item }) => (

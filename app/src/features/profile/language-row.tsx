@@ -1,11 +1,13 @@
 import Languages from 'lucide-react-native/icons/languages';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { chooseLanguage, useLanguageChoice } from '@/strings/language';
 import { LANGUAGES } from '@/strings/phrases';
-import { ChoiceRow, LinkRow } from '@/ui/list-row';
+import { LinkRow } from '@/ui/list-row';
+import { OptionList } from '@/ui/sheets/option-list';
 import { Sheet } from '@/ui/sheets/sheet';
+
+const CHOICES = ['device', ...LANGUAGES] as const;
 
 export function LanguageRow(): ReactNode {
   const { t } = useTranslation();
@@ -23,16 +25,12 @@ export function LanguageRow(): ReactNode {
       />
       {open && (
         <Sheet title={t('account.language')} onClose={() => setOpen(false)}>
-          <View role="radiogroup" aria-label={t('account.language')}>
-            {(['device', ...LANGUAGES] as const).map((choice) => (
-              <ChoiceRow
-                key={choice}
-                label={names[choice]}
-                chosen={choice === chosen}
-                onPress={() => void chooseLanguage(choice).then(() => setOpen(false))}
-              />
-            ))}
-          </View>
+          <OptionList
+            label={t('account.language')}
+            options={CHOICES.map((value) => ({ value, label: names[value] }))}
+            value={chosen}
+            onChoose={(choice) => void chooseLanguage(choice).then(() => setOpen(false))}
+          />
         </Sheet>
       )}
     </>

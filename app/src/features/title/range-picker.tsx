@@ -2,10 +2,9 @@ import type { EpisodeCard } from '@movietv/domain/library/progress';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button } from '@/ui/button';
 import { Icon } from '@/ui/icon';
-import { ChoiceRow } from '@/ui/list-row';
+import { OptionList } from '@/ui/sheets/option-list';
 import { Sheet } from '@/ui/sheets/sheet';
 
 export const RANGE_LENGTH = 25;
@@ -27,30 +26,24 @@ export function RangePicker({ episodes, start, onChoose }: Props): ReactNode {
       ? t('browse.episode', { number: first })
       : t('browse.episodeRange', { first, last });
   }
-  function choose(id: string): void {
-    onChoose(id);
-    setOpen(false);
-  }
+  const options = episodes.flatMap(({ id }, index) =>
+    index % RANGE_LENGTH === 0 ? [{ value: id, label: nameOf(index) }] : [],
+  );
+  const close = (): void => setOpen(false);
   return (
     <>
       <Button label={nameOf(start)} onPress={() => setOpen(true)}>
         <Icon icon={ChevronDown} size={18} />
       </Button>
       {open && (
-        <Sheet title={t('browse.episodes')} onClose={() => setOpen(false)}>
-          <View role="radiogroup" aria-label={t('browse.episodes')}>
-            {episodes.map(
-              ({ id }, index) =>
-                index % RANGE_LENGTH === 0 && (
-                  <ChoiceRow
-                    key={id}
-                    label={nameOf(index)}
-                    chosen={index === start}
-                    onPress={() => choose(id)}
-                  />
-                ),
-            )}
-          </View>
+        <Sheet title={t('browse.episodes')} onClose={close}>
+          <OptionList
+            label={t('browse.episodes')}
+            options={options}
+            value={episodes[start]?.id}
+            onChoose={onChoose}
+            onDone={close}
+          />
         </Sheet>
       )}
     </>

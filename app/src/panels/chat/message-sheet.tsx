@@ -2,12 +2,12 @@ import { chatApi, reportReason, type ChatMessage, type ReportReason } from '@mov
 import UserX from 'lucide-react-native/icons/user-x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useAction } from '@/data/actions';
 import { useMe } from '@/data/auth';
 import { Button } from '@/ui/button';
-import { ChoiceRow, ListRow } from '@/ui/list-row';
+import { ListRow } from '@/ui/list-row';
 import { Failure } from '@/ui/notice';
+import { OptionList } from '@/ui/sheets/option-list';
 import { Sheet } from '@/ui/sheets/sheet';
 import { toast } from '@/ui/toast';
 import { QuotedMessage } from './message-text';
@@ -29,16 +29,12 @@ export function MessageSheet({ message, onClose }: { message: ChatMessage; onClo
   return (
     <Sheet title={t('chat.reportTitle')} onClose={onClose}>
       <QuotedMessage message={message} />
-      <View role="radiogroup" aria-label={t('chat.reason')}>
-        {reportReason.options.map((option) => (
-          <ChoiceRow
-            key={option}
-            label={t(`chat.${option}`)}
-            chosen={option === reason}
-            onPress={() => setReason(option)}
-          />
-        ))}
-      </View>
+      <OptionList
+        label={t('chat.reason')}
+        options={reportReason.options.map((value) => ({ value, label: t(`chat.${value}`) }))}
+        value={reason}
+        onChoose={setReason}
+      />
       <Failure error={report.error ?? block.error} />
       <Button
         look="primary"

@@ -38,11 +38,17 @@ export function Bone(
 }
 
 /** For a list of plain rows. */
-export function RowsSkeleton({ padded }: { padded?: boolean }): ReactNode {
+export function RowsSkeleton({
+  padded,
+  height = TOUCH + space.md,
+}: {
+  padded?: boolean;
+  height?: number;
+}): ReactNode {
   return (
     <Skeleton style={padded && styles.padded}>
       {[0, 1, 2].map((row) => (
-        <Bone key={row} height={TOUCH + space.md} />
+        <Bone key={row} height={height} />
       ))}
     </Skeleton>
   );
@@ -50,6 +56,6 @@ export function RowsSkeleton({ padded }: { padded?: boolean }): ReactNode {
 
 const styles = StyleSheet.create({
   skeleton: { gap: space.md, overflow: 'hidden' },
-  padded: { padding: space.lg },
+  padded: { flexShrink: 1, padding: space.lg },
   bone: { minHeight: space.md, borderRadius: radius.md, backgroundColor: colors.raised },
 });

@@ -1,31 +1,41 @@
+import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { ChoiceRow } from '@/ui/list-row';
+import { Icon } from '../icon';
+import { ListRow } from '../list-row';
 
 interface Props<Value> {
   label: string;
   options: { value: Value; label: string; detail?: string }[];
-  value: Value;
+  value: Value | undefined;
   onChoose: (value: Value) => void;
   /** Called after a choice. */
   onDone?: () => void;
 }
 
+/** Lines of which one is chosen. */
 export function OptionList<Value>({ label, options, value, onChoose, onDone }: Props<Value>): ReactNode {
   return (
     <View role="radiogroup" aria-label={label}>
-      {options.map((option) => (
-        <ChoiceRow
-          key={String(option.value)}
-          label={option.label}
-          detail={option.detail}
-          chosen={option.value === value}
-          onPress={() => {
-            onChoose(option.value);
-            onDone?.();
-          }}
-        />
-      ))}
+      {options.map((option) => {
+        const chosen = option.value === value;
+        return (
+          <ListRow
+            key={String(option.value)}
+            role="radio"
+            aria-checked={chosen}
+            label={option.label}
+            detail={option.detail}
+            color={chosen ? 'accent' : undefined}
+            onPress={() => {
+              onChoose(option.value);
+              onDone?.();
+            }}
+          >
+            {chosen && <Icon icon={Check} size={20} color="accent" />}
+          </ListRow>
+        );
+      })}
     </View>
   );
 }

@@ -5,7 +5,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type ViewProps } from 'react-native';
 import { Icon } from '@/ui/icon';
-import { ChoiceRow } from '@/ui/list-row';
+import { OptionList } from '@/ui/sheets/option-list';
 import { Sheet } from '@/ui/sheets/sheet';
 import { Column } from '@/ui/stack';
 import { Text } from '@/ui/text';
@@ -37,16 +37,12 @@ export function KindField({ form, style }: { form: TitleForm } & Pick<ViewProps,
       </Touchable>
       {open && (
         <Sheet title={label} onClose={() => setOpen(false)}>
-          <Column role="radiogroup" aria-label={label}>
-            {titleKind.options.map((kind) => (
-              <ChoiceRow
-                key={kind}
-                label={t(`kind.${kind}`)}
-                chosen={kind === value}
-                onPress={() => choose(kind)}
-              />
-            ))}
-          </Column>
+          <OptionList
+            label={label}
+            options={titleKind.options.map((kind) => ({ value: kind, label: t(`kind.${kind}`) }))}
+            value={value}
+            onChoose={choose}
+          />
         </Sheet>
       )}
     </Column>

@@ -6,7 +6,7 @@ import { DropZone } from '@/panels/uploads/drop-zone';
 import { Button } from '@/ui/button';
 import { FormField, useSchemaForm } from '@/ui/forms/form';
 import { Failure } from '@/ui/notice';
-import { Column } from '@/ui/stack';
+import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
 import { ADDRESS_INPUT } from '../channel-form';
@@ -24,8 +24,7 @@ export function GuideSection({ channel: { id, name, guide } }: { channel: Edited
   const link = (): void => void form.handleSubmit(({ url }) => start({ kind: 'link', url }))();
 
   return (
-    <Column gap="sm">
-      <Text variant="heading">{t('channels.guide')}</Text>
+    <Section title={t('channels.guide')}>
       {guide ? (
         <GuideSummary channelId={id} guide={guide} />
       ) : (
@@ -48,6 +47,6 @@ export function GuideSection({ channel: { id, name, guide } }: { channel: Edited
         onFiles={([file]) => start({ kind: 'file', file })}
       />
       {question && <PickSheet likely={guide?.pickName ?? name} {...question} />}
-    </Column>
+    </Section>
   );
 }
