@@ -9,7 +9,7 @@ import { goBack } from './go-back';
 import { OfflineBanner } from './notice';
 import { Row } from './stack';
 import { Text } from './text';
-import { colors, COLUMN, space, TOUCH } from './tokens';
+import { centredColumn, colors, space, TOUCH } from './tokens';
 
 /** The frame of a screen: clear of the notch and the keyboard, with the offline banner. */
 export function Screen({ children }: { children: ReactNode }): ReactNode {
@@ -64,7 +64,7 @@ export function ScrollBody({
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.body, !wide && styles.column, { paddingBottom }, contentContainerStyle]}
+      contentContainerStyle={[styles.body, !wide && centredColumn, { paddingBottom }, contentContainerStyle]}
       {...props}
     />
   );
@@ -76,5 +76,4 @@ const styles = StyleSheet.create({
   headerWithBack: { paddingLeft: space.xs },
   title: { flex: 1 },
   body: { flexGrow: 1, gap: space.lg, padding: space.lg },
-  column: { width: '100%', maxWidth: COLUMN, alignSelf: 'center' },
 });

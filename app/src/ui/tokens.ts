@@ -27,6 +27,9 @@ export const translucent = (color: string, opacity: number): string =>
     .toString(16)
     .padStart(2, '0');
 
+/** Darkens a picture under whatever lies on it. */
+export const shadow = (opacity: number): string => translucent(colors.black, opacity);
+
 const NAME_COLORS = ['#ff6b95', '#4fd1a5', '#7f9cff', '#f6b940', '#ff9552', '#c792ff', '#5ccdf2'] as const;
 
 /** A colour that is always the same for one name, readable on the ground and under dark text. */
@@ -43,6 +46,10 @@ export const TOUCH = 44;
 
 /** How wide a column of fields or text may grow. */
 export const COLUMN = 560;
+
+export const centredColumn = { width: '100%', maxWidth: COLUMN, alignSelf: 'center' } as const;
+
+export const card = { borderRadius: radius.lg, backgroundColor: colors.surface } as const;
 
 export const typeScale = {
   banner: { fontSize: 52, lineHeight: 64, fontWeight: '700' },

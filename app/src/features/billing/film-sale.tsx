@@ -13,7 +13,7 @@ import { Bone, Skeleton } from '@/ui/loading/skeleton';
 import { ScrollBody } from '@/ui/screen';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
-import { colors, radius, space } from '@/ui/tokens';
+import { card, colors, space } from '@/ui/tokens';
 
 const POSTER_WIDTH = 104;
 const DISCOUNT = { percent: String(MEMBERSHIP_DISCOUNT_PERCENT) };
@@ -100,7 +100,7 @@ export function FilmSaleSkeleton(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  bill: { padding: space.lg, borderRadius: radius.lg, backgroundColor: colors.surface },
+  bill: { padding: space.lg, ...card },
   rule: { height: 1, backgroundColor: colors.line },
   label: { flex: 1 },
 });

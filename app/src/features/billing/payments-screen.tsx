@@ -11,7 +11,7 @@ import { RowsSkeleton } from '@/ui/loading/skeleton';
 import { Header, Screen, ScrollBody } from '@/ui/screen';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
-import { COLUMN, space, type Color } from '@/ui/tokens';
+import { centredColumn, space, type Color } from '@/ui/tokens';
 
 const STATUS_COLORS: Record<Order['status'], Color> = {
   pending: 'accent',
@@ -70,9 +70,7 @@ function PaymentRow({ name, kind, amount, status, createdAt }: Order): ReactNode
 
 const styles = StyleSheet.create({
   row: {
-    width: '100%',
-    maxWidth: COLUMN,
-    alignSelf: 'center',
+    ...centredColumn,
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
   },

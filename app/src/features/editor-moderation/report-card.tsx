@@ -10,7 +10,7 @@ import { Button } from '@/ui/button';
 import { Failure } from '@/ui/notice';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
-import { colors, radius, space } from '@/ui/tokens';
+import { card, space } from '@/ui/tokens';
 import type { MuteQuestion } from './mute-sheet';
 import { useVerdict } from './use-verdict';
 
@@ -83,8 +83,7 @@ const styles = StyleSheet.create({
     marginTop: space.lg,
     marginHorizontal: space.lg,
     padding: space.lg,
-    borderRadius: radius.lg,
-    backgroundColor: colors.surface,
+    ...card,
   },
   context: { paddingHorizontal: space.md },
   grow: { flexGrow: 1, minWidth: 116 },

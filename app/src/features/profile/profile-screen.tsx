@@ -17,7 +17,7 @@ import { LinkRow, ListRow } from '@/ui/list-row';
 import { Header, Screen, ScrollBody } from '@/ui/screen';
 import { Column } from '@/ui/stack';
 import { Text } from '@/ui/text';
-import { colors, radius, space } from '@/ui/tokens';
+import { card, space } from '@/ui/tokens';
 import { DeletionRow } from './deletion-row';
 import { LanguageRow } from './language-row';
 import { NicknameButton } from './nickname-button';
@@ -90,5 +90,5 @@ function Group({ title, children }: { title: string; children: ReactNode }): Rea
 }
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: space.lg, borderRadius: radius.lg, backgroundColor: colors.surface },
+  card: { paddingHorizontal: space.lg, ...card },
 });

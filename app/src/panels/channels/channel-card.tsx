@@ -12,17 +12,15 @@ import { Touchable } from '@/ui/touchable';
 import { ProgrammeProgress } from './programme-progress';
 import { describeChannel } from './programme-text';
 
-export const CHANNEL_CARD_WIDTH = 200;
-
 interface Props {
   channel: Channel;
-  width?: number;
+  width: number;
   /** Larger, and with what is on next. */
   detailed?: boolean;
 }
 
 /** Opens the Live player. */
-export function ChannelCard({ channel, width = CHANNEL_CARD_WIDTH, detailed }: Props): ReactNode {
+export function ChannelCard({ channel, width, detailed }: Props): ReactNode {
   const { t } = useTranslation();
   const { heading, source, next } = describeChannel(channel);
   return (

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Icon, type IconProps } from '@/ui/icon';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
-import { colors, radius, space } from '@/ui/tokens';
+import { card, space } from '@/ui/tokens';
 
 interface Props extends Pick<IconProps, 'icon' | 'color'> {
   title: string;
@@ -29,7 +29,6 @@ const styles = StyleSheet.create({
   callout: {
     alignItems: 'flex-start',
     padding: space.lg,
-    borderRadius: radius.lg,
-    backgroundColor: colors.surface,
+    ...card,
   },
 });

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/ui/button';
 import { Failure } from '@/ui/notice';
 import { Column } from '@/ui/stack';
-import { COLUMN, space } from '@/ui/tokens';
+import { centredColumn, space } from '@/ui/tokens';
 import { OrderOutcome } from './order-outcome';
 import { useCheckout } from './use-checkout';
 
@@ -29,5 +29,5 @@ export function CheckoutPanel({ titleId, price, label }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  panel: { width: '100%', maxWidth: COLUMN, alignSelf: 'center', padding: space.lg, paddingTop: space.sm },
+  panel: { ...centredColumn, padding: space.lg, paddingTop: space.sm },
 });

@@ -1,6 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Animated, Platform, StyleSheet, View, type ViewProps } from 'react-native';
+import { shadow } from '@/ui/tokens';
 import { isTroubled } from '../core/state';
 import { usePlayerState, type PlayerProps } from '../use-player-state';
 import { TapArea } from './tap-area';
@@ -8,7 +9,7 @@ import { HoldContext, useAutoHide } from './use-auto-hide';
 import { useKeyboard } from './use-keyboard';
 
 /** Dark enough at the edges for white text over a white picture. */
-const SHADE = ['rgba(0, 0, 0, 0.75)', 'rgba(0, 0, 0, 0.3)', 'rgba(0, 0, 0, 0.85)'] as const;
+const SHADE = [shadow(0.75), shadow(0.3), shadow(0.85)] as const;
 
 interface Props extends PlayerProps, Pick<ViewProps, 'style' | 'children'> {
   /** For the F key. */

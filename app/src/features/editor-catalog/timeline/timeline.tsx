@@ -8,7 +8,7 @@ import { formatClock } from '@/strings/format';
 import { IconButton } from '@/ui/button';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
-import { colors, radius, space, TOUCH } from '@/ui/tokens';
+import { card, colors, radius, space, TOUCH } from '@/ui/tokens';
 import { useWide } from '@/ui/use-wide';
 import type { Lane } from './lanes';
 import { SeekSurface, type Seeking } from './seek-surface';
@@ -92,8 +92,7 @@ const styles = StyleSheet.create({
   timeline: {
     paddingHorizontal: space.md,
     paddingBottom: space.sm,
-    borderRadius: radius.lg,
-    backgroundColor: colors.surface,
+    ...card,
   },
   labels: { width: 2 * TOUCH },
   label: { lineHeight: LANE_HEIGHT },

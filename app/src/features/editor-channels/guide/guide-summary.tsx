@@ -10,7 +10,7 @@ import { joinFacts } from '@/strings/format';
 import { Notice } from '@/ui/notice';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
-import { colors, radius, space } from '@/ui/tokens';
+import { card, space } from '@/ui/tokens';
 
 export function GuideSummary({ channelId: id, guide }: { channelId: string; guide: Guide }): ReactNode {
   const { t } = useTranslation();
@@ -57,6 +57,6 @@ export function GuideSummary({ channelId: id, guide }: { channelId: string; guid
 }
 
 const styles = StyleSheet.create({
-  card: { padding: space.md, borderRadius: radius.lg, backgroundColor: colors.surface },
+  card: { padding: space.md, ...card },
   time: { fontVariant: ['tabular-nums'] },
 });

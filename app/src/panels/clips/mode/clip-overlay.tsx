@@ -12,15 +12,10 @@ import { IconButton } from '@/ui/button';
 import { DiscardQuestion } from '@/ui/forms/unsaved-guard';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
-import { space, TOUCH } from '@/ui/tokens';
+import { shadow, space, TOUCH } from '@/ui/tokens';
 
 /** Lighter in the middle than under the usual controls, since marks are set by the picture. */
-const SHADE = [
-  'rgba(0, 0, 0, 0.7)',
-  'rgba(0, 0, 0, 0.15)',
-  'rgba(0, 0, 0, 0.55)',
-  'rgba(0, 0, 0, 0.9)',
-] as const;
+const SHADE = [shadow(0.7), shadow(0.15), shadow(0.55), shadow(0.9)] as const;
 
 const TRANSPORT_HEIGHT = 48;
 
