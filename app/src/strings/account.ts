@@ -44,7 +44,7 @@ export const account = {
   deletionQuestion: { en: 'Delete your account and its data?', ko: '계정과 데이터를 삭제할까요?' },
   deletionWarning: {
     en: 'You will be signed out on every device, and your pass will stop renewing. Within {{days}} days your profile, likes, clips, watch history and chat messages are deleted. Your purchases will be lost.',
-    ko: '모든 기기에서 로그아웃되고 이용권 자동 갱신이 중지돼요. {{days}}일 안에 프로필, 찜한 작품, 클립, 시청 기록, 채팅이 삭제되며 구매한 영화와 이용권도 사라져요.',
+    ko: '모든 기기에서 로그아웃되고 이용권 자동 갱신이 중지돼요. {{days}}일 안에 프로필, 찜한 작품, 클립, 시청 내역, 채팅이 삭제되며 구매한 영화와 이용권도 사라져요.',
   },
   deleteMyData: { en: 'Delete my data', ko: '내 데이터 삭제' },
   deletionRequested: { en: 'Your deletion request was received', ko: '삭제 요청을 접수했어요' },

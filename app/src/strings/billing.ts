@@ -21,7 +21,7 @@ export const billing = {
   },
   benefitLive: { en: 'Live TV with chat', ko: '채팅과 함께 보는 라이브 TV' },
   benefitNoAds: { en: 'No ads', ko: '광고 없이 감상' },
-  newReleasesApart: { en: 'New releases are sold separately.', ko: '최신 개봉작은 따로 구매해요.' },
+  newReleasesApart: { en: 'New releases are sold separately.', ko: '최신 개봉작은 따로 구매해야 해요.' },
   passTerms: {
     en: 'Renews every month at {{price}} until you cancel. Cancel at any time, and watch to the end of the month you paid for.',
     ko: '해지할 때까지 매달 {{price}}이 자동 결제돼요. 언제든 해지할 수 있고, 남은 기간은 그대로 볼 수 있어요.',
@@ -62,12 +62,12 @@ export const billing = {
   pay: { en: 'Pay {{price}}', ko: '{{price}} 결제하기' },
   filmTerms: {
     en: 'You pay once, and the film is yours to keep. It plays with or without a pass.',
-    ko: '한 번 결제하면 계속 소장해요. 이용권이 없어도 볼 수 있어요.',
+    ko: '한 번 결제하면 계속 소장할 수 있어요. 이용권이 없어도 볼 수 있어요.',
   },
   offerMembership: { en: 'Have a partner membership?', ko: '제휴 멤버십이 있나요?' },
   offerMembershipHint: {
     en: 'Add its number and save {{percent}}% on this film',
-    ko: '번호를 등록하면 이 영화를 {{percent}}% 할인받아요',
+    ko: '번호를 등록하면 이 영화를 {{percent}}% 할인받을 수 있어요',
   },
   owned: { en: 'You own this film', ko: '구매한 영화예요' },
   ownedHint: { en: 'Find it in My, under Purchased.', ko: '마이의 구매 목록에서 볼 수 있어요.' },

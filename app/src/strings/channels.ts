@@ -4,7 +4,7 @@ export const channels = {
   new: { en: 'New channel', ko: '새 채널' },
   empty: { en: 'No channels yet', ko: '아직 채널이 없어요' },
   emptyHint: {
-    en: "Add one with the address of a broadcaster's feed.",
+    en: 'Add one with the address of a broadcaster’s feed.',
     ko: '방송 피드 주소로 채널을 추가해 보세요.',
   },
   hidden: { en: 'Hidden from viewers', ko: '시청자에게 숨김' },
@@ -62,7 +62,7 @@ export const channels = {
   refreshFailed: { en: 'The last refresh failed. {{reason}}', ko: '새로 가져오지 못했어요. {{reason}}' },
   removeGuide: { en: 'Remove guide', ko: '편성표 삭제' },
   removeGuideWarning: {
-    en: "Viewers will see only the channel's name.",
+    en: 'Viewers will see only the channel’s name.',
     ko: '시청자에게는 채널 이름만 표시돼요.',
   },
 } as const satisfies Phrases;

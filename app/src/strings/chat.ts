@@ -46,7 +46,7 @@ export const chatRefusals: Phrases<keyof typeof chatErrors> = {
   word_blocked: { en: 'This has a word that is not allowed here.', ko: '사용할 수 없는 단어가 들어 있어요.' },
   chat_timed_out: {
     en: 'An editor has timed you out. You can chat again in {{wait}}.',
-    ko: '채팅이 일시 제한되었어요. {{wait}} 후에 다시 참여할 수 있어요.',
+    ko: '채팅이 일시 제한됐어요. {{wait}} 후에 다시 참여할 수 있어요.',
   },
   chat_banned: { en: 'An editor has banned you from chat.', ko: '운영자가 채팅 이용을 정지했어요.' },
   too_many_sockets: {
@@ -59,7 +59,7 @@ export const chatRefusals: Phrases<keyof typeof chatErrors> = {
   },
   word_unusable: {
     en: '“{{word}}” cannot be blocked. Use letters, digits or emoji, up to {{limit}} between commas.',
-    ko: '“{{word}}”은(는) 등록할 수 없어요. 글자, 숫자, 이모지를 {{limit}}자까지 쉼표로 구분해 주세요.',
+    ko: '등록할 수 없는 단어예요: “{{word}}”. 글자, 숫자, 이모지를 {{limit}}자까지 쉼표로 구분해 주세요.',
   },
   too_many_words: {
     en: 'The list holds up to {{limit}} words. Remove some first.',

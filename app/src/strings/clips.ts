@@ -15,7 +15,6 @@ export const clips = {
   suggestedName: { en: 'Clip at {{time}}', ko: '{{time}} 장면' },
   saved: { en: 'Saved to My Clips', ko: '마이 클립에 저장했어요' },
   kept: { en: '{{total}} of {{limit}} clips', ko: '클립 {{total}}/{{limit}}개' },
-  episode: { en: 'E{{number}}', ko: '{{number}}화' },
   none: { en: 'No clips yet', ko: '아직 만든 클립이 없어요' },
   noneHint: {
     en: 'While you watch, tap Clip to keep a scene here.',
@@ -23,7 +22,7 @@ export const clips = {
   },
   pass_required: { en: 'Needs the pass to play', ko: '이용권이 있어야 볼 수 있어요' },
   purchase_required: { en: 'Buy the film to play it', ko: '영화를 구매해야 볼 수 있어요' },
-  not_found: { en: 'No longer available', ko: '제공이 끝난 작품이에요' },
+  not_found: { en: 'No longer available', ko: '제공이 종료된 작품이에요' },
   deleteMessage: { en: 'This clip will be deleted for good.', ko: '삭제한 클립은 되돌릴 수 없어요.' },
 } as const satisfies Phrases;
 

@@ -10,7 +10,7 @@ import { clips, clipsRefusals } from './clips';
 import { common, commonRefusals, field, kind, tabs } from './common';
 import { editor } from './editor';
 import { live, liveRefusals } from './live';
-import { media, mediaRefusals } from './media';
+import { mediaRefusals } from './media';
 import { moderation } from './moderation';
 import { my } from './my';
 import type { Language, Phrases } from './phrases';
@@ -39,7 +39,6 @@ const subjects = {
   field,
   error,
   auth,
-  media,
   catalog,
   ads,
   billing,

@@ -45,7 +45,7 @@ export const liveRefusals: Phrases<keyof typeof liveErrors> = {
   feed_ended: { en: 'This feed has ended, or is a recording.', ko: '송출이 끝났거나 녹화된 영상이에요.' },
   feed_stalled: { en: 'This feed has stopped sending video.', ko: '피드에서 새 영상이 들어오지 않아요.' },
   feed_restarting: { en: 'The encoder has just restarted.', ko: '인코더가 방금 다시 시작됐어요.' },
-  room_name_reserved: { en: 'Leave out the colon (:)', ko: '쌍점(:)은 쓸 수 없어요' },
+  room_name_reserved: { en: 'Leave out the colon (:)', ko: '콜론(:)은 쓸 수 없어요' },
   guide_not_xmltv: {
     en: 'That is not an XMLTV guide (.xml or .xml.gz).',
     ko: 'XMLTV 편성표(.xml, .xml.gz)가 아니에요.',

@@ -2,29 +2,27 @@ import type { mediaErrors } from '@movietv/domain/media/errors';
 import type { Phrases } from './phrases';
 import { subtitleRefusals } from './subtitles';
 
-export const media = {} as const satisfies Phrases;
-
 export const mediaRefusals: Phrases<keyof typeof mediaErrors> = {
   ...subtitleRefusals,
   video_unreadable: {
     en: 'This file is not a video. Choose one such as an MP4, MOV, MKV or TS.',
-    ko: '동영상 파일이 아니에요. MP4, MOV, MKV, TS 같은 파일을 선택해 주세요.',
+    ko: '영상 파일이 아니에요. MP4, MOV, MKV, TS 같은 파일을 선택해 주세요.',
   },
   video_is_playlist: {
     en: 'This file is a playlist that points to other files. Upload the video itself.',
-    ko: '다른 파일을 가리키는 재생 목록이에요. 동영상 파일을 직접 올려 주세요.',
+    ko: '다른 파일을 가리키는 재생목록이에요. 영상 파일을 직접 올려 주세요.',
   },
   video_is_sound: {
     en: 'This file has sound but no moving picture. Choose a video.',
-    ko: '소리만 있고 영상이 없는 파일이에요. 동영상을 선택해 주세요.',
+    ko: '소리만 있고 화면이 없는 파일이에요. 영상을 선택해 주세요.',
   },
   video_is_image: {
     en: 'This file is a still image. Choose a video.',
-    ko: '정지 이미지 파일이에요. 동영상을 선택해 주세요.',
+    ko: '정지 이미지 파일이에요. 영상을 선택해 주세요.',
   },
   video_truncated: {
     en: 'This video is cut short: the end of the file is missing. Copy or export it again.',
-    ko: '파일 끝부분이 잘린 동영상이에요. 다시 복사하거나 내보낸 뒤 올려 주세요.',
+    ko: '파일 끝부분이 잘린 영상이에요. 다시 복사하거나 내보낸 뒤 올려 주세요.',
   },
   video_damaged: {
     en: 'This video cannot be decoded: it is damaged, copy-protected or in an unknown codec. Export it again.',
@@ -32,7 +30,7 @@ export const mediaRefusals: Phrases<keyof typeof mediaErrors> = {
   },
   video_too_long: {
     en: 'This video lasts {{seconds}} seconds, and the limit is {{maxSeconds}}. Upload a shorter one.',
-    ko: '{{seconds}}초 길이의 동영상이에요. {{maxSeconds}}초 이하로 올려 주세요.',
+    ko: '{{seconds}}초 길이의 영상이에요. {{maxSeconds}}초 이하로 올려 주세요.',
   },
   video_source_gone: {
     en: 'The original file is no longer on the server. Upload it again.',

@@ -41,7 +41,6 @@ export const player = {
   trailer: { en: 'Trailer', ko: '예고편' },
   skipIntro: { en: 'Skip intro', ko: '오프닝 건너뛰기' },
   episodes: { en: 'Episodes', ko: '회차' },
-  episodeNumber: { en: 'E{{number}}', ko: '{{number}}화' },
   nowPlaying: { en: 'Now playing', ko: '재생 중' },
   next: { en: 'Next', ko: '다음 화' },
   nextEpisode: { en: 'Next episode', ko: '다음 화 보기' },

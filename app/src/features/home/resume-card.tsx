@@ -51,7 +51,7 @@ export function ResumeCard({ title, width, onOptions }: Props): ReactNode {
         icon={EllipsisVertical}
         size={18}
         color="muted"
-        label={t('browse.optionsFor', { name })}
+        label={t('common.options', { name })}
         style={styles.options}
         onPress={onOptions}
       />

@@ -23,7 +23,7 @@ export function RangePicker({ episodes, start, onChoose }: Props): ReactNode {
     const numbers = episodes.slice(from, from + RANGE_LENGTH).map(({ number }) => number);
     const [first, last] = [Math.min(...numbers), Math.max(...numbers)];
     return first === last
-      ? t('browse.episode', { number: first })
+      ? t('common.episode', { number: first })
       : t('browse.episodeRange', { first, last });
   }
   const options = episodes.flatMap(({ id }, index) =>

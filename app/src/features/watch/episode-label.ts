@@ -4,4 +4,4 @@ import { joinFacts } from '@/strings/format';
 
 /** `E3 · Fog`. */
 export const episodeLabel = ({ number, name }: Pick<PlaybackEpisode, 'number' | 'name'>): string =>
-  joinFacts(t('player.episodeNumber', { number: String(number) }), name);
+  joinFacts(t('common.episode', { number }), name);

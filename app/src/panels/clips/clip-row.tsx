@@ -15,7 +15,7 @@ import { toast } from '@/ui/toast';
 export function ClipRow({ clip, onMenu }: { clip: Clip; onMenu: () => void }): ReactNode {
   const { t } = useTranslation();
   const { name, access, startSec, endSec } = clip;
-  const episode = clip.kind !== 'movie' && t('clips.episode', { number: clip.episodeNumber });
+  const episode = clip.kind !== 'movie' && t('common.episode', { number: clip.episodeNumber });
 
   function open(): void {
     const path = `/clip/${clip.id}`;

@@ -24,4 +24,4 @@ export const progressBarOf = (episode: EpisodeCard): { value: number; label: str
 
 /** `E3 · 12 min left`. */
 export const describePlace = (title: TitleCard, episode: EpisodeCard): string =>
-  joinFacts(hasEpisodes(title) && t('browse.episode', { number: episode.number }), describeProgress(episode));
+  joinFacts(hasEpisodes(title) && t('common.episode', { number: episode.number }), describeProgress(episode));
