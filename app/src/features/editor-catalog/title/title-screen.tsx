@@ -35,7 +35,6 @@ export function TitleScreen(): ReactNode {
 
   return (
     <Screen>
-      {' '}
       {!query.data && <Header parent="/editor" title={t('editor.titles')} />}
       <Loaded query={query} skeleton={<MediaRowsSkeleton />}>
         {(title) => (
