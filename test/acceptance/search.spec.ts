@@ -26,3 +26,22 @@ test('search narrows by kind, remembers, and never shows a slow earlier answer',
   await button(page, 'ㄷㄷ').click();
   await expect(results).toHaveCount(2);
 });
+
+test('a result opens on its card before the server answers, even on a device with no room left', async ({
+  page,
+  server,
+}) => {
+  const film = await insertTitle(server);
+  await openAs(page, await server.signIn(), '/search');
+  await page.getByRole('searchbox').fill('harbor');
+  await page.route(`**/api/**/${film.id}`, () => {});
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new DOMException('Full', 'QuotaExceededError');
+    };
+  });
+
+  await page.getByRole('button', { name: film.name }).click();
+
+  await expect(page.getByRole('heading', { name: film.name })).toBeVisible();
+});

@@ -4,6 +4,7 @@ import type { z } from 'zod';
 /** A value kept on the device. One that is damaged, or no longer fits its schema, loads as missing. */
 export interface Stored<Value> {
   load(): Promise<Value | undefined>;
+  /** Never fails: on a full disk, the app goes on with what it holds in memory. */
   save(value: Value): Promise<void>;
   remove(): Promise<void>;
 }
@@ -19,7 +20,7 @@ export function stored<Schema extends z.ZodType>(key: string, schema: Schema): S
         return undefined;
       }
     },
-    save: (value) => AsyncStorage.setItem(key, JSON.stringify(value)),
+    save: (value) => AsyncStorage.setItem(key, JSON.stringify(value)).catch(() => undefined),
     remove: () => AsyncStorage.removeItem(key),
   };
 }

@@ -32,8 +32,7 @@ export function createOfflineQueue<Change>({ subjectOf, send }: Delivery<Change>
 
   function keep(changes: Change[]): void {
     waiting.setState(changes, true);
-    // On a full disk the changes are still sent from memory.
-    store?.save(changes).catch(() => undefined);
+    void store?.save(changes);
   }
 
   const including = (changes: Change[], change: Change): Change[] => [

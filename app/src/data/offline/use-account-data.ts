@@ -18,8 +18,7 @@ export function useAccountData(userId: string): boolean {
     });
     const stopKeeping = queryClient.getQueryCache().subscribe((event) => {
       const settled = event.type === 'updated' && ['success', 'error'].includes(event.action.type);
-      // On a full disk the app goes on without a cache.
-      if (settled && isKept(event.query)) store.save(collectAnswers(queryClient)).catch(() => undefined);
+      if (settled && isKept(event.query)) void store.save(collectAnswers(queryClient));
     });
     const resending = setInterval(() => outbox.flush(), RESEND_MS);
     return () => {

@@ -24,7 +24,7 @@ export function AdsScreen(): ReactNode {
   const [typed, setTyped] = useState('');
   const [inMenu, setInMenu] = useState<Ad>();
   const q = useSettled(typed);
-  const ads = usePages(adsApi.list, { query: { q } }, { refetchInterval: REFRESH_MS });
+  const ads = usePages(adsApi.list, { query: { q } }, { refetchInterval: REFRESH_MS, keepPrevious: true });
   return (
     <Screen>
       <Header back={false} title={t('editor.ads')} />

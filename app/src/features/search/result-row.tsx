@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text as Span } from 'react-native';
 import { titleOf } from '@/panels/channels/programme-text';
+import { openTitle } from '@/panels/titles/title-links';
 import { formatWon, joinFacts } from '@/strings/format';
 import { MediaRow } from '@/ui/media-row';
 import { Text } from '@/ui/text';
@@ -17,7 +18,8 @@ export function ResultRow({ result, onOpen }: { result: SearchResult; onOpen: ()
 
   function open(): void {
     onOpen();
-    router.push(title ? `/title/${id}` : `/channel/${id}`);
+    if (title) openTitle(title);
+    else router.push(`/channel/${id}`);
   }
 
   return (

@@ -25,7 +25,11 @@ export function TitlesScreen(): ReactNode {
   const [typed, setTyped] = useState('');
   const [kind, setKind] = useState<TitleKind>();
   const q = useSettled(typed);
-  const titles = usePages(titlesApi.list, { query: { q, kind } }, { refetchInterval: REFRESH_MS });
+  const titles = usePages(
+    titlesApi.list,
+    { query: { q, kind } },
+    { refetchInterval: REFRESH_MS, keepPrevious: true },
+  );
   const kinds = titleKind.options.map((value) => ({ value, label: t(`kind.${value}`) }));
   return (
     <Screen>
