@@ -23,6 +23,12 @@ test('a viewer changes their nickname, photo and language, and finds the help li
   const photo = button(page, 'Change photo').locator('img[src*="/images/"]');
   await expect.poll(() => photo.evaluate((image) => image.naturalWidth)).toBeGreaterThan(0);
 
+  await page.route('**/api/me', () => {});
+  await button(page, 'Back').click();
+  await page.getByRole('tab', { name: 'My', exact: true }).click();
+  await button(page, 'Profile').click();
+  await expect(photo).toBeVisible();
+
   await page.getByRole('button', { name: 'Language' }).click();
   await page.getByRole('radio', { name: '한국어' }).click();
   await expect(button(page, '로그아웃')).toBeVisible();

@@ -1,7 +1,8 @@
 import { authApi, type Me } from '@movietv/domain/auth/api';
-import { createContext, use, useEffect } from 'react';
+import { useQuery } from '@tanstack/react-query';
+import { createContext, use } from 'react';
 import { call } from './call';
-import { useEndpoint } from './queries';
+import { keyOf } from './queries';
 import { forgetSession, updateSessionUser } from './session';
 
 /** The guards provide it, so a screen behind them always has an account, even while it is signing out. */
@@ -15,10 +16,15 @@ export function useMe(): Me {
 
 /** Picks up what changed elsewhere, such as a new role, on opening the app and on returning to it. */
 export function useFreshAccount(): void {
-  const { data } = useEndpoint(authApi.me, {});
-  useEffect(() => {
-    if (data) updateSessionUser(data);
-  }, [data]);
+  useQuery({
+    queryKey: keyOf(authApi.me),
+    // Here, and not from the cached answer, which may be older than a change made on this device.
+    async queryFn({ signal }) {
+      const user = await call(authApi.me, { signal });
+      updateSessionUser(user);
+      return user;
+    },
+  });
 }
 
 /** The device forgets the account at once, whether or not the server can be told. */
