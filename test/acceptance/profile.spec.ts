@@ -60,3 +60,30 @@ test('signing out another device ends its sign-in, and signing out here leaves n
   await expect.poll(() => page.evaluate(() => Object.keys(localStorage))).toEqual(['service']);
   await expect.poll(() => viewer.call(authApi.me).catch((error) => error.code)).toBe('sign_in_required');
 });
+
+test('signing out offline asks before losing a like, keeps no token, and reaches the server later', async ({
+  page,
+  server,
+}) => {
+  await insertTitle(server);
+  const viewer = await server.signIn();
+  const tablet = await server.signIn({ phone: viewer.phone });
+  await openAs(page, viewer);
+  await expect(button(page, 'Like')).toBeVisible();
+  await page.route(/\/(api\/|auth\/|health)/, (route) => route.abort());
+  await button(page, 'Like').click();
+  await expect(page.getByRole('alert')).toHaveText('You are offline');
+  await page.getByRole('tab', { name: 'My', exact: true }).click();
+  await button(page, 'Profile').click();
+  await button(page, 'Sign out').click();
+  await button(page, 'Sign out anyway').click();
+
+  const keysKept = () => page.evaluate(() => Object.keys(localStorage).sort());
+  await expect.poll(keysKept).toEqual(['service', 'sign-out']);
+  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(viewer.token);
+
+  await page.unrouteAll();
+  await expect.poll(keysKept).toEqual(['service']);
+  await expect(viewer.call(authApi.me)).rejects.toThrow('sign_in_required');
+  expect(await tablet.call(authApi.me)).toMatchObject({ id: viewer.id });
+});

@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { createContext, use } from 'react';
 import { call } from './call';
 import { keyOf } from './queries';
-import { forgetSession, updateSessionUser } from './session';
+import { updateSessionUser } from './session';
 
 /** The guards provide it, so a screen behind them always has an account, even while it is signing out. */
 export const MeContext = createContext<Me | null>(null);
@@ -25,9 +25,4 @@ export function useFreshAccount(): void {
       return user;
     },
   });
-}
-
-/** The device forgets the account at once, whether or not the server can be told. */
-export async function signOut(): Promise<void> {
-  await Promise.allSettled([call(authApi.signOut), forgetSession()]);
 }

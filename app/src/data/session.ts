@@ -26,6 +26,8 @@ export async function restoreSession(): Promise<void> {
 
 export async function beginSession(session: Session): Promise<void> {
   await Promise.all([tokenStore.save(session.token), storedUser.save(session.user)]);
+  // An answer for the account before may have arrived after it signed out.
+  queryClient.clear();
   useSession.setState(session, true);
 }
 

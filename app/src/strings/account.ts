@@ -12,6 +12,12 @@ export const account = {
   nicknameHint: { en: '{{min}} to {{max}} characters', ko: '{{min}}~{{max}}자' },
   editorArea: { en: 'Editor area', ko: '편집자 메뉴' },
   signOut: { en: 'Sign out', ko: '로그아웃' },
+  signOutQuestion: { en: 'Sign out while offline?', ko: '오프라인 상태에서 로그아웃할까요?' },
+  signOutWarning: {
+    en: 'Your latest likes and watch positions have not been sent yet, and will be lost. Connect first to keep them.',
+    ko: '아직 저장되지 않은 찜과 시청 위치가 사라져요. 남겨 두려면 먼저 인터넷에 연결해 주세요.',
+  },
+  signOutAnyway: { en: 'Sign out anyway', ko: '그래도 로그아웃' },
   signOutOf: { en: 'Sign out {{name}}', ko: '{{name}} 로그아웃' },
   photo: { en: 'Profile photo', ko: '프로필 사진' },
   changePhoto: { en: 'Change photo', ko: '사진 바꾸기' },

@@ -57,4 +57,16 @@ export const authApi = {
     path: '/api/session',
     role: 'account',
   }),
+  signOutLate: endpoint({
+    summary: 'End a sign-in whose device forgot its token while offline',
+    method: 'POST',
+    path: '/auth/sign-out',
+    role: 'anyone',
+    body: z.object({
+      tokenHash: z
+        .string()
+        .regex(/^[0-9a-f]{64}$/)
+        .describe('The SHA-256 of the token, in hex'),
+    }),
+  }),
 };

@@ -3,7 +3,6 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '@/data/actions';
-import { signOut } from '@/data/auth';
 import { useEndpoint } from '@/data/queries';
 import { formatDate } from '@/strings/format';
 import { Button } from '@/ui/button';
@@ -14,6 +13,7 @@ import { Failure } from '@/ui/notice';
 import { Header, Screen, ScrollBody } from '@/ui/screen';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
+import { useSignOut } from './use-sign-out';
 
 export function DevicesScreen(): ReactNode {
   const { t } = useTranslation();
@@ -33,6 +33,7 @@ export function DevicesScreen(): ReactNode {
 function DeviceRow({ device: { id, name, current, lastSeenAt } }: { device: Device }): ReactNode {
   const { t } = useTranslation();
   const end = useAction(accountApi.signOutDevice);
+  const signOut = useSignOut();
   const shownName = name ?? t('account.unknownDevice');
   return (
     <>
@@ -48,10 +49,11 @@ function DeviceRow({ device: { id, name, current, lastSeenAt } }: { device: Devi
           label={t('account.signOut')}
           aria-label={t('account.signOutOf', { name: shownName })}
           busy={end.isPending}
-          onPress={() => (current ? void signOut() : end.mutate({ params: { id } }))}
+          onPress={() => (current ? signOut.start() : end.mutate({ params: { id } }))}
         />
       </Row>
       <Failure error={end.error} />
+      {signOut.question}
     </>
   );
 }

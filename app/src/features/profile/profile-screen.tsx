@@ -10,7 +10,7 @@ import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { signOut, useFreshAccount, useMe } from '@/data/auth';
+import { useFreshAccount, useMe } from '@/data/auth';
 import { usePassSummary } from '@/data/billing';
 import { HelpLine } from '@/panels/help-line/help-line';
 import { LinkRow, ListRow } from '@/ui/list-row';
@@ -22,11 +22,13 @@ import { DeletionRow } from './deletion-row';
 import { LanguageRow } from './language-row';
 import { NicknameButton } from './nickname-button';
 import { PhotoPicker } from './photo-picker';
+import { useSignOut } from './use-sign-out';
 
 export function ProfileScreen(): ReactNode {
   const { t } = useTranslation();
   const { phone, role, membershipNo } = useMe();
   const passSummary = usePassSummary();
+  const signOut = useSignOut();
   useFreshAccount();
   return (
     <Screen>
@@ -71,9 +73,10 @@ export function ProfileScreen(): ReactNode {
         <Group title={t('account.account')}>
           <LinkRow icon={Smartphone} label={t('account.devices')} onPress={() => router.push('/devices')} />
           <DeletionRow />
-          <ListRow icon={LogOut} label={t('account.signOut')} onPress={() => void signOut()} />
+          <ListRow icon={LogOut} label={t('account.signOut')} onPress={signOut.start} />
         </Group>
       </ScrollBody>
+      {signOut.question}
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { signOut } from '@/data/auth';
+import { signOut } from '@/data/sign-out';
 import { Button } from '@/ui/button';
 import { Header, Screen, ScrollBody } from '@/ui/screen';
 import { Text } from '@/ui/text';

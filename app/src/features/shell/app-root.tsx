@@ -2,6 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { DarkTheme, SplashScreen, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactNode } from 'react';
+import { sendLateSignOut } from '@/data/offline/late-sign-out';
 import { queryClient } from '@/data/query-client';
 import { restoreService } from '@/data/service';
 import { restoreSession } from '@/data/session';
@@ -21,6 +22,7 @@ const theme = {
 export function AppRoot({ children }: { children: ReactNode }): ReactNode {
   const [restored, setRestored] = useState(false);
   useEffect(() => watchNetwork(), []);
+  useEffect(() => void sendLateSignOut(), []);
   useEffect(() => {
     void Promise.allSettled([restoreSession(), restoreLanguage(), restoreService()]).then(() => {
       setRestored(true);

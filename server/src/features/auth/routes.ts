@@ -5,7 +5,7 @@ import { serve } from '../../infra/http/serve';
 import type { Feature } from '../../services';
 import { forgetOldCodes, requirePhone } from './codes';
 import { sendCode } from './send-code';
-import { endSessions } from './sessions';
+import { endSessionByHash, endSessions } from './sessions';
 import { loadAccount } from './users';
 import { verifyCode } from './verify-code';
 
@@ -29,5 +29,7 @@ export const auth: Feature = {
     serve(http, authApi.signOut, async ({ viewer }) => {
       await db.transaction().execute((transaction) => endSessions(transaction, viewer.id, viewer.sessionId));
     });
+
+    serve(http, authApi.signOutLate, ({ body }) => endSessionByHash(db, Buffer.from(body.tokenHash, 'hex')));
   },
 };

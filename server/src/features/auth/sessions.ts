@@ -60,3 +60,14 @@ export async function endSessions(db: Database, userId: string, sessionId?: stri
   await publish(db, accessEnded, { userId });
   return ended.length;
 }
+
+/** The hash can end its sign-in but cannot use it, so a device may keep it after signing out. */
+export async function endSessionByHash(db: Database, tokenHash: Buffer): Promise<void> {
+  const session = await db
+    .selectFrom('sessions')
+    .select(['id', 'userId'])
+    .where('tokenHash', '=', tokenHash)
+    .executeTakeFirst();
+  if (session)
+    await db.transaction().execute((transaction) => endSessions(transaction, session.userId, session.id));
+}
