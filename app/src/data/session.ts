@@ -18,6 +18,11 @@ export const useSession = create<Session | null>(() => null);
 
 export const isSignedIn = (userId: string): boolean => useSession.getState()?.user.id === userId;
 
+/** For whatever holds an account's data in memory. */
+export function onAccountChange(listener: () => void): void {
+  useSession.subscribe((session, before) => session?.user.id !== before?.user.id && listener());
+}
+
 /** Opens signed in without the network. A token alone is not enough: iOS keeps it after an uninstall. */
 export async function restoreSession(): Promise<void> {
   const [token, user] = await Promise.all([tokenStore.load(), storedUser.load()]);

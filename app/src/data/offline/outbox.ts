@@ -7,7 +7,7 @@ import { z } from 'zod';
 import { call } from '../call';
 import { keyOf } from '../queries';
 import { queryClient } from '../query-client';
-import { storedForAccount, useSession } from '../session';
+import { onAccountChange, storedForAccount } from '../session';
 import { cacheLike } from './cached-likes';
 import { createOfflineQueue } from './offline-queue';
 
@@ -43,6 +43,6 @@ export const outbox = createOfflineQueue<Change>({
 export const openOutbox = (userId: string): Promise<void> =>
   outbox.open(storedForAccount(userId, 'outbox', z.array(change)));
 
-useSession.subscribe((session, before) => session?.user.id !== before?.user.id && outbox.close());
+onAccountChange(() => outbox.close());
 onlineManager.subscribe((online) => online && outbox.flush());
 focusManager.subscribe(() => outbox.flush());

@@ -2,6 +2,7 @@ import type { EpisodeCard } from '@movietv/domain/library/progress';
 import type { EpisodePlayback } from '@movietv/domain/playback/playback';
 import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
+import { onAccountChange } from '@/data/session';
 import type { Player } from '@/player/core/player';
 import { isTroubled } from '@/player/core/state';
 import { loadEpisode } from './load-episode';
@@ -54,3 +55,5 @@ export function claimPlayer(player: Player<EpisodePlayback>): void {
   if (prepared?.player === player) prepared = null;
   else discard();
 }
+
+onAccountChange(discard);

@@ -1,7 +1,7 @@
 import { isApiError } from '@movietv/domain/errors';
 import { create } from 'zustand';
 import { queryClient } from '@/data/query-client';
-import { useSession } from '@/data/session';
+import { onAccountChange } from '@/data/session';
 import { useOnline } from '@/platform/network';
 import type { PickedFile } from '@/platform/picked-file';
 import { stayOpen } from '@/platform/stay-open';
@@ -82,6 +82,6 @@ useOnline.subscribe((online) => {
   if (online) cutOff.forEach(retryUpload);
 });
 
-useSession.subscribe((session) => {
-  if (!session) for (const { slot } of useUploads.getState()) cancelUpload(slot);
+onAccountChange(() => {
+  for (const { slot } of useUploads.getState()) cancelUpload(slot);
 });
