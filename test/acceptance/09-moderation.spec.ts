@@ -76,3 +76,20 @@ test('viewers report and block, and an editor moderates', async ({ page, newDevi
     await sora.expectLines(everything);
   });
 });
+
+test('a list of words that is being typed outlasts a look at the reports', async ({ page, server }) => {
+  await openAs(page, await server.signIn({ role: 'editor' }), '/editor/moderation');
+  const openTab = (name) => page.getByRole('tab', { name }).click();
+  await openTab('Blocked words');
+  await page.getByLabel('Words or phrases to block').fill('spoiler, 도배');
+
+  await openTab('Reports');
+  await expect(button(page, 'Add')).toBeHidden();
+  await openTab('Blocked words');
+  await button(page, 'Add').click();
+
+  await button(page, 'Remove “spoiler”').click();
+  await button(page, 'Remove').click();
+  await expect(button(page, 'Remove “spoiler”')).toBeHidden();
+  await expect(button(page, 'Remove “도배”')).toBeVisible();
+});

@@ -12,6 +12,9 @@ test('a viewer changes their nickname, photo and language, and finds the help li
   await openAs(page, await server.signIn(), '/profile');
   await page.getByRole('button', { name: 'Change nickname' }).click();
   await page.getByRole('textbox', { name: 'Nickname' }).fill('등대지기');
+  await button(page, 'Close').click();
+  await expect(page.getByText('What you typed has not been saved.')).toBeVisible();
+  await button(page, 'Cancel').click();
   await button(page, 'Save').click();
   await expect(button(page, '등대지기, Change nickname')).toBeVisible();
 

@@ -20,17 +20,16 @@ async function openPanel() {
   const [me, online] = [{ id: 'sora', nickname: '소라' }, createStore(() => true)];
   const queries = new QueryClient({ defaultOptions: { queries: { staleTime: Infinity, gcTime: Infinity } } });
   queries.setQueryData(keyOf(chatApi.blocks), []);
-  await render(
+  const wrapper = ({ children }) => (
     <SafeAreaInsetsContext value={{ top: 0, bottom: 0 }}>
       <QueryClientProvider client={queries}>
         <MeContext value={me}>
-          <ChatContext value={rooms.chatFor(me, online)}>
-            <ChatPanel room="sports" />
-          </ChatContext>
+          <ChatContext value={rooms.chatFor(me, online)}>{children}</ChatContext>
         </MeContext>
       </QueryClientProvider>
-    </SafeAreaInsetsContext>,
+    </SafeAreaInsetsContext>
   );
+  await render(<ChatPanel room="sports" />, { wrapper });
 
   const sayAs = (id, text) =>
     act(() => {
@@ -64,6 +63,17 @@ test('text outlasts a refusal and a lost connection', async () => {
   expect(screen.getByText('Reconnecting to chat…')).toBeVisible();
   expect(field).toBeDisabled();
   expect(field).toHaveDisplayValue('From my phone');
+});
+
+test('text outlasts hiding the chat, and stays in its own room', async () => {
+  await openPanel();
+  await fill('Message', 'Half a thought');
+
+  await screen.rerender(<ChatPanel key="news" room="news" />);
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
+
+  await screen.rerender(<ChatPanel room="sports" />);
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('Half a thought');
 });
 
 test('a flag reports the message that was under the finger when it came down', async () => {

@@ -5,6 +5,7 @@ import { TabStrip } from '@/ui/choices';
 import { Header, Screen } from '@/ui/screen';
 import { MutedViewers } from './muted-viewers';
 import { ReportQueue } from './report-queue';
+import { WordForm } from './word-form';
 import { WordList } from './word-list';
 
 const TABS = ['reports', 'mutes', 'words'] as const;
@@ -23,6 +24,7 @@ export function ModerationScreen(): ReactNode {
         onChange={setTab}
       />
       <View style={styles.list}>
+        <WordForm shown={tab === 'words'} />
         <List />
       </View>
     </Screen>

@@ -14,14 +14,12 @@ import { ConfirmSheet } from '@/ui/sheets/confirm';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { colors, space } from '@/ui/tokens';
-import { WordForm } from './word-form';
 
 export function WordList(): ReactNode {
   const { t } = useTranslation();
   const [removing, setRemoving] = useState<BlockedWord>();
   return (
     <>
-      <WordForm />
       <PagedList
         query={usePages(moderationApi.words, { query: {} })}
         skeleton={<RowsSkeleton padded />}

@@ -3,18 +3,17 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useMe } from '@/data/auth';
+import { FormSheet } from '@/ui/forms/unsaved-guard';
 import { Icon } from '@/ui/icon';
-import { Sheet } from '@/ui/sheets/sheet';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
-import { NicknameForm } from './nickname-form';
+import { NicknameForm, useNicknameForm } from './nickname-form';
 
 export function NicknameButton(): ReactNode {
   const { t } = useTranslation();
   const { nickname } = useMe();
   const [open, setOpen] = useState(false);
-  const close = (): void => setOpen(false);
   return (
     <>
       <Touchable
@@ -27,12 +26,18 @@ export function NicknameButton(): ReactNode {
         </Text>
         <Icon icon={Pencil} size={16} color="muted" />
       </Touchable>
-      {open && (
-        <Sheet title={t('account.changeNickname')} onClose={close}>
-          <NicknameForm onSaved={close} />
-        </Sheet>
-      )}
+      {open && <NicknameSheet onClose={() => setOpen(false)} />}
     </>
+  );
+}
+
+function NicknameSheet({ onClose }: { onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const form = useNicknameForm();
+  return (
+    <FormSheet title={t('account.changeNickname')} unsaved={form.formState.isDirty} onClose={onClose}>
+      <NicknameForm form={form} onSaved={onClose} />
+    </FormSheet>
   );
 }
 

@@ -1,6 +1,7 @@
 import { accountApi } from '@movietv/domain/account/api';
 import { NICKNAME_LENGTH } from '@movietv/domain/auth/rules';
 import type { ReactNode } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '@/data/actions';
 import { useMe } from '@/data/auth';
@@ -9,11 +10,14 @@ import { Button } from '@/ui/button';
 import { FormField, useSchemaForm } from '@/ui/forms/form';
 import { Failure } from '@/ui/notice';
 
-export function NicknameForm({ onSaved }: { onSaved?: () => void }): ReactNode {
+type Form = UseFormReturn<{ nickname: string }>;
+
+export const useNicknameForm = (): Form =>
+  useSchemaForm(accountApi.setNickname.body, { nickname: useMe().nickname ?? '' });
+
+export function NicknameForm({ form, onSaved }: { form: Form; onSaved?: () => void }): ReactNode {
   const { t } = useTranslation();
-  const { control, handleSubmit } = useSchemaForm(accountApi.setNickname.body, {
-    nickname: useMe().nickname ?? '',
-  });
+  const { control, handleSubmit } = form;
   const setNickname = useAction(accountApi.setNickname, updateSessionUser);
   const save = (): void =>
     void handleSubmit((body) => setNickname.mutate({ body }, { onSuccess: onSaved }))();

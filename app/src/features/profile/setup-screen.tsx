@@ -4,11 +4,12 @@ import { signOut } from '@/data/sign-out';
 import { Button } from '@/ui/button';
 import { Header, Screen, ScrollBody } from '@/ui/screen';
 import { Text } from '@/ui/text';
-import { NicknameForm } from './nickname-form';
+import { NicknameForm, useNicknameForm } from './nickname-form';
 import { PhotoPicker } from './photo-picker';
 
 export function SetupScreen(): ReactNode {
   const { t } = useTranslation();
+  const form = useNicknameForm();
   return (
     <Screen>
       <Header back={false} title={t('account.setupTitle')} />
@@ -17,7 +18,7 @@ export function SetupScreen(): ReactNode {
         <Text color="muted" centered>
           {t('account.setupHint')}
         </Text>
-        <NicknameForm />
+        <NicknameForm form={form} />
         <Button look="quiet" label={t('account.signOut')} onPress={() => void signOut()} />
       </ScrollBody>
     </Screen>

@@ -36,7 +36,7 @@ export function ChatPanel({ room: name, onViewers }: Props): ReactNode {
     <View role="region" aria-label={t('chat.title')} style={styles.panel}>
       <RoomMessages room={room} blocks={isLoading ? undefined : blocks} onFlag={setFlagged} />
       <ConnectionBanner room={room} />
-      <Composer key={name} room={room}>
+      <Composer key={name} room={room} roomName={name}>
         {blocks.length > 0 && (
           <IconButton
             icon={UserX}

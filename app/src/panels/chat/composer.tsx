@@ -24,11 +24,17 @@ const HANGUL = /[ㄱ-ㅣ가-힣]/;
 const entersHangul = ({ key, isComposing }: { key: string; isComposing?: boolean }, text: string): boolean =>
   key === 'Enter' && !!isComposing && HANGUL.test(text);
 
-/** `children` stand before the field. */
-export function Composer({ room, children }: { room: ChatRoom; children: ReactNode }): ReactNode {
+interface Props {
+  room: ChatRoom;
+  roomName: string;
+  /** Before the field. */
+  children: ReactNode;
+}
+
+export function Composer({ room, roomName, children }: Props): ReactNode {
   const { t } = useTranslation();
   const connected = useStore(room.state, (state) => state.status === 'connected');
-  const { text, refusal, sending, waitSec, sendable, edit, send } = useDraft(room);
+  const { text, refusal, sending, waitSec, sendable, edit, send } = useDraft(room, roomName);
   const count = countCharacters(text);
 
   return (

@@ -1,7 +1,8 @@
 import { cleanText } from '@movietv/domain/characters';
 import { MESSAGE_WAIT_SEC } from '@movietv/domain/chat/rules';
 import { isApiError } from '@movietv/domain/errors';
-import { useState } from 'react';
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useState, type Dispatch, type SetStateAction } from 'react';
 import type { ChatRoom } from '@/data/chat/chat';
 import { inSeconds, useCountdown } from '@/ui/use-countdown';
 
@@ -17,8 +18,8 @@ interface Draft {
 }
 
 /** The text leaves the field only once the server has saved it. */
-export function useDraft(room: ChatRoom): Draft {
-  const [text, setText] = useState('');
+export function useDraft(room: ChatRoom, roomName: string): Draft {
+  const [text, setText] = useKeptText(roomName);
   const [refusal, setRefusal] = useState<unknown>();
   const [sending, setSending] = useState(false);
   const [nextTurn, setNextTurn] = useState(0);
@@ -46,4 +47,12 @@ export function useDraft(room: ChatRoom): Draft {
   }
 
   return { text, refusal, sending, waitSec, sendable, edit, send: () => void (sendable && send()) };
+}
+
+/** Outlasts the panel, which goes when chat is hidden or a clip is made, and goes itself with the account. */
+function useKeptText(roomName: string): [string, Dispatch<SetStateAction<string>>] {
+  const cache = useQueryClient();
+  const [text, setText] = useState(() => cache.getQueryData<string>(['chat draft', roomName]) ?? '');
+  useEffect(() => void cache.setQueryData(['chat draft', roomName], text), [cache, roomName, text]);
+  return [text, setText];
 }
