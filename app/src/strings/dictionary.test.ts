@@ -26,7 +26,7 @@ test('every phrase is used', () => {
   const sourceOf = (folder) =>
     readdirSync(folder, { recursive: true })
       .filter((path) => /(?<!\.test)\.tsx?$/.test(path))
-      .map((path) => readFileSync(join(folder, path), 'utf8'))
+      .map((path) => readFileSync(join(folder, path), 'utf8').replaceAll('"', "'"))
       .join('\n');
   const source =
     sourceOf(join(import.meta.dirname, '..')) + sourceOf(join(import.meta.dirname, '../../../domain/src'));
