@@ -29,6 +29,7 @@ create table videos (
   created_at timestamptz not null
 );
 create unique index on videos ((source ->> 'uploadId'));
+create index on videos (retired_at) where retired_at is not null;
 
 -- The one request that may touch an upload. It beats while it lives, and stops when another wants its turn.
 create table upload_locks (
@@ -37,4 +38,3 @@ create table upload_locks (
   beat_at timestamptz not null,
   wanted boolean not null
 );
-create index on videos (retired_at) where retired_at is not null;

@@ -2,6 +2,7 @@ import { readdir, readFile } from 'node:fs/promises';
 import { episodesApi } from '@movietv/domain/catalog/episodes-api';
 import { titlesApi } from '@movietv/domain/catalog/titles-api';
 import { DAY_SEC } from '@movietv/domain/time';
+import { sql } from 'kysely';
 import { expect } from 'vitest';
 import { outcomeOf, ownServer, test } from '../../../../test/support/api-test';
 import { madeByFfmpeg, publishFilm, sampleVideo, uploadFile } from '../../../../test/support/films';
@@ -81,4 +82,12 @@ test('replaced, unsaved and deleted things leave no files', { timeout: 120_000 }
     });
     return entries.filter((entry) => entry.isFile());
   }).toEqual([]);
+});
+
+test('deleting a long series queues one removal of videos, not one for each', async ({ server }) => {
+  const { call } = await server.signIn({ role: 'editor' });
+  await call(titlesApi.remove, { params: await insertTitle(server, { kind: 'series', episodes: 20 }) });
+
+  const queued = sql`select from graphile_worker.jobs where task_identifier = ${removeRetiredVideos.name}`;
+  expect((await queued.execute(server.db)).rows).toHaveLength(1);
 });

@@ -22,7 +22,8 @@ export function retireVideo({ db, clock }: Pick<Core, 'db' | 'clock'>, key: stri
     const retiredAt = clock.now();
     await transaction.updateTable('videos').set({ retiredAt, source: null }).where('key', '=', key).execute();
     if (source && 'uploadId' in source) await enqueue(transaction, removeUnusedUpload, source);
-    await enqueue(transaction, removeRetiredVideos, {}, { runAt: addSeconds(retiredAt, GRACE_SEC + 1) });
+    const runAt = addSeconds(retiredAt, GRACE_SEC + 1);
+    await enqueue(transaction, removeRetiredVideos, {}, { runAt, key: 'just-retired' });
   });
 }
 
