@@ -5,6 +5,7 @@ import { expect } from 'vitest';
 import { outcomeOf, test as base } from '../../../../test/support/api-test';
 import { insertNewRelease } from '../../../../test/support/billing';
 import { sampleVideo, uploadFile } from '../../../../test/support/films';
+import { outcomeBetween } from '../../../../test/support/locks';
 import { playEpisode, renew, statusOf } from '../../../../test/support/playbacks';
 import { insertPass, insertPurchase, insertTitle } from '../../../../test/support/rows';
 import { encodeNow } from '../media/videos';
@@ -90,6 +91,17 @@ test('a play counts once, when its own viewer reports it', async ({ server, edit
   expect(await listAds(editor)).toMatchObject([{ plays: 0 }]);
   expect(await Promise.all([viewer, viewer, viewer].map(report))).toEqual(['ok', 'ok', 'ok']);
   expect(await listAds(editor)).toMatchObject([{ plays: 1 }]);
+});
+
+test('a play that is reported as its ad is deleted does not deadlock', async ({ server, editor }) => {
+  await insertAd(server);
+  const { id } = await playTrailer(editor, await filmWithTrailer(server));
+  const outcome = await outcomeBetween(server, {
+    first: (db) => db.selectFrom('ads').select('id').forUpdate(),
+    request: () => editor.call(playbackApi.countAdPlay, { params: { id } }),
+    last: (db) => db.deleteFrom('ads'),
+  });
+  expect(outcome).toBe('not_found');
 });
 
 test('an ad is renamed and found by name, and deleting it ends no playback', async ({ server, editor }) => {

@@ -1,5 +1,4 @@
 import { notFound } from '@movietv/domain/errors';
-import type { NotNull } from 'kysely';
 import type { Core } from '../../infra/core';
 import type { Database } from '../../infra/database';
 import type { Viewer } from '../../infra/http/viewer';
@@ -13,22 +12,23 @@ export async function adFor({ db, clock }: Core, viewer: Viewer): Promise<Chosen
 /** A playback's ad counts once, however often it is reported. */
 export function countAdPlay(db: Database, viewer: Viewer, playbackId: string): Promise<void> {
   return db.transaction().execute(async (transaction) => {
-    const { adId, adCounted } = await transaction
+    const shown = transaction
       .selectFrom('playbacks')
       .where('id', '=', playbackId)
       .where('sessionId', '=', viewer.sessionId)
-      .where('adId', 'is not', null)
-      .select(['adId', 'adCounted'])
-      .$narrowType<{ adId: NotNull }>()
-      .forUpdate()
+      .select('adId');
+    // The ad is locked first, as it is when it is deleted, or the two would deadlock.
+    const ad = await transaction
+      .selectFrom('ads')
+      .where('id', 'in', shown)
+      .select('id')
+      .forNoKeyUpdate()
       .executeTakeFirstOrThrow(notFound);
-    if (adCounted) return;
-    await transaction
+    const { numUpdatedRows } = await transaction
       .updateTable('playbacks')
       .set({ adCounted: true })
-      .where('id', '=', playbackId)
-      .where('adId', '=', adId)
-      .execute();
-    await addPlay(transaction, adId);
+      .where((eb) => eb.and({ id: playbackId, adId: ad.id, adCounted: false }))
+      .executeTakeFirstOrThrow();
+    if (numUpdatedRows > 0) await addPlay(transaction, ad.id);
   });
 }

@@ -9,8 +9,11 @@ import {
   insertNewRelease,
   ordersOf,
   statusOf,
+  waitingOrder,
 } from '../../../../../test/support/billing';
+import { outcomeBetween } from '../../../../../test/support/locks';
 import { insertTitle } from '../../../../../test/support/rows';
+import { openOrder } from './open-order';
 
 const entitlementsOf = ({ db }, viewer) =>
   db.selectFrom('entitlements').where('userId', '=', viewer.id).select(['type', 'status']).execute();
@@ -170,4 +173,21 @@ test('a new subscriber pays for the plan as the editor last set it', async () =>
   await checkout(viewer, undefined, { shownPrice: 12_900 });
   expect(await ordersOf(viewer)).toMatchObject([{ name: '프리미엄', amount: 12_900 }]);
   expect(await editor.call(billingApi.plan)).toEqual({ name: '프리미엄', price: 12_900, holders: 1 });
+});
+
+test('a second try at a film that is being deleted does not deadlock', async ({ server }) => {
+  const [viewer, film] = [await server.signIn(), await insertNewRelease(server)];
+  await waitingOrder(server, viewer, film);
+  const outcome = await outcomeBetween(server, {
+    first: (db) =>
+      db
+        .selectFrom('titles')
+        .innerJoin('entitlements', 'titleId', 'titles.id')
+        .where('titleId', '=', film.id)
+        .select('titleId')
+        .forUpdate(),
+    request: () => openOrder(server.services, viewer, { titleId: film.id, returnUrl: server.origin }),
+    last: (db) => db.deleteFrom('titles').where('id', '=', film.id),
+  });
+  expect(outcome).toBe('not_found');
 });

@@ -3,8 +3,9 @@ import type { Core } from '../../../infra/core';
 import type { Database } from '../../../infra/database';
 import type { Viewer } from '../../../infra/http/viewer';
 import { hasPass } from '../access';
-import { findEntitlement, updateEntitlement, withViewerLocked } from '../entitlements';
+import { findEntitlement, updateEntitlement } from '../entitlements';
 import { loadFilmOffer } from '../film-offer';
+import { holdFilm, withViewerLocked } from '../locks';
 import { dropBillingKey } from '../pass/billing-keys';
 import { loadPlan } from '../pass/plan';
 import { createOrder, updateOrder, type OrderRow } from './orders';
@@ -27,6 +28,7 @@ export function openOrder(
 ): Promise<OrderRow> {
   const userId = viewer.id;
   return withViewerLocked(db, userId, async (transaction) => {
+    if (titleId) await holdFilm(transaction, titleId);
     const now = clock.now();
     const item = await (titleId
       ? filmItem(transaction, viewer, titleId)

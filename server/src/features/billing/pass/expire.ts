@@ -1,6 +1,7 @@
 import type { Database } from '../../../infra/database';
 import type { Job } from '../../../infra/jobs';
-import { updateEntitlement, withViewerLocked, type Entitlement } from '../entitlements';
+import { updateEntitlement, type Entitlement } from '../entitlements';
+import { withViewerLocked } from '../locks';
 import { dropBillingKey } from './billing-keys';
 
 /** Only tidies up: access has already ended by the clock. */

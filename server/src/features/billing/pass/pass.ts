@@ -4,7 +4,8 @@ import { renewalPrice } from '@movietv/domain/billing/price';
 import type { Result } from '@movietv/domain/endpoint';
 import { ApiError } from '@movietv/domain/errors';
 import type { Database } from '../../../infra/database';
-import { findEntitlement, lockViewer, updateEntitlement, withViewerLocked } from '../entitlements';
+import { findEntitlement, updateEntitlement } from '../entitlements';
+import { lockViewer, withViewerLocked } from '../locks';
 import { latestPendingCheckout } from '../orders/orders';
 import { loadPlan } from './plan';
 

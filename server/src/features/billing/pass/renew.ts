@@ -5,7 +5,7 @@ import { subMinutes } from 'date-fns/subMinutes';
 import type { Database } from '../../../infra/database';
 import type { Job } from '../../../infra/jobs';
 import type { Services } from '../../../services';
-import { withViewerLocked } from '../entitlements';
+import { withViewerLocked } from '../locks';
 import { chargeFor } from '../orders/charge';
 import { createOrder, updateOrder, type OrderRow } from '../orders/orders';
 import { recordPayment } from '../settlement/settle';

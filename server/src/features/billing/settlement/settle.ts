@@ -1,6 +1,6 @@
 import type { Database } from '../../../infra/database';
 import type { Services } from '../../../services';
-import { withViewerLocked } from '../entitlements';
+import { holdFilm, withViewerLocked } from '../locks';
 import { chargeFor } from '../orders/charge';
 import { updateOrder, type OrderRow } from '../orders/orders';
 import { receiveBillingKey } from '../pass/billing-keys';
@@ -37,10 +37,8 @@ export async function recordPayment(
   }
 }
 
-/** Its title is held too, so that an editor who deletes it either sees the buyer or comes first. */
 async function lockOrder(transaction: Database, { id, titleId }: OrderRow): Promise<OrderRow> {
-  if (titleId)
-    await transaction.selectFrom('titles').where('id', '=', titleId).select('id').forShare().execute();
+  if (titleId) await holdFilm(transaction, titleId);
   return transaction
     .selectFrom('orders')
     .where('id', '=', id)
