@@ -49,7 +49,7 @@ export async function recordFrames(page) {
 }
 
 /** The controls fade while a video plays, and a move of the mouse brings them back. */
-export async function showControls(page) {
+async function showControls(page) {
   const { x, y, width, height } = await videoOf(page).boundingBox();
   await page.mouse.move(x + width / 2, y + height / 3);
   await page.mouse.move(x + width / 2 + 1, y + height / 3);
