@@ -29,6 +29,12 @@ describe.concurrent('a file that is not a whole video', () => {
     ['half.mkv', 'video_truncated', () => firstHalfOf('mkv')],
     ['half.avi', 'video_truncated', () => firstHalfOf('avi')],
     ['half.flv', 'video_truncated', () => firstHalfOf('flv')],
+    ['half.wmv', 'video_truncated', () => firstHalfOf('wmv')],
+    [
+      'fragments.mp4',
+      'video_truncated',
+      () => firstHalfOf('mp4', '-g 25 -movflags frag_keyframe+empty_moov'),
+    ],
     ['script.mp4', 'video_is_playlist', () => 'ffconcat version 1.0\nfile other.mp4\n'],
     [
       'list.mp4',

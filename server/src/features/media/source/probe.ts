@@ -18,6 +18,7 @@ const stream = z.object({
   index: z.number(),
   codec_type: z.string().default(''),
   codec_name: z.string().default(''),
+  codec_tag_string: z.string().default(''),
   profile: z.string().default(''),
   level: z.number().default(0),
   width: z.number().default(0),
@@ -34,6 +35,7 @@ const stream = z.object({
   time_base: ratio,
   nb_frames: figure,
   duration: figure,
+  closed_captions: z.number().default(0),
   channels: z.number().default(0),
   channel_layout: z.string().default(''),
   disposition: z.record(z.string(), z.number()).default({}),
@@ -43,7 +45,7 @@ const stream = z.object({
 export type Stream = z.output<typeof stream>;
 
 const headers = z.object({
-  format: z.object({ format_name: z.string(), start_time: figure, duration: figure }),
+  format: z.object({ format_name: z.string(), start_time: figure, duration: figure, size: figure }),
   streams: z.array(stream),
 });
 export type Headers = z.output<typeof headers>;
