@@ -152,3 +152,14 @@ test('a file with no cues says whether it is a subtitle file at all', () => {
   expect(() => read('A shopping list')).toThrow(refusal('subtitle_unreadable'));
   expect(() => read('')).toThrow(refusal('subtitle_unreadable'));
 });
+
+test.each(['네', '배가 곧 떠납니다.', 'It’s… ♪ fine'])(
+  '%s alone in CP949 is refused, not garbled',
+  (text) => {
+    for (const write of [WRITERS.srt, WRITERS.smi]) {
+      const source = write([{ startMs: 1000, endMs: 2000, text }]);
+      expect(() => read(iconv.encode(source, 'cp949'))).toThrow(refusal('subtitle_encoding_unclear'));
+      expect(texts(source)).toEqual([text]);
+    }
+  },
+);

@@ -1,5 +1,5 @@
 import { ApiError } from '@movietv/domain/errors';
-import chardet from 'chardet';
+import chardet, { type AnalyseResult } from 'chardet';
 import iconv from 'iconv-lite';
 import { isAss, readAss } from './ass';
 import { BadTimeError, type Cue, type CueTrack } from './cue';
@@ -9,7 +9,9 @@ import { isSrtOrVtt, readSrtOrVtt } from './srt-and-vtt';
 
 /** Reads SRT, WebVTT, ASS or SMI. The content decides the format, since files are often misnamed. */
 export function readSubtitles(bytes: Buffer, fileName: string): CueTrack[] {
-  const encoding = chardet.detect(bytes) ?? '';
+  const guesses = chardet.analyse(bytes);
+  if (mayGarbleKorean(guesses)) throw new ApiError('subtitle_encoding_unclear', { fileName });
+  const encoding = guesses[0]?.name ?? '';
   if (!iconv.encodingExists(encoding)) throw new ApiError('subtitle_unreadable', { fileName });
 
   const tracks = readTracks(iconv.decode(bytes, encoding).replace(/\r{1,2}\n|\r/g, '\n'), fileName)
@@ -22,6 +24,12 @@ export function readSubtitles(bytes: Buffer, fileName: string): CueTrack[] {
     language: named ?? language ?? languageOfCues(cues),
     cues: cues.sort((a, b) => a.startMs - b.startMs),
   }));
+}
+
+/** A few words of CP949 are too few for statistics, and pass for Latin, Greek or Japanese as well. */
+function mayGarbleKorean([best, ...others]: AnalyseResult): boolean {
+  const isSure = best?.confidence === 100 || best?.name.startsWith('UTF');
+  return !isSure && others.some(({ name }) => name === 'EUC-KR');
 }
 
 function readTracks(source: string, fileName: string): CueTrack[] {
