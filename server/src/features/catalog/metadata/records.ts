@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import type { MetadataMatch } from '@movietv/domain/catalog/metadata-api';
 import { rating, year } from '@movietv/domain/catalog/title-fields';
+import { cleanText } from '@movietv/domain/characters';
 import { spell } from '@movietv/domain/search/spelling';
 import { z } from 'zod';
 
@@ -33,19 +34,30 @@ const comparable = (text: string): string => spell(text).jamo;
 
 /** Entries that describe no title, such as a `Response` of "False", are left out. */
 export async function readRecords(file: string): Promise<MetadataRecord[]> {
-  const entries = z.array(z.unknown()).parse(JSON.parse(new TextDecoder().decode(await readFile(file))));
-  return entries.flatMap((each) => entry.safeParse(each).data ?? []).map(toRecord);
+  return (await readEntries(file)).flatMap((each) => entry.safeParse(each).data ?? []).map(toRecord);
+}
+
+async function readEntries(file: string): Promise<unknown[]> {
+  try {
+    const text = new TextDecoder('utf-8', { fatal: true }).decode(await readFile(file));
+    return z.array(z.unknown()).parse(JSON.parse(text));
+  } catch (cause) {
+    const reason = cause instanceof z.ZodError ? z.prettifyError(cause) : String(cause);
+    throw new Error(`The metadata file ${file} must be a JSON array of records, in UTF-8. ${reason}`, {
+      cause,
+    });
+  }
 }
 
 function toRecord({ Title, imdbID, Year, Plot, Poster, imdbRating }: z.output<typeof entry>): MetadataRecord {
   return {
     externalId: imdbID,
-    name: Title,
+    name: cleanText(Title),
     comparableName: comparable(Title),
     // A series gives its run, as in "2019–2023".
     year: year.safeParse(parseInt(Year ?? '')).data ?? null,
     synopsis: Plot,
-    rating: rating.safeParse(parseFloat(imdbRating ?? '')).data ?? null,
+    rating: rating.safeParse(parseFloat(imdbRating?.replace(',', '.') ?? '')).data ?? null,
     poster: Poster,
     hasPoster: Poster !== null,
   };
