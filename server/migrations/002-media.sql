@@ -24,6 +24,9 @@ create table videos (
   thumbnails jsonb,
   still_key text,
 
+  -- Names of the file's subtitle tracks that are not text.
+  left_out_subtitles text[] not null default '{}',
+
   -- Nothing points to it any more, and it waits for its last viewers.
   retired_at timestamptz,
   created_at timestamptz not null

@@ -85,6 +85,7 @@ export const catalog = {
   episodes: { en: 'Episodes', ko: '회차' },
   video: { en: 'Video', ko: '영상' },
   searchEpisodes: { en: 'Search episodes', ko: '회차 검색' },
+  noEpisodeFound: { en: 'No episode has that name or number.', ko: '그런 이름이나 번호의 회차가 없어요.' },
   showEarlier: { en: 'Show earlier episodes', ko: '이전 회차 더 보기' },
   chooseEpisodeFiles: { en: 'Choose videos and subtitles', ko: '영상과 자막 선택' },
   dropEpisodeFiles: { en: 'Drop videos and subtitles here', ko: '영상과 자막을 여기에 끌어다 놓으세요' },
@@ -121,6 +122,10 @@ export const catalog = {
 
   subtitles: { en: 'Subtitles', ko: '자막' },
   subtitlesIn: { en: '{{names}} subtitles', ko: '{{names}} 자막' },
+  subtitlesLeftOut: {
+    en: 'Subtitles that could not be kept: {{names}}. Use SRT, WebVTT, ASS or SMI.',
+    ko: '가져오지 못한 자막: {{names}}. SRT, WebVTT, ASS, SMI 자막을 사용해 주세요.',
+  },
   chooseSubtitles: { en: 'Choose subtitle files', ko: '자막 파일 선택' },
   dropSubtitles: {
     en: 'Drop SRT, WebVTT, ASS or SMI files here',

@@ -43,6 +43,9 @@ export const video = z.object({
   rungs: z.array(rung).describe('Those that play so far, lightest first'),
   audioTracks: z.array(track),
   subtitleTracks: z.array(subtitleTrack),
+  leftOutSubtitles: z
+    .array(z.string())
+    .describe('Tracks of the file that are not text, as in "English (PGS)"'),
   stillUrl: z.string().nullable(),
   thumbnails: thumbnailSheets.nullable(),
 });

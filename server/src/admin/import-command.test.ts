@@ -24,7 +24,7 @@ test.concurrent(
     const { stdout, stderr, exitCode } = await runImport(server, folder);
     expect({ exitCode, stderr }).toEqual({
       exitCode: 0,
-      stderr: expect.stringMatching(/notes\.txt.*10화\.mp4: 100%/s),
+      stderr: expect.stringMatching(/notes\.txt.*2화\.en\.srt: English, 1 cue\n {2}Hello.*10화\.mp4: 100%/s),
     });
     const { titleId, episodeId, master } = JSON.parse(stdout);
     const title = await server.db

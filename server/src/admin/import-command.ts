@@ -9,6 +9,7 @@ import type { Core } from '../infra/core';
 import { findTitle, type FoundEpisode, type FoundTitle } from './import-files';
 import { withProgress } from './import-progress';
 import { refusalOf } from './import-refusals';
+import { reviewOf } from './import-review';
 import { withCore } from './with-core';
 
 interface Imported {
@@ -23,8 +24,7 @@ export const importCommand = new Command('import')
   .option('--json', 'print {titleId, episodeId, master}, and for a folder all its episodes too')
   .action(async (path: string, { json }: { json?: boolean }) => {
     const title = await findTitle(path);
-    for (const name of title.leftovers)
-      console.error(`Left out ${name}: it is neither a video nor the subtitles of one.`);
+    for (const line of reviewOf(title)) console.error(line);
     await withCore(async (core) => {
       const { titleId, episodes } = await importTitle(core, title);
       if (episodes.length < title.episodes.length) process.exitCode = 1;
@@ -73,7 +73,12 @@ async function importEpisode(
     inline: true,
   });
   await addSubtitleTracks(core, videoKey, subtitles);
-  const { status, failure } = await withProgress(core.db, videoKey, fileName, encodeNow(core, videoKey));
+  const { status, failure, leftOutSubtitles } = await withProgress(
+    core.db,
+    videoKey,
+    fileName,
+    encodeNow(core, videoKey),
+  );
   if (status !== 'ready') {
     console.error(
       failure ? refusalOf(fileName, failure) : `${fileName} was withdrawn while it was encoding.`,
@@ -84,5 +89,7 @@ async function importEpisode(
   }
   await swapEpisodeVideo.run(core, { episodeId }, new AbortController().signal);
   console.error(`${fileName}: 100%`);
+  for (const track of leftOutSubtitles)
+    console.error(`Left out a subtitle track of ${fileName} that cannot be converted: ${track}.`);
   return { episodeId, master: videoFile(videoKey, MASTER_FILE) };
 }

@@ -5,14 +5,18 @@ import { isSubtitleFile, sortIntoEpisodes } from '@movietv/domain/catalog/episod
 import { nameFromFile } from '@movietv/domain/catalog/episode-name';
 import type { TitleKind } from '@movietv/domain/catalog/kinds';
 import { ApiError } from '@movietv/domain/errors';
-import type { NewSubtitleTrack } from '../features/media/subtitle-tracks';
+import type { CueTrack } from '../features/media/subtitles/cue';
 import { readSubtitles } from '../features/media/subtitles/read-subtitles';
 import { refusalOf } from './import-refusals';
+
+export interface FoundTrack extends CueTrack {
+  fileName: string;
+}
 
 export interface FoundEpisode {
   name: string;
   path: string;
-  subtitles: NewSubtitleTrack[];
+  subtitles: FoundTrack[];
 }
 
 export interface FoundTitle {
@@ -59,11 +63,12 @@ async function filesIn(folder: string): Promise<LocalFile[]> {
   return (await readdir(folder)).map((name) => ({ name, path: join(folder, name) }));
 }
 
-async function readTracks(subtitles: LocalFile[]): Promise<NewSubtitleTrack[]> {
-  const tracks: NewSubtitleTrack[] = [];
+async function readTracks(subtitles: LocalFile[]): Promise<FoundTrack[]> {
+  const tracks: FoundTrack[] = [];
   for (const file of subtitles) {
     try {
-      tracks.push(...readSubtitles(await readFile(file.path), file.name));
+      const read = readSubtitles(await readFile(file.path), file.name);
+      tracks.push(...read.map((track) => ({ ...track, fileName: file.name })));
     } catch (cause) {
       throw cause instanceof ApiError ? new Error(refusalOf(file.name, cause), { cause }) : cause;
     }

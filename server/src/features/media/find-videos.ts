@@ -17,6 +17,7 @@ export function toVideo(row: VideoRow): Video {
     rungs: row.rungs,
     audioTracks: row.audioTracks,
     subtitleTracks: row.subtitleTracks,
+    leftOutSubtitles: row.leftOutSubtitles,
     stillUrl: imageUrl(row.stillKey),
     thumbnails: row.thumbnails,
   };

@@ -38,6 +38,7 @@ declare module '../../infra/database' {
       subtitleTracks: Json<SubtitleTrack[]>;
       thumbnails: Json<ThumbnailSheets | null>;
       stillKey: string | null;
+      leftOutSubtitles: Generated<string[]>;
       retiredAt: Date | null;
       createdAt: Date;
     };

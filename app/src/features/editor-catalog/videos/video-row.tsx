@@ -41,6 +41,7 @@ export function VideoRow({ title, slot, fact, replaceable, onPress, onFile, chil
   const retry = useAction(videosApi.retry);
   const newest = slot.pendingVideo ?? slot.video;
   const failure = newest?.failure;
+  const leftOut = newest?.leftOutSubtitles.join(', ');
   const choose = (): void => void pickFiles().then(([file]) => file && onFile(file));
 
   function describe(): string {
@@ -93,6 +94,11 @@ export function VideoRow({ title, slot, fact, replaceable, onPress, onFile, chil
         <Text variant="caption" color="muted">
           {describe()}
         </Text>
+        {!upload && !!leftOut && (
+          <Text variant="caption" color="accent">
+            {t('catalog.subtitlesLeftOut', { names: leftOut })}
+          </Text>
+        )}
         {!wide && status}
       </MediaRow>
       <Column gap="sm" style={styles.under}>

@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { ffmpeg, flags } from '../ffmpeg';
+import { labelTrack } from '../hls/track-label';
 import { inputArgs } from '../source/input';
 import type { Source } from '../source/inspect';
 import { addSubtitleTracks, type NewSubtitleTrack } from '../subtitle-tracks';
@@ -20,6 +21,15 @@ const EXTRACTIONS = new Map([
   ['text', { codec: 'srt', ...SRT }],
 ]);
 
+/** What editors call the usual codecs that cannot become WebVTT. */
+const FORMAT_NAMES = new Map([
+  ['dvb_teletext', 'teletext'],
+  ['dvb_subtitle', 'DVB'],
+  ['dvd_subtitle', 'VobSub'],
+  ['hdmv_pgs_subtitle', 'PGS'],
+  ['eia_608', 'CEA-608'],
+]);
+
 export async function publishEmbeddedSubtitles({
   core,
   attempt,
@@ -28,8 +38,20 @@ export async function publishEmbeddedSubtitles({
 }: Packaging): Promise<void> {
   if (attempt.video.subtitleTracks.some(({ embedded }) => embedded)) return;
   const tracks = await extract(source, workspace);
-  if (tracks.length > 0)
-    await attempt.save({}, (db, { key }) => addSubtitleTracks({ ...core, db }, key, tracks));
+  await attempt.save({ leftOutSubtitles: leftOutOf(source) }, async (db, { key }) => {
+    if (tracks.length > 0) await addSubtitleTracks({ ...core, db }, key, tracks);
+  });
+}
+
+function leftOutOf({ subtitles, picture }: Source): string[] {
+  const names = subtitles
+    .filter(({ codec_name }) => !EXTRACTIONS.has(codec_name))
+    .map(({ codec_name, codec_tag_string, tags }) => {
+      const format = FORMAT_NAMES.get(codec_name) ?? (codec_name || codec_tag_string);
+      const { name } = labelTrack({ name: tags.title, language: tags.language }, '', []);
+      return name ? `${name} (${format})` : format;
+    });
+  return picture.closed_captions ? [...names, 'CEA-608/708'] : names;
 }
 
 async function extract(source: Source, workspace: Workspace): Promise<NewSubtitleTrack[]> {
