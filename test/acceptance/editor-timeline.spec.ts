@@ -82,3 +82,21 @@ test('on a phone a moment is added with a completed name, changed and deleted', 
   await button(page, 'Delete').click();
   await expect(page.getByText('No artist moments yet')).toBeVisible();
 });
+
+test('a half-marked moment is not lost without a question', async ({ page, server }) => {
+  const { id, episodes } = await publishFilm(server, { episodes: 2 });
+  const editor = await server.signIn({ role: 'editor' });
+  await openAs(page, editor, `/editor/titles/${id}/episodes/${episodes[0].id}`);
+  await button(page, 'Mark start').click();
+
+  for (const exit of [button(page, 'Back'), page.getByRole('link', { name: 'Ads' })]) {
+    await exit.click();
+    await button(page.getByRole('dialog'), 'Cancel').click();
+  }
+  await expect(button(page, 'Start 0:00')).toBeVisible();
+
+  await button(page, 'Next episode').click();
+  await button(page, 'Discard').click();
+  await expect(page.getByRole('heading', { name: '2 · Part 2' })).toBeVisible();
+  await expect(button(page, 'Mark start')).toBeVisible();
+});

@@ -29,6 +29,8 @@ export function EpisodeScreen(): ReactNode {
   );
   const [renaming, setRenaming] = useState(false);
   const { number, name, previousId, nextId } = query.data ?? {};
+  const open = (episodeId?: string | null): void =>
+    router.replace(`/editor/titles/${titleId}/episodes/${episodeId ?? id}`);
   return (
     <Screen>
       <Header title={joinFacts(number, name)} parent={`/editor/titles/${titleId}`}>
@@ -45,14 +47,14 @@ export function EpisodeScreen(): ReactNode {
               size={18}
               label={t('catalog.previousEpisode')}
               disabled={!previousId}
-              onPress={() => router.setParams({ episodeId: previousId })}
+              onPress={() => open(previousId)}
             />
             <IconButton
               icon={SkipForward}
               size={18}
               label={t('catalog.nextEpisode')}
               disabled={!nextId}
-              onPress={() => router.setParams({ episodeId: nextId })}
+              onPress={() => open(nextId)}
             />
           </>
         )}

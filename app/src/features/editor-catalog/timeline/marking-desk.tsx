@@ -1,12 +1,14 @@
 import type { MarkedEpisode } from '@movietv/domain/catalog/episodes-api';
 import type { Video } from '@movietv/domain/media/video';
 import { playbackApi } from '@movietv/domain/playback/api';
+import { useIsMutating } from '@tanstack/react-query';
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { call } from '@/data/call';
 import { usePlayback } from '@/panels/playback/use-playback';
 import { usePlayerState } from '@/player/use-player-state';
 import { WIDESCREEN } from '@/ui/artwork';
+import { UnsavedGuard } from '@/ui/forms/unsaved-guard';
 import { space } from '@/ui/tokens';
 import { lanesOf } from './lanes';
 import { MarkingPanel } from './marking-panel';
@@ -25,6 +27,8 @@ export function MarkingDesk({ episode, video }: { episode: MarkedEpisode; video:
   const durationSec = video.durationSec ?? 0;
   const positionSec = usePlayerState(player, (state) => Math.min(durationSec, Math.round(state.positionSec)));
   const marking = useMarking(episode.id, positionSec);
+  // Deleting the episode goes on to leave, and has asked already.
+  const idle = useIsMutating() === 0;
   const { width, height } = useWindowDimensions();
   const sideBySide = width > Math.max(height, 720);
 
@@ -54,6 +58,7 @@ export function MarkingDesk({ episode, video }: { episode: MarkedEpisode; video:
       />
       {!sideBySide && panel}
       <MarksList episode={episode} onSeek={player.seek} onEdit={marking.edit} />
+      <UnsavedGuard unsaved={idle && marking.draft.startSec !== undefined} />
     </>
   );
 }
