@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { button, expect, openAs, test } from '../support/browser-test';
 import { sampleVideo } from '../support/films';
+import { expectFramesToAdvance } from '../support/video';
 
 async function videoFile(name, seconds) {
   return {
@@ -10,7 +11,7 @@ async function videoFile(name, seconds) {
   };
 }
 
-test('an editor uploads ads, is told of one over 30 s, and switches, renames and deletes them', async ({
+test('an editor uploads ads, is told of one over 30 s, and switches, previews, renames and deletes them', async ({
   page,
   server,
 }) => {
@@ -20,7 +21,7 @@ test('an editor uploads ads, is told of one over 30 s, and switches, renames and
 
   const choosing = page.waitForEvent('filechooser');
   await button(page, 'Choose videos of up to 30 s').click();
-  await (await choosing).setFiles([await videoFile('봄 세일.mp4', 5), await videoFile('Long cut.mp4', 31)]);
+  await (await choosing).setFiles([await videoFile('봄 세일.mp4', 20), await videoFile('Long cut.mp4', 31)]);
   await expect(ad('봄 세일')).toContainText('0 plays', { timeout: 60_000 });
   await expect(ad('Long cut')).toContainText('lasts 31 seconds, and the limit is 30');
 
@@ -28,6 +29,11 @@ test('an editor uploads ads, is told of one over 30 s, and switches, renames and
   await ad('봄 세일').getByRole('switch').click();
   await expect(ad('봄 세일').getByRole('switch')).not.toBeChecked();
   await expect(ad('봄 세일')).toContainText('12,345 plays');
+
+  await ad('봄 세일').getByRole('button').click();
+  await button(page, 'Preview').click();
+  await expectFramesToAdvance(page);
+  await button(page, 'Close').last().click();
 
   await ad('봄 세일').getByRole('button').click();
   await button(page, 'Rename').click();

@@ -10,4 +10,6 @@ export const editor = {
   pass: { en: 'Pass', ko: '이용권' },
   moderation: { en: 'Moderation', ko: '채팅 관리' },
   deletions: { en: 'Deletions', ko: '삭제 요청' },
+  preview: { en: 'Preview', ko: '미리 보기' },
+  noneFoundHint: { en: 'Try a part of the name.', ko: '이름의 일부로 검색해 보세요.' },
 } as const satisfies Phrases;

@@ -3,7 +3,7 @@ import { ARTIST_NAME_LENGTH } from '../catalog/limits';
 import { characters } from '../characters';
 import { endpoint } from '../endpoint';
 import { id } from '../values';
-import { channelPlayback, clipPlayback, episodePlayback, titlePlayback } from './playback';
+import { channelPlayback, clipPlayback, episodePlayback, playback, titlePlayback } from './playback';
 
 const params = z.object({ id });
 const refusals = ['not_found', 'pass_required', 'purchase_required'] as const;
@@ -62,6 +62,15 @@ export const playbackApi = {
     role: 'editor',
     params,
     output: titlePlayback,
+    errors: ['not_found', 'preview_not_ready'],
+  }),
+  previewVideo: endpoint({
+    summary: 'Preview an ad or a trailer, whether or not viewers get it. It counts as no play.',
+    method: 'POST',
+    path: '/api/editor/videos/:key/playback',
+    role: 'editor',
+    params: z.object({ key: id }),
+    output: playback,
     errors: ['not_found', 'preview_not_ready'],
   }),
   previewChannel: endpoint({

@@ -26,7 +26,7 @@ const range = z.object({
 });
 
 /** Whatever is played is a list of ranges over sources, under one lease. */
-const playback = z.object({
+export const playback = z.object({
   id,
   leaseSec: z.int().describe('How long the addresses work without a renewal'),
   name: z.string().describe('The name of the title or channel'),

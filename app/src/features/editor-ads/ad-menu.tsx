@@ -1,14 +1,18 @@
 import { adsApi, type Ad } from '@movietv/domain/ads/api';
 import { adName } from '@movietv/domain/ads/rules';
-import type { ReactNode } from 'react';
+import Play from 'lucide-react-native/icons/play';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '@/data/actions';
+import { PreviewSheet } from '@/panels/editor/preview-sheet';
+import { ListRow } from '@/ui/list-row';
 import { ItemMenu } from '@/ui/sheets/item-menu';
 
 export function AdMenu({ ad, onClose }: { ad: Ad; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const renaming = useAction(adsApi.update, onClose);
   const deleting = useAction(adsApi.remove, onClose);
+  const [previewing, setPreviewing] = useState(false);
   return (
     <ItemMenu
       item={ad}
@@ -17,6 +21,11 @@ export function AdMenu({ ad, onClose }: { ad: Ad; onClose: () => void }): ReactN
       renaming={renaming}
       deleting={deleting}
       onClose={onClose}
-    />
+    >
+      {ad.video.status === 'ready' && (
+        <ListRow icon={Play} label={t('editor.preview')} onPress={() => setPreviewing(true)} />
+      )}
+      {previewing && <PreviewSheet title={ad.name} videoKey={ad.video.key} onClose={onClose} />}
+    </ItemMenu>
   );
 }

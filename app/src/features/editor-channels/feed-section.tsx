@@ -32,7 +32,7 @@ export function FeedSection({ channelId }: { channelId: string }): ReactNode {
         </Column>
         <Button
           icon={previewing ? X : Play}
-          label={t(previewing ? 'channels.closePreview' : 'channels.preview')}
+          label={t(previewing ? 'channels.closePreview' : 'editor.preview')}
           onPress={() => setPreviewing(!previewing)}
         />
       </Row>

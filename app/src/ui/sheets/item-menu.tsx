@@ -26,10 +26,20 @@ interface Props {
   renaming: Action<{ body: { name: string } }>;
   deleting: Action;
   onClose: () => void;
+  /** More rows, above Rename. */
+  children?: ReactNode;
 }
 
 /** The sheet in which something in a list is renamed or deleted. */
-export function ItemMenu({ item, nameSchema, deleteMessage, renaming, deleting, onClose }: Props): ReactNode {
+export function ItemMenu({
+  item,
+  nameSchema,
+  deleteMessage,
+  renaming,
+  deleting,
+  onClose,
+  children,
+}: Props): ReactNode {
   const { id, name } = item;
   const { t } = useTranslation();
   const [step, setStep] = useState<'choose' | 'rename' | 'delete'>('choose');
@@ -39,6 +49,7 @@ export function ItemMenu({ item, nameSchema, deleteMessage, renaming, deleting, 
     <FormSheet title={name} unsaved={formState.isDirty} onClose={onClose}>
       {step === 'choose' && (
         <View>
+          {children}
           <ListRow icon={Pencil} label={t('common.rename')} onPress={() => setStep('rename')} />
           <ListRow icon={Trash} color="danger" label={t('common.delete')} onPress={() => setStep('delete')} />
         </View>

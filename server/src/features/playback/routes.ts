@@ -9,6 +9,7 @@ import { playChannel } from './start/channel';
 import { playClip } from './start/clip';
 import { playEpisode, previewEpisode } from './start/episode';
 import { playTrailer } from './start/trailer';
+import { previewVideo } from './start/video';
 
 export const playback: Feature = {
   jobs: [prunePlaybacks],
@@ -34,6 +35,8 @@ export const playback: Feature = {
     serve(http, playbackApi.previewEpisode, ({ viewer, params }) =>
       previewEpisode(services, viewer, params.id),
     );
+
+    serve(http, playbackApi.previewVideo, ({ viewer, params }) => previewVideo(services, viewer, params.key));
 
     serve(http, playbackApi.previewChannel, ({ viewer, params }) =>
       playChannel(withRelay, viewer, { purpose: 'preview', channelId: params.id }),

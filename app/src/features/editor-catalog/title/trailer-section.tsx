@@ -1,23 +1,23 @@
 import { titlesApi, type EditedTitle } from '@movietv/domain/catalog/titles-api';
-import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { call } from '@/data/call';
 import { DeleteButton } from '@/panels/editor/delete-button';
+import { PreviewSheet } from '@/panels/editor/preview-sheet';
 import { DropZone } from '@/panels/uploads/drop-zone';
 import { startUpload, useUpload } from '@/panels/uploads/upload-queue';
 import type { PickedFile } from '@/platform/picked-file';
 import { Section } from '@/ui/section';
 import { VideoRow } from '../videos/video-row';
 
-export function TrailerSection({ title: { id, trailer, standing } }: { title: EditedTitle }): ReactNode {
+export function TrailerSection({ title: { id, trailer } }: { title: EditedTitle }): ReactNode {
   const { t } = useTranslation();
   const params = { id };
   const upload = useUpload(id);
   const send = (file: PickedFile): void =>
     startUpload(id, file, (uploadId) => call(titlesApi.setTrailer, { params, body: { uploadId } }));
   const newest = trailer.pendingVideo ?? trailer.video;
-  const plays = trailer.video && standing === 'visible';
+  const [previewing, setPreviewing] = useState(false);
   return (
     <Section title={t('catalog.trailer')}>
       {upload || newest ? (
@@ -25,7 +25,7 @@ export function TrailerSection({ title: { id, trailer, standing } }: { title: Ed
           replaceable
           title={t('catalog.trailer')}
           slot={{ id, ...trailer }}
-          onPress={plays ? () => router.push(`/trailer/${id}`) : undefined}
+          onPress={trailer.video ? () => setPreviewing(true) : undefined}
           onFile={send}
         >
           <DeleteButton
@@ -39,6 +39,13 @@ export function TrailerSection({ title: { id, trailer, standing } }: { title: Ed
           label={t('catalog.chooseTrailer')}
           dropLabel={t('catalog.dropTrailer')}
           onFiles={([file]) => send(file)}
+        />
+      )}
+      {previewing && trailer.video && (
+        <PreviewSheet
+          title={t('catalog.trailer')}
+          videoKey={trailer.video.key}
+          onClose={() => setPreviewing(false)}
         />
       )}
     </Section>

@@ -58,7 +58,7 @@ export async function playTitle(
   };
 }
 
-function toSource(
+export function toSource(
   { durationSec, rungs, audioTracks, thumbnails, episode }: TitleVideo,
   folderUrl: string,
 ): PlaybackSource {
