@@ -37,3 +37,8 @@ export function characters(min: number, max: number, options?: { multiline: bool
     })
     .describe(`${min} to ${max} characters`);
 }
+
+const loosely = (text: string): string => text.normalize('NFKC').toLowerCase().replace(/[\s-]/g, '');
+
+/** Whether a name holds what was typed, whatever the letter case, spaces and hyphens of either. */
+export const looselyHolds = (name: string, typed: string): boolean => loosely(name).includes(loosely(typed));

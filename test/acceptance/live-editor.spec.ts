@@ -39,6 +39,12 @@ test('an editor creates a channel, gives it a picture and a guide, previews it a
   await button(page, 'Save').click();
   await expect(page.getByRole('heading', { name: 'Stage 25' })).toBeVisible();
 
+  await page.getByRole('link', { name: 'Channels' }).click();
+  await page.getByLabel('Search channels').fill('news');
+  await expect(page.getByText('No channel has that name')).toBeVisible();
+  await page.getByLabel('Search channels').fill('STAGE25');
+  await page.getByRole('button', { name: 'Stage 25' }).click();
+
   await page.getByLabel('Name').fill('Never saved');
   await button(page, 'Delete channel').click();
   await button(page, 'Delete').click();

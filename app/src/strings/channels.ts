@@ -3,6 +3,8 @@ import type { Phrases } from './phrases';
 export const channels = {
   new: { en: 'New channel', ko: '새 채널' },
   empty: { en: 'No channels yet', ko: '아직 채널이 없어요' },
+  search: { en: 'Search channels', ko: '채널 검색' },
+  noneFound: { en: 'No channel has that name', ko: '그런 이름의 채널이 없어요' },
   emptyHint: {
     en: 'Add one with the address of a broadcaster’s feed.',
     ko: '방송 피드 주소로 채널을 추가해 보세요.',
@@ -34,7 +36,6 @@ export const channels = {
   checking: { en: 'Checking', ko: '확인 중' },
   healthy: { en: 'Healthy', ko: '정상' },
   down: { en: 'Off air', ko: '송출 중단' },
-  preview: { en: 'Preview', ko: '미리 보기' },
   closePreview: { en: 'Close preview', ko: '미리 보기 닫기' },
 
   guide: { en: 'Guide', ko: '편성표' },

@@ -5,13 +5,12 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { usePages } from '@/data/queries';
-import { SearchField } from '@/ui/forms/search-field';
+import { ListSearch } from '@/ui/forms/search-field';
 import { useSettled } from '@/ui/forms/use-settled';
 import { EmptyState } from '@/ui/loading/empty-state';
 import { PagedList } from '@/ui/loading/paged-list';
 import { MediaRowsSkeleton } from '@/ui/media-row';
 import { Header, Screen } from '@/ui/screen';
-import { space } from '@/ui/tokens';
 import { AdMenu } from './ad-menu';
 import { AdRow } from './ad-row';
 import { AdUploads } from './ad-uploads';
@@ -28,18 +27,13 @@ export function AdsScreen(): ReactNode {
   return (
     <Screen>
       <Header back={false} title={t('editor.ads')} />
-      <SearchField
-        label={t('ads.search')}
-        value={typed}
-        onChangeText={setTyped}
-        containerStyle={styles.search}
-      />
+      <ListSearch label={t('ads.search')} value={typed} onChangeText={setTyped} />
       <PagedList
         query={ads}
         skeleton={<MediaRowsSkeleton />}
         empty={
           q ? (
-            <EmptyState icon={SearchX} title={t('ads.noneFound')} hint={t('ads.noneFoundHint')} />
+            <EmptyState icon={SearchX} title={t('ads.noneFound')} hint={t('editor.noneFoundHint')} />
           ) : (
             <ScrollView contentContainerStyle={styles.empty}>
               <AdUploads />
@@ -57,6 +51,5 @@ export function AdsScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  search: { marginHorizontal: space.lg, marginVertical: space.xs },
   empty: { flexGrow: 1 },
 });

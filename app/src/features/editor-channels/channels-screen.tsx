@@ -1,14 +1,17 @@
+import { looselyHolds } from '@movietv/domain/characters';
 import type { ChannelCard } from '@movietv/domain/live/api';
 import { channelEditorApi } from '@movietv/domain/live/editor-api';
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
+import SearchX from 'lucide-react-native/icons/search-x';
 import Tv from 'lucide-react-native/icons/tv';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpoint } from '@/data/queries';
 import { titleOf } from '@/panels/channels/programme-text';
 import { Button } from '@/ui/button';
+import { ListSearch } from '@/ui/forms/search-field';
 import { EmptyState } from '@/ui/loading/empty-state';
 import { Loaded } from '@/ui/loading/loaded';
 import { MediaRow, MediaRowsSkeleton } from '@/ui/media-row';
@@ -22,19 +25,26 @@ const open = (id: string): void => router.push(`/editor/channels/${id}`);
 export function ChannelsScreen(): ReactNode {
   const { t } = useTranslation();
   const query = useEndpoint(channelEditorApi.list, {});
+  const [typed, setTyped] = useState('');
   const [adding, setAdding] = useState(false);
   return (
     <Screen>
       <Header back={false} title={t('editor.channels')}>
         <Button look="primary" icon={Plus} label={t('channels.new')} onPress={() => setAdding(true)} />
       </Header>
+      <ListSearch label={t('channels.search')} value={typed} onChangeText={setTyped} />
       <Loaded query={query} skeleton={<MediaRowsSkeleton />}>
         {(channels) =>
           channels.length === 0 ? (
             <EmptyState icon={Tv} title={t('channels.empty')} hint={t('channels.emptyHint')} />
           ) : (
             <FlashList
-              data={channels}
+              data={channels.filter(({ name }) => looselyHolds(name, typed))}
+              keyboardShouldPersistTaps="handled"
+              maintainVisibleContentPosition={{ disabled: true }}
+              ListEmptyComponent={
+                <EmptyState icon={SearchX} title={t('channels.noneFound')} hint={t('editor.noneFoundHint')} />
+              }
               keyExtractor={({ id }) => id}
               renderItem={({ item }) => <ChannelRow {...item} />}
             />

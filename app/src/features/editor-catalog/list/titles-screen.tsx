@@ -6,16 +6,14 @@ import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { usePages } from '@/data/queries';
 import { Button } from '@/ui/button';
 import { Chips } from '@/ui/choices';
-import { SearchField } from '@/ui/forms/search-field';
+import { ListSearch } from '@/ui/forms/search-field';
 import { useSettled } from '@/ui/forms/use-settled';
 import { EmptyState } from '@/ui/loading/empty-state';
 import { PagedList } from '@/ui/loading/paged-list';
 import { Header, Screen } from '@/ui/screen';
-import { space } from '@/ui/tokens';
 import { TitleRow, TitleRowsSkeleton } from './title-row';
 
 const REFRESH_MS = 10_000;
@@ -41,12 +39,7 @@ export function TitlesScreen(): ReactNode {
           onPress={() => router.push('/editor/titles/new')}
         />
       </Header>
-      <SearchField
-        label={t('catalog.searchTitles')}
-        value={typed}
-        onChangeText={setTyped}
-        containerStyle={styles.search}
-      />
+      <ListSearch label={t('catalog.searchTitles')} value={typed} onChangeText={setTyped} />
       <Chips
         label={t('catalog.filter')}
         options={[{ value: undefined, label: t('catalog.allKinds') }, ...kinds]}
@@ -69,5 +62,3 @@ export function TitlesScreen(): ReactNode {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ search: { marginHorizontal: space.lg, marginVertical: space.xs } });

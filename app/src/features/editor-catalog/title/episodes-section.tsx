@@ -1,5 +1,5 @@
 import type { EditedTitle } from '@movietv/domain/catalog/titles-api';
-import { cleanText } from '@movietv/domain/characters';
+import { looselyHolds } from '@movietv/domain/characters';
 import { PAGE_SIZE } from '@movietv/domain/values';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
@@ -9,6 +9,7 @@ import { Button } from '@/ui/button';
 import { SearchField } from '@/ui/forms/search-field';
 import { Section } from '@/ui/section';
 import { Column } from '@/ui/stack';
+import { Text } from '@/ui/text';
 import { planDrop } from '../drop/plan-drop';
 import { ReviewedDropZone } from '../drop/reviewed-drop-zone';
 import { sendVideo } from '../videos/send-episode-files';
@@ -19,15 +20,13 @@ export function EpisodesSection({ title }: { title: EditedTitle }): ReactNode {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
   const [shown, setShown] = useState(PAGE_SIZE);
-  const sought = cleanText(typed).toLowerCase();
-  const found = title.episodes.filter(({ number, name }) =>
-    joinFacts(number, name).toLowerCase().includes(sought),
-  );
+  const found = title.episodes.filter(({ number, name }) => looselyHolds(joinFacts(number, name), typed));
   return (
     <Section title={t(title.fields.kind === 'movie' ? 'catalog.video' : 'catalog.episodes')}>
-      {title.episodes.length > PAGE_SIZE && (
+      {(title.episodes.length > PAGE_SIZE || typed !== '') && (
         <SearchField label={t('catalog.searchEpisodes')} value={typed} onChangeText={setTyped} />
       )}
+      {typed !== '' && found.length === 0 && <Text color="muted">{t('catalog.noEpisodeFound')}</Text>}
       {found.length > shown && (
         <Button label={t('catalog.showEarlier')} onPress={() => setShown(shown + PAGE_SIZE)} />
       )}

@@ -1,3 +1,4 @@
+import { looselyHolds } from '@movietv/domain/characters';
 import type { GuideChannel } from '@movietv/domain/live/guide-api';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,10 +19,8 @@ interface Props {
   onClose: () => void;
 }
 
-const fold = (name: string): string => name.normalize('NFKC').toLowerCase().replace(/\s/g, '');
-
 const named = (choices: GuideChannel[], part: string): GuideChannel[] =>
-  choices.filter(({ names }) => fold(names.join()).includes(fold(part)));
+  choices.filter(({ names }) => looselyHolds(names.join(), part));
 
 export function PickSheet({ choices, likely, onPick, onClose }: Props): ReactNode {
   const { t } = useTranslation();
