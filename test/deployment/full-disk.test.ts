@@ -2,6 +2,7 @@ import { readdir, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { chromium, expect as expectOnScreen } from '@playwright/test';
 import { expect, onTestFinished, test } from 'vitest';
+import { startDeployedNginx } from '../../bench/support/nginx';
 import { chromiumOptions } from '../../dev/chromium';
 import buildWeb, { WEB_DIR } from '../../dev/web-build';
 import { outcomeOf, ownServer } from '../support/api-test';
@@ -10,6 +11,7 @@ import { chooseFiles, videoRow } from '../support/editor-screens';
 import { madeByFfmpeg } from '../support/films';
 import { countFrames, playEpisode } from '../support/playbacks';
 import { insertTitle, signInWithPass } from '../support/rows';
+import { startUpload } from '../support/tus';
 import { mountSmallDisk } from './small-disk';
 
 /** Uncompressed, so that most of its 41 MB are still on their way when the disk fills. */
@@ -55,3 +57,14 @@ test('a full disk stops an upload and then its encode with a reason, publishes n
   await expect.poll(() => outcomeOf(play()), { timeout: 30_000 }).toBe('ok');
   expect(await countFrames(server, (await play()).sources[0].url)).toBe(120);
 }, 600_000);
+
+test('the reason gets through nginx every time, though most of the body is still to come', async () => {
+  const disk = await mountSmallDisk(4e6);
+  const server = await ownServer({ env: { MEDIA_DIR: disk.path, LOG_LEVEL: 'silent' } });
+  const nginx = await startDeployedNginx(server.origin, disk.path);
+  onTestFinished(() => nginx.stop());
+  const upload = await startUpload(nginx, await server.signIn({ role: 'editor' }), Buffer.alloc(40e6));
+
+  for (let turn = 0; turn < 12; turn++)
+    expect(await upload.send(nginx, await upload.offset(nginx))).toBe(507);
+});

@@ -1,5 +1,6 @@
 import { statfs } from 'node:fs/promises';
 import type { IncomingMessage } from 'node:http';
+import { finished } from 'node:stream/promises';
 import { errorStatuses } from '@movietv/domain/errors';
 import { MAX_VIDEO_BYTES, UPLOADS_PATH } from '@movietv/domain/media/rules';
 import { Server } from '@tus/server';
@@ -11,6 +12,7 @@ import { uploadLock } from './upload-lock';
 import { openUploadStore } from './upload-store';
 
 const FULL_BELOW_BYTES = 16 * 1024 ** 2;
+const MAX_DISCARD_MS = 30_000;
 
 /** How long a request may go on after it was asked to give up its upload. */
 const LAST_WRITES_MS = 100;
@@ -36,9 +38,18 @@ export async function answerUpload(
     disableTerminationForFinishedUploads: true,
     allowedOrigins: services.settings.APP_ORIGINS,
     onIncomingRequest: (_request, id) => keepUpload(services, id),
-    onResponseError: (_request, error) => explainFailure(services, error),
+    async onResponseError(_request, error) {
+      const [refusal] = await Promise.all([explainFailure(services, error), discardBody(request)]);
+      return refusal;
+    },
   });
   await tus.handle(request, reply.hijack().raw);
+}
+
+/** tus hangs up after a refusal. A client or proxy that is still sending would see that, and not the reason. */
+async function discardBody(request: IncomingMessage): Promise<void> {
+  request.removeAllListeners('data').resume();
+  await finished(request, { signal: AbortSignal.timeout(MAX_DISCARD_MS) }).catch(() => {});
 }
 
 /** The protocol's own refusals go out as they are. */
