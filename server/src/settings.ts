@@ -69,6 +69,18 @@ export const serverSettings = coreSettings.extend({
     .describe('Private or loopback hosts from which feeds, guides and posters may come'),
   METADATA_FILE: z.string().optional().describe('Title records for the lookup, in place of the bundled ones'),
   HELP_LINE: z.string().optional().describe('The number that "Call help line" dials'),
+  APPLE_TEAM_ID: z
+    .string()
+    .trim()
+    .toUpperCase()
+    .optional()
+    .describe('The team that signs the iOS app, so that shared links open it'),
+  ANDROID_CERT_SHA256: z
+    .string()
+    .toUpperCase()
+    .pipe(list)
+    .optional()
+    .describe("Fingerprints of the Android app's signing certificates, so that shared links open it"),
   SENTRY_DSN: z.url().optional().describe("Where the server's errors are reported"),
   APP_SENTRY_DSN: z.url().optional().describe("Where the app's crashes and player errors are reported"),
 });

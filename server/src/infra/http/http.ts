@@ -5,6 +5,7 @@ import fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } 
 import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import type { Settings } from '../../settings';
 import { createAdmission, type Admit } from './admission';
+import { serveAppLinks } from './app-links';
 import { refuse } from './refusals';
 import { sendSecurityHeaders } from './security-headers';
 import type { Viewer } from './viewer';
@@ -64,6 +65,7 @@ export async function createHttp(
     },
     transform: jsonSchemaTransform,
   });
+  serveAppLinks(http, settings);
   await serveWebApp(http, settings.WEB_DIR);
 
   http.get('/openapi.json', { schema: { summary: 'This document', security: [] } }, () => http.swagger());
