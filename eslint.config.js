@@ -3,6 +3,10 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import ts from 'typescript-eslint';
+import hermesLacks from './test/phone/support/hermes-lacks.json' with { type: 'json' };
+
+const BROWSER_OR_NODE = ['Buffer', 'document', 'localStorage', 'location', 'navigator', 'window'];
+const message = 'A phone does not have it.';
 
 export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', '.data', 'app/android', 'app/ios', 'test-results']),
@@ -10,7 +14,10 @@ export default defineConfig(
   ts.configs.recommended,
   { rules: { eqeqeq: 'error', 'object-shorthand': 'error' } },
   { files: ['**/*.{js,cjs}'], languageOptions: { globals: globals.node } },
-  { files: ['**/*.cjs', 'app/*.js'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  {
+    files: ['**/*.cjs', 'app/*.js', 'app/plugins/*.js'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
   {
     files: ['{domain,server,app}/src/**/*.{ts,tsx}', '{scripts,dev,bench}/**/*.ts'],
     ignores: ['**/*.test.{ts,tsx}'],
@@ -32,6 +39,21 @@ export default defineConfig(
             'JSXElement[openingElement.name.name!=/^(Text|Span)$/] > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type="Literal"])',
           message: 'A phone draws text only inside <Text>.',
         },
+      ],
+    },
+  },
+  {
+    files: ['{domain,app}/src/**/*.{ts,tsx}'],
+    ignores: ['**/*.{web,test}.{ts,tsx}'],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...[...BROWSER_OR_NODE, ...hermesLacks.globals].map((name) => ({ name, message })),
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...hermesLacks.intl.map((property) => ({ object: 'Intl', property, message })),
+        ...hermesLacks.arrayMethods.map((property) => ({ property, message })),
       ],
     },
   },

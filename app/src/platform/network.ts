@@ -9,7 +9,11 @@ export function watchNetwork(): () => void {
   // Left alone, netinfo asks Google, or trusts the system's word that the internet is there.
   NetInfo.configure({
     reachabilityUrl: serverUrl('/health'),
-    reachabilityTest: (response) => Promise.resolve(response.ok),
+    reachabilityTest({ ok }) {
+      // Listeners still get Android's own verdict, which netinfo corrects only when its check's result changes.
+      useOnline.setState(ok);
+      return Promise.resolve(ok);
+    },
     reachabilityShortTimeout: 3000,
     useNativeReachability: false,
   });

@@ -1,7 +1,6 @@
-import { useNavigation } from 'expo-router';
+import { useIsFocused, useNavigation } from 'expo-router';
 import { lockAsync, OrientationLock, unlockAsync } from 'expo-screen-orientation';
 import { useEffect, useState } from 'react';
-import { StatusBar } from 'react-native';
 
 export interface FullScreen {
   on: boolean;
@@ -17,15 +16,17 @@ export function useFullScreen(atFirst?: boolean): FullScreen {
   const on = chosen ?? false;
 
   useEffect(() => {
-    navigation.setOptions({ navigationBarHidden: on, autoHideHomeIndicator: on, gestureEnabled: !on });
-    if (!on) return;
-    const statusBar = StatusBar.pushStackEntry({ hidden: true });
-    void lockAsync(OrientationLock.LANDSCAPE);
-    return () => {
-      StatusBar.popStackEntry(statusBar);
-      void unlockAsync();
-    };
+    // On iOS the screen, not React Native's StatusBar, decides whether the status bar shows.
+    const bars = { statusBarHidden: on, navigationBarHidden: on, autoHideHomeIndicator: on };
+    navigation.setOptions({ ...bars, gestureEnabled: !on });
   }, [navigation, on]);
+
+  const turned = useIsFocused() && on;
+  useEffect(() => {
+    if (!turned) return;
+    void lockAsync(OrientationLock.LANDSCAPE);
+    return () => void unlockAsync();
+  }, [turned]);
 
   return { on, toggle: () => setChosen(!on) };
 }

@@ -25,6 +25,7 @@ function languageFor(choice: LanguageChoice): Language {
 async function apply(choice: LanguageChoice): Promise<void> {
   useLanguageChoice.setState(choice);
   await i18next.changeLanguage(languageFor(choice));
+  // eslint-disable-next-line no-restricted-globals -- only in a browser
   if (Platform.OS === 'web') document.documentElement.lang = i18next.language;
 }
 

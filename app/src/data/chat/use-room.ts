@@ -9,6 +9,7 @@ const socketChat: Chat = {
   room(name) {
     const session = useSession.getState();
     if (!session) throw new Error('Chat was opened outside the guards');
+    // eslint-disable-next-line no-restricted-globals -- a phone build always has SERVER_ORIGIN
     return socketRoom({ ...session, origin: SERVER_ORIGIN || location.origin, online: useOnline }, name);
   },
 };

@@ -8,6 +8,7 @@ import { UploadsSummary } from '@/panels/uploads/uploads-summary';
 import { Button, IconButton } from '@/ui/button';
 import { Logo } from '@/ui/logo';
 import { Row } from '@/ui/stack';
+import { STACK_OPTIONS } from '@/ui/stack-options';
 import { Text } from '@/ui/text';
 import { colors, space } from '@/ui/tokens';
 import { useWide } from '@/ui/use-wide';
@@ -41,7 +42,7 @@ export function EditorShell(): ReactNode {
       )}
       {!wide && <UploadsSummary />}
       <View style={[styles.shell, wide && styles.roomy]}>
-        <Stack screenOptions={{ headerShown: false }} />
+        <Stack screenOptions={STACK_OPTIONS} />
       </View>
     </View>
   );

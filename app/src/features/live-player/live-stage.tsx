@@ -15,11 +15,11 @@ import { PictureInPictureButton } from '@/player/controls/buttons';
 import { SleepBadge } from '@/player/controls/sleep-badge';
 import { TopBar } from '@/player/controls/top-bar';
 import { Stage, useUpright } from '@/player/stage';
-import { useBackButton } from '@/player/use-back-button';
 import { useFullScreen } from '@/player/use-full-screen';
 import { IconButton } from '@/ui/button';
 import { goBack } from '@/ui/go-back';
 import { Loaded, type Loadable } from '@/ui/loading/loaded';
+import { useBackButton } from '@/ui/use-back-button';
 import { captionOf, ChannelCaption } from './channel-caption';
 
 /** A phone on its side has no room for words under the video. */

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { MeContext, useFreshAccount } from '@/data/auth';
 import { useAccountData } from '@/data/offline/use-account-data';
 import { BillingNotices } from '@/panels/checkout/billing-notices';
+import { STACK_OPTIONS } from '@/ui/stack-options';
 
 /** The screens of an account, and what runs for as long as it is signed in. */
 export function SignedInApp({ user }: { user: Me }): ReactNode {
@@ -11,7 +12,7 @@ export function SignedInApp({ user }: { user: Me }): ReactNode {
   if (!useAccountData(user.id)) return null;
   return (
     <MeContext value={user}>
-      <Stack screenOptions={{ headerShown: false }} />
+      <Stack screenOptions={STACK_OPTIONS} />
       <BillingNotices />
     </MeContext>
   );

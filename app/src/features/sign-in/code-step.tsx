@@ -10,6 +10,7 @@ import { TextField } from '@/ui/forms/text-field';
 import { Failure } from '@/ui/notice';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
+import { useBackButton } from '@/ui/use-back-button';
 import type { SignIn } from './use-sign-in';
 
 export function CodeStep({ signIn, phone }: { signIn: SignIn; phone: string }): ReactNode {
@@ -19,6 +20,8 @@ export function CodeStep({ signIn, phone }: { signIn: SignIn; phone: string }): 
   const locked = signIn.lockedSec > 0;
   const refusal = isApiError(error, 'code_incorrect', 'code_expired') ? error : undefined;
   const triesLeft = Number(refusal?.details.triesLeft ?? 0);
+
+  useBackButton(signIn.startOver);
 
   // The last digit signs in, whether it was typed, pasted or filled in from the text.
   function edit(text: string): void {

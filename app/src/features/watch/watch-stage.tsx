@@ -5,12 +5,12 @@ import { useLeadToPayment } from '@/panels/playback/use-lead-to-payment';
 import { PlaybackStatus } from '@/player/controls/playback-status';
 import { PlayerControls, type ControlSlots } from '@/player/controls/player-controls';
 import { Stage, useUpright } from '@/player/stage';
-import { useBackButton } from '@/player/use-back-button';
 import { useFullScreen } from '@/player/use-full-screen';
 import { usePlayerState, type PlayerProps } from '@/player/use-player-state';
 import { Video } from '@/player/video';
 import { goBack } from '@/ui/go-back';
 import { space } from '@/ui/tokens';
+import { useBackButton } from '@/ui/use-back-button';
 
 /** The least height at which the controls fit. */
 const LEAST_BOX = 232;

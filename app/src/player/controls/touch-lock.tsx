@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/ui/button';
 import { space } from '@/ui/tokens';
-import { useBackButton } from '../use-back-button';
+import { useBackButton } from '@/ui/use-back-button';
 import { useAutoHide } from './use-auto-hide';
 
 /** Swallows touches and the back button. Unlocking takes two taps: one anywhere, and one on the button. */

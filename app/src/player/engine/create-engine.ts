@@ -13,10 +13,16 @@ export interface PhoneOutput {
   view: RefObject<VideoView | null>;
 }
 
+const TICK_SEC = 0.1;
+
 /** A position this near to where the video was sent shows that it has arrived. */
 const ARRIVED_SEC = 1;
 
-const toTrack = ({ language, name, label }: AudioTrack): Track => ({ language, name: name ?? label });
+// Whatever its type says, Android gives null for a language that the stream does not name.
+const toTrack = ({ language, name, label }: AudioTrack): Track => ({
+  language: language ?? '',
+  name: name ?? label,
+});
 
 /** expo-video: AVPlayer on iOS and ExoPlayer on Android. Its cache stays off, so no video reaches the disk. */
 export function createEngine(events: EngineEvents): Engine {
@@ -67,7 +73,7 @@ export function createEngine(events: EngineEvents): Engine {
     applyPlaying();
   }
 
-  video.timeUpdateEventInterval = 0.1;
+  video.timeUpdateEventInterval = TICK_SEC;
   // Documented as the default, which on Android it is not.
   video.preservesPitch = true;
   bufferAhead(BUFFER_SEC.prepared);
@@ -75,7 +81,8 @@ export function createEngine(events: EngineEvents): Engine {
   const listeners = [
     video.addListener('timeUpdate', ({ currentTime, bufferedPosition }) => {
       if (!replacing && video.status === 'readyToPlay' && hasArrived(currentTime)) {
-        headingTo = null;
+        // iOS reports the jump first, and the wait that follows must not be taken for the viewer's pause.
+        if (headingTo && (!wanted || currentTime > headingTo.positionSec + TICK_SEC)) headingTo = null;
         events.onFrame(currentTime, bufferedPosition);
       }
       events.onTick();

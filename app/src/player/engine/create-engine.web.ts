@@ -1,6 +1,6 @@
 import { BUFFER_SEC, type Engine, type EngineEvents, type Stream } from '../core/engine';
 import type { HlsStream } from './hls-stream';
-import { preloadOpening } from './preload';
+import { preloadOpening } from './preload.web';
 
 /** hls.js is large, so it is downloaded only for the first video. */
 const loadHls = (): Promise<typeof import('./hls-stream')> => import('./hls-stream');

@@ -1,6 +1,6 @@
 import Hls, { type LoadPolicy, type MediaPlaylist } from 'hls.js';
 import type { Engine, EngineEvents, Stream, Track } from '../core/engine';
-import { preloadTimeMs } from './preload';
+import { preloadTimeMs } from './preload.web';
 
 export interface HlsStream extends Pick<Engine, 'selectTracks'> {
   bufferAhead: (seconds: number) => void;

@@ -1,7 +1,7 @@
 import { usePreventRemove } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from '../sheets/confirm';
+import { Confirm } from '../sheets/confirm';
 import { Sheet, type SheetProps } from '../sheets/sheet';
 
 interface Props {
@@ -22,28 +22,36 @@ export function UnsavedGuard({ unsaved }: Props): ReactNode {
   return <DiscardQuestion onDiscard={discard} onKeep={() => setAttempt(undefined)} />;
 }
 
-/** A `Sheet` that holds a form, and asks before it is closed. */
+/** A `Sheet` that holds a form, and asks in the form's place before it is closed. */
 export function FormSheet({ unsaved, title, onClose, children }: Props & SheetProps): ReactNode {
+  const { t } = useTranslation();
   const [asking, setAsking] = useState(false);
+  const toggle = (): void => setAsking(!asking);
   return (
-    <Sheet title={title} onClose={unsaved ? () => setAsking(true) : onClose}>
-      {children}
-      {asking && <DiscardQuestion onDiscard={onClose} onKeep={() => setAsking(false)} />}
+    <Sheet title={asking ? t('common.discardTitle') : title} onClose={unsaved ? toggle : onClose}>
+      {asking ? <DiscardChoice onDiscard={onClose} onKeep={toggle} /> : children}
     </Sheet>
   );
 }
 
-export function DiscardQuestion({
-  onDiscard,
-  onKeep,
-}: {
+interface Answers {
   onDiscard: () => void;
   onKeep: () => void;
-}): ReactNode {
+}
+
+export function DiscardQuestion(answers: Answers): ReactNode {
   const { t } = useTranslation();
   return (
-    <ConfirmSheet
-      title={t('common.discardTitle')}
+    <Sheet title={t('common.discardTitle')} onClose={answers.onKeep}>
+      <DiscardChoice {...answers} />
+    </Sheet>
+  );
+}
+
+function DiscardChoice({ onDiscard, onKeep }: Answers): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Confirm
       message={t('common.discardBody')}
       confirmLabel={t('common.discard')}
       onConfirm={onDiscard}

@@ -20,7 +20,7 @@ export interface SheetProps {
 
 /**
  * A bottom sheet, or a dialog in a wide window. It is open while it is rendered.
- * iOS presents one modal from each parent: for a second step, change what the sheet holds or nest another in it.
+ * iOS cannot be relied on to open or close two modals at once: for a second step, change what the sheet holds.
  */
 export function Sheet({ title, onClose, children, footer }: SheetProps): ReactNode {
   const { t } = useTranslation();

@@ -6,13 +6,13 @@ import { Keyboard, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Transport } from '@/player/controls/transport';
 import { useKeyboard } from '@/player/controls/use-keyboard';
-import { useBackButton } from '@/player/use-back-button';
 import type { PlayerProps } from '@/player/use-player-state';
 import { IconButton } from '@/ui/button';
 import { DiscardQuestion } from '@/ui/forms/unsaved-guard';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { shadow, space, TOUCH } from '@/ui/tokens';
+import { useBackButton } from '@/ui/use-back-button';
 
 /** Lighter in the middle than under the usual controls, since marks are set by the picture. */
 const SHADE = [shadow(0.7), shadow(0.15), shadow(0.55), shadow(0.9)] as const;

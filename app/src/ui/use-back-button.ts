@@ -1,10 +1,11 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** While `onBack` is set, Android's back button calls it instead of leaving the screen. */
+/** While `onBack` is set and its screen is in front, Android's back button calls it instead of leaving. */
 export function useBackButton(onBack: (() => void) | null): void {
   const handle = useEffectEvent(() => onBack?.());
-  const wanted = onBack !== null && Platform.OS === 'android';
+  const wanted = useIsFocused() && onBack !== null && Platform.OS === 'android';
   useEffect(() => {
     if (!wanted) return;
     const listener = BackHandler.addEventListener('hardwareBackPress', () => {
