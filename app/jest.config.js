@@ -8,11 +8,16 @@ function project(platform) {
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src', '<rootDir>/../test/phone'],
     testMatch: ['**/*.test.tsx'],
+    testPathIgnorePatterns: platform === 'ios' ? ['.android.test'] : [],
     testEnvironment: '<rootDir>/../test/phone/support/environment.cjs',
     setupFilesAfterEnv: ['<rootDir>/../test/phone/support/native-modules.ts'],
     transform: { ...transform, '\\.mjs$': transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED})`],
-    moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+    moduleNameMapper: {
+      '^@/(.*)$': '<rootDir>/src/$1',
+      // Metro follows a package's `browser` field, and Jest does not.
+      '^tus-js-client$': 'tus-js-client/lib.es5/browser',
+    },
   };
 }
 

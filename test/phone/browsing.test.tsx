@@ -1,7 +1,8 @@
-import { act, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { Directory, Paths } from 'expo-file-system';
 import { Share } from 'react-native';
 import { forgetSession } from '@/data/session';
+import { setNetwork } from './stand-ins/network';
 import { openApp, tap } from './support/phone';
 
 const { server, insertTitle } = backend;
@@ -25,4 +26,26 @@ test('a viewer likes and shares a title, and signing out takes its images off th
 
   await act(forgetSession);
   expect(imagesKept()).toEqual([]);
+});
+
+test('a like made offline is in Liked at once, and is sent on any network that reaches the server', async () => {
+  await insertTitle(server, { name: 'Noon Train' });
+  const viewer = await server.signIn();
+  const likes = () => server.db.selectFrom('likes').selectAll().where('userId', '=', viewer.id).execute();
+  await openApp(viewer);
+  await screen.findByRole('button', { name: 'Like' });
+
+  await act(() => setNetwork({ isConnected: false }));
+  await screen.findByText('You are offline');
+  await tap('Like');
+  await tap(/^My/, /tab|button/);
+  await screen.findByRole('tab', { name: 'Liked' });
+  await screen.findByRole('button', { name: /Noon Train|Harbor Lights/ });
+  expect(await likes()).toEqual([]);
+
+  await act(() => setNetwork({ isConnected: true }));
+  await waitFor(async () => expect(await likes()).toHaveLength(1));
+
+  await act(() => setNetwork({ isConnected: true, reachesGoogle: false }));
+  await waitFor(() => expect(screen.queryByText('You are offline')).toBeNull());
 });

@@ -17,7 +17,7 @@ test('closing the payment sheet completes nothing, and paying in it leads back i
 
   let link;
   openAuthSessionAsync.mockImplementationOnce(async (url) => {
-    link = (await fetch(url, { redirect: 'manual' })).headers.get('location');
+    link = (await backend.node.fetch(url, { redirect: 'manual' })).headers.get('location');
     return { type: 'success', url: link };
   });
   await tap('Subscribe for ₩9,900 a month');

@@ -23,6 +23,21 @@ test('speech fills the field, in the language of the app', async () => {
   await screen.findByText('Noon Train');
 });
 
+test('a permission that was given for one time can be given again', async () => {
+  speech.getPermissionsAsync.mockResolvedValueOnce({ status: 'denied', granted: false, canAskAgain: true });
+  await openApp(await server.signIn(), '/search');
+  await tap('Search by voice');
+  await screen.findByText('Listening…');
+});
+
+test('a device with no recogniser says so', async () => {
+  speech.isRecognitionAvailable.mockReturnValueOnce(false);
+  await openApp(await server.signIn(), '/search');
+  await screen.findByText(/not available on this device/);
+  expect(screen.queryByRole('button', { name: 'Search by voice' })).toBeNull();
+});
+
+// Last, because a refusal is remembered for as long as the app runs.
 test('denying the microphone hides its button, and text search still works', async () => {
   speech.requestPermissionsAsync.mockResolvedValueOnce({ status: 'denied', granted: false });
   await openApp(await server.signIn(), '/search');
@@ -33,11 +48,4 @@ test('denying the microphone hides its button, and text search still works', asy
   expect(speech.start).not.toHaveBeenCalled();
   await fill('Search', 'train');
   await screen.findByText('Noon Train');
-});
-
-test('a device with no recogniser says so', async () => {
-  speech.isRecognitionAvailable.mockReturnValue(false);
-  await openApp(await server.signIn(), '/search');
-  await screen.findByText(/not available on this device/);
-  expect(screen.queryByRole('button', { name: 'Search by voice' })).toBeNull();
 });

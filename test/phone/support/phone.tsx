@@ -1,8 +1,9 @@
 import { join } from 'node:path';
 import { authApi } from '@movietv/domain/auth/api';
-import { configure, render, screen, userEvent } from '@testing-library/react-native';
+import { act, configure, render, screen, userEvent } from '@testing-library/react-native';
 import { getMockContext } from 'expo-router/testing-library';
 import { ExpoRoot } from 'expo-router';
+import { DeviceEventEmitter } from 'react-native';
 import { beginSession, forgetSession } from '@/data/session';
 
 configure({ asyncUtilTimeout: 30_000 });
@@ -26,3 +27,11 @@ export const tap = async (name, role = 'button') =>
   userEvent.press(await screen.findByRole(role, { name, disabled: false }));
 
 export const fill = async (label, text) => userEvent.paste(await screen.findByLabelText(label), text);
+
+export const openSheets = () => screen.container.queryAll(({ type }) => type === 'Modal');
+
+/** Android's back button goes to the topmost modal, or else to the app's handlers. */
+export function pressBack() {
+  const sheet = openSheets().at(-1);
+  return act(() => (sheet ? sheet.props.onRequestClose() : DeviceEventEmitter.emit('hardwareBackPress')));
+}

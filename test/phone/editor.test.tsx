@@ -1,0 +1,53 @@
+import { act, screen } from '@testing-library/react-native';
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import { router } from 'expo-router';
+import { openApp, tap } from './support/phone';
+
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+
+const { server, node, sampleVideo, publishFilm, insertChannel, insertTitle, signInWithPass } = backend;
+
+test('an editor uploads a video from the phone, and it is encoded', async () => {
+  const file = new File(Paths.cache, 'picked.mp4');
+  await file.write(
+    new Uint8Array(await node.readFile(await sampleVideo({ seconds: 5, rate: 2, sound: false }))),
+  );
+  getDocumentAsync.mockResolvedValue({ assets: [{ uri: file.uri, name: '봄 세일.mp4', lastModified: 1 }] });
+  await openApp(await server.signIn({ role: 'editor' }), '/editor/ads');
+
+  await tap('Choose videos of up to 30 s');
+
+  await screen.findByText('0 plays');
+  expect(screen.getByText('봄 세일')).toBeVisible();
+});
+
+test('the screens that no journey passes open without a warning', async () => {
+  const warnings = [jest.spyOn(console, 'error'), jest.spyOn(console, 'warn')];
+  const series = await publishFilm(server, { kind: 'series', rate: 2, sound: false });
+  const film = await insertTitle(server, { name: 'Red Ridge', isNewRelease: true, price: 10_000 });
+  const channel = await insertChannel(server);
+  await openApp(await signInWithPass(server, { role: 'editor' }));
+  await screen.findAllByText('Sports One');
+
+  for (const [path, text] of Object.entries({
+    '/live': /Sports One/,
+    '/browse/series': /Harbor Lights/,
+    [`/buy/${film.id}`]: /₩10,000/,
+    [`/channel/${channel.id}`]: /No messages yet/,
+    '/profile': /Request data deletion/,
+    '/devices': /This device/,
+    '/membership': /Save/,
+    '/editor': /Red Ridge/,
+    [`/editor/titles/${series.id}`]: /Part 1/,
+    [`/editor/titles/${series.id}/episodes/${series.episodes[0].id}`]: /^Subtitles/,
+    '/editor/channels': /Sports One/,
+    [`/editor/channels/${channel.id}`]: /guide/i,
+    '/editor/moderation': /reports/i,
+    '/editor/deletions': /requests/i,
+  })) {
+    await act(() => router.push(path));
+    await screen.findAllByText(text);
+  }
+  for (const warning of warnings) expect(warning).not.toHaveBeenCalled();
+});
