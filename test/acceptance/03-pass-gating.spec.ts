@@ -2,7 +2,7 @@ import { adsApi } from '@movietv/domain/ads/api';
 import { NEW_RELEASE } from '../support/billing';
 import { button, expect, openAs, test } from '../support/browser-test';
 import { publishFilm, sampleVideo, uploadFile } from '../support/films';
-import { expectFramesToAdvance, recordFrames } from '../support/video';
+import { expectFramesToAdvance, pressControl, recordFrames } from '../support/video';
 
 const AD_SEC = 3;
 const FILM_SEC = 30;
@@ -33,6 +33,9 @@ test('Play leads to the pass, and checkout on to the film with no ad', async ({ 
   await button(page, 'Subscribe for ₩9,900 a month').click();
   await expectFramesToAdvance(page);
   expect(await shown()).toEqual([FILM_SEC]);
+
+  await pressControl(page, 'Back');
+  await expect(page).toHaveURL(/\/title\//);
 });
 
 test('a buyer without a pass sees the ad, and then the film', async ({ page, server }) => {

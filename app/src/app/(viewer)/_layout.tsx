@@ -1,10 +1,12 @@
 import { Redirect, usePathname } from 'expo-router';
 import { useState, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { isSettled, useSession } from '@/data/session';
 import { SignedInApp } from '@/features/shell/signed-in-app';
 import { usePreloaded } from '@/platform/use-preloaded';
 
-export const unstable_settings = { anchor: '(tabs)' };
+/** A browser keeps its own history, and there the tabs would hide where Back should lead after a checkout. */
+export const unstable_settings = Platform.OS === 'web' ? {} : { anchor: '(tabs)' };
 
 const BROWSING_SCREENS = [
   () => import('./(tabs)/_layout'),
