@@ -52,7 +52,9 @@ test('quality, speed, keys, double tap and the lock keep the place, and tracks a
   await expectVideo(page).toMatchObject({ ...at(15), playbackRate: 1.5 });
 
   server.clock.advance(3600);
-  await pressControl(page, 'Play');
+  await expect(button(page, 'Speed: 1.5×')).toBeFocused();
+  await page.keyboard.press('Space');
+  await expectVideo(page).toMatchObject({ paused: false });
   await pressControl(page, 'Audio & subtitles');
   await page.getByRole('radiogroup', { name: 'Audio' }).getByRole('radio', { name: 'English' }).click();
   await page.getByRole('radiogroup', { name: 'Subtitles' }).getByRole('radio', { name: '한국어' }).click();
