@@ -13,6 +13,7 @@
       body,
       #root {
         height: 100%;
+        overscroll-behavior: none;
       }
       body {
         overflow: hidden;
@@ -22,6 +23,22 @@
       }
       #root {
         display: flex;
+      }
+      /* A browser would take a drag for a scroll, or for a swipe to the previous page. */
+      [role='slider'] {
+        touch-action: none;
+      }
+      ::cue {
+        font: 500 max(15px, 4.2vmin) / 1.35 system-ui;
+      }
+      video::-webkit-media-text-track-container {
+        translate: 0 -4%;
+        transition: translate 160ms;
+      }
+      @media (orientation: landscape) {
+        :has(> #shown-controls) video::-webkit-media-text-track-container {
+          translate: 0 -96px;
+        }
       }
       :focus-visible:not(input, textarea) {
         outline: 2px solid #f5f5f7;

@@ -31,6 +31,8 @@ export function ControlsLayer({ player, onFullScreen, style, children }: Props):
 
   return (
     <View
+      // The web page's style sheet lifts the subtitles above them.
+      id={shown ? 'shown-controls' : undefined}
       style={[StyleSheet.absoluteFill, styles.layer]}
       onPointerMove={({ nativeEvent }) => nativeEvent.pointerType === 'mouse' && show()}
       onTouchStart={() => shown && show()}
