@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
 import { FullScreenButton, MuteButton } from '@/player/controls/buttons';
+import { IconsOnly } from '@/player/controls/control-action';
 import { ControlsLayer } from '@/player/controls/controls-layer';
 import { Pill } from '@/player/controls/pill';
 import { PlaybackStatus } from '@/player/controls/playback-status';
@@ -47,9 +48,11 @@ export function ChannelVideo({ player, offAir, topBar, fullScreen, edges = [], s
           <Row>
             <Row fill>{!offAir && <LiveEdge player={player} />}</Row>
             {Platform.OS === 'web' && <MuteButton player={player} />}
-            {hasTracks && <TracksAction iconOnly player={player} />}
-            <SleepAction iconOnly player={player} />
-            <QualityAction iconOnly player={player} />
+            <IconsOnly value>
+              {hasTracks && <TracksAction player={player} />}
+              <SleepAction player={player} />
+              <QualityAction player={player} />
+            </IconsOnly>
             {fullScreen && <FullScreenButton fullScreen={fullScreen} />}
           </Row>
         </SafeAreaView>

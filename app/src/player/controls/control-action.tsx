@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { createContext, use, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, type IconProps } from '@/ui/icon';
 import { Sheet } from '@/ui/sheets/sheet';
@@ -7,12 +7,10 @@ import { space } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 import { useHoldControls } from './use-auto-hide';
 
-export interface ActionLook {
-  /** Leaves out the words, where there is no room for them. */
-  iconOnly?: boolean;
-}
+/** Leaves out the words of the actions inside it, where there is no room for them. */
+export const IconsOnly = createContext(false);
 
-interface Props extends ActionLook, Pick<IconProps, 'icon' | 'color'> {
+interface Props extends Pick<IconProps, 'icon' | 'color'> {
   label: string;
   /** Its present setting, which is shown instead of the label. */
   value?: string;
@@ -24,9 +22,9 @@ export function ControlAction({
   color,
   label,
   value,
-  iconOnly,
   onPress,
 }: Props & { onPress: () => void }): ReactNode {
+  const iconOnly = use(IconsOnly);
   return (
     <Touchable aria-label={value ? `${label}: ${value}` : label} style={styles.action} onPress={onPress}>
       <Icon icon={icon} color={color} size={iconOnly ? 22 : 18} />

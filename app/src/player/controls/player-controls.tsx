@@ -13,6 +13,7 @@ import { usePlayerState, type PlayerProps } from '../use-player-state';
 import { ActionBar, type ActionSlots } from './action-bar';
 import { AdCountdown } from './ad-countdown';
 import { FullScreenButton, MuteButton, PictureInPictureButton } from './buttons';
+import { IconsOnly } from './control-action';
 import { ControlsLayer } from './controls-layer';
 import { Pill } from './pill';
 import { SleepBadge } from './sleep-badge';
@@ -64,12 +65,14 @@ export function PlayerControls(props: Props): ReactNode {
                 {Platform.OS === 'web' && shape === 'wide' && <MuteButton player={player} />}
                 <FullScreenButton fullScreen={fullScreen} />
               </Row>
-              <ActionBar
-                player={player}
-                wrap={shape === 'tall'}
-                firstActions={firstActions}
-                lastActions={lastActions}
-              />
+              <IconsOnly value={shape === 'boxed'}>
+                <ActionBar
+                  player={player}
+                  wrap={shape === 'tall'}
+                  firstActions={firstActions}
+                  lastActions={lastActions}
+                />
+              </IconsOnly>
             </View>
           </View>
         </ControlsLayer>

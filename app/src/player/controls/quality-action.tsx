@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { OptionList } from '@/ui/sheets/option-list';
 import { rungFor } from '../core/programme';
 import { usePlayerState, type PlayerProps } from '../use-player-state';
-import { SheetAction, type ActionLook } from './control-action';
+import { SheetAction } from './control-action';
 
-export function QualityAction({ player, iconOnly }: PlayerProps & ActionLook): ReactNode {
+export function QualityAction({ player }: PlayerProps): ReactNode {
   const { t } = useTranslation();
   const source = usePlayerState(player, (state) => state.range?.source);
   const quality = usePlayerState(player, (state) => state.quality);
@@ -17,12 +17,7 @@ export function QualityAction({ player, iconOnly }: PlayerProps & ActionLook): R
     ...(source?.rungs ?? []).map((rung) => ({ value: rung.height, label: `${rung.height}p` })).reverse(),
   ];
   return (
-    <SheetAction
-      icon={Settings2}
-      label={label}
-      value={height ? `${height}p` : t('player.auto')}
-      iconOnly={iconOnly}
-    >
+    <SheetAction icon={Settings2} label={label} value={height ? `${height}p` : t('player.auto')}>
       {(close) => (
         <OptionList
           label={label}

@@ -5,9 +5,9 @@ import { OptionList } from '@/ui/sheets/option-list';
 import { isLive } from '../core/programme';
 import { SLEEP_MINUTES } from '../core/sleep-timer';
 import { usePlayerState, type PlayerProps } from '../use-player-state';
-import { SheetAction, type ActionLook } from './control-action';
+import { SheetAction } from './control-action';
 
-export function SleepAction({ player, iconOnly }: PlayerProps & ActionLook): ReactNode {
+export function SleepAction({ player }: PlayerProps): ReactNode {
   const { t } = useTranslation();
   const choice = usePlayerState(player, (state) => state.sleep?.choice ?? null);
   const hasEnd = usePlayerState(player, ({ range }) => range !== null && !isLive(range));
@@ -18,7 +18,7 @@ export function SleepAction({ player, iconOnly }: PlayerProps & ActionLook): Rea
     ...(hasEnd ? [{ value: 'end' as const, label: t('player.endOfEpisode') }] : []),
   ];
   return (
-    <SheetAction icon={Moon} label={label} color={choice ? 'accent' : 'text'} iconOnly={iconOnly}>
+    <SheetAction icon={Moon} label={label} color={choice ? 'accent' : 'text'}>
       {(close) => (
         <OptionList
           label={label}

@@ -7,12 +7,12 @@ import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import type { Tracks } from '../core/engine';
 import { usePlayerState, type PlayerProps } from '../use-player-state';
-import { SheetAction, type ActionLook } from './control-action';
+import { SheetAction } from './control-action';
 
-export function TracksAction({ player, iconOnly }: PlayerProps & ActionLook): ReactNode {
+export function TracksAction({ player }: PlayerProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <SheetAction icon={Captions} label={t('player.tracks')} iconOnly={iconOnly}>
+    <SheetAction icon={Captions} label={t('player.tracks')}>
       {() => (
         <Row gap="xl" style={styles.columns}>
           <TrackList player={player} kind="audio" />

@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { PlayButton } from '@/player/controls/buttons';
+import { IconsOnly } from '@/player/controls/control-action';
 import { PlaybackStatus } from '@/player/controls/playback-status';
 import { TracksAction } from '@/player/controls/tracks-action';
 import { SKIP_SEC } from '@/player/core/state';
@@ -59,7 +60,9 @@ export function Preview({ player, positionSec }: PlayerProps & { positionSec: nu
             ))}
           </Row>
         </Row>
-        <TracksAction iconOnly player={player} />
+        <IconsOnly value>
+          <TracksAction player={player} />
+        </IconsOnly>
       </Row>
     </Column>
   );
