@@ -1,5 +1,6 @@
 import { isUnpaid } from '@movietv/domain/billing/pass';
-import { useEffect, type ReactNode } from 'react';
+import { useGlobalSearchParams } from 'expo-router';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOrder, usePass } from '@/data/billing';
 import { toast } from '@/ui/toast';
@@ -22,9 +23,12 @@ export function BillingNotices(): ReactNode {
 function LatePayment({ orderId }: { orderId: string }): ReactNode {
   const { t } = useTranslation();
   const order = useOrder(orderId, POLL_MS).data;
+  const shownOrderId = useGlobalSearchParams().order;
   const news = order?.status === 'paid' && t('billing.arrived', { name: order.name });
+  // The screen that is waiting for this order moves on by itself.
+  const tell = useEffectEvent((text: string) => shownOrderId !== orderId && toast(text));
   useEffect(() => {
-    if (news) toast(news);
+    if (news) tell(news);
   }, [news]);
   return null;
 }
