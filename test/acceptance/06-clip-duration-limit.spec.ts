@@ -2,7 +2,7 @@ import { clipsApi } from '@movietv/domain/clips/api';
 import { button, expect, openAs, test } from '../support/browser-test';
 import { publishFilm } from '../support/films';
 import { insertTitle, signInWithPass } from '../support/rows';
-import { expectFramesToAdvance, pressControl, videoState } from '../support/video';
+import { expectFramesToAdvance, pressControl, seekToShare, videoState } from '../support/video';
 
 const handle = (page, mark) => page.getByRole('slider', { name: `${mark} of the clip` });
 const secondOf = async (page, mark) => Number(await handle(page, mark).getAttribute('aria-valuenow'));
@@ -49,6 +49,11 @@ test('marks 2 s apart are refused, and a clip of 20 s is saved, played, renamed 
   await expect(page.getByText('1 of 200')).toBeVisible();
   await page.getByText('Harbor Lights · 0:20').click();
   expect(await expectFramesToAdvance(page)).toBeGreaterThanOrEqual(startSec);
+  await seekToShare(page, 0.95);
+  await expect(button(page, 'Play again')).toBeVisible();
+  expect(Math.abs((await videoState(page)).currentTime - (startSec + 20))).toBeLessThan(1);
+  await button(page, 'Watch in full').click();
+  await expect(page).toHaveURL(/\/watch\//);
   await page.goBack();
 
   await button(page, 'Options for 앵콜 무대').click();

@@ -1,13 +1,13 @@
 import { button, expect, openAs, test } from '../support/browser-test';
 import { publishFilm } from '../support/films';
 import { insertPass } from '../support/rows';
-import { expectFramesToAdvance, pressControl, recordFrames } from '../support/video';
+import { expectFramesToAdvance, pressControl, recordFrames, seekToShare } from '../support/video';
 import { savedProgress } from '../support/watching';
 
 const AD_SEC = 4;
 const TRAILER_SEC = 30;
 
-test('an ad plays before a trailer, unless it is broken or the viewer holds a pass', async ({
+test('a trailer leads to its film, and follows an ad unless that is broken or the viewer holds a pass', async ({
   page,
   server,
 }) => {
@@ -46,4 +46,13 @@ test('an ad plays before a trailer, unless it is broken or the viewer holds a pa
   expect(await openTrailer()).toEqual([TRAILER_SEC]);
   expect(Number((await db.selectFrom('ads').select('plays').executeTakeFirst()).plays)).toBe(1);
   expect(await savedProgress(server)).toEqual([]);
+
+  await button(page, 'Trailer').click();
+  await expectFramesToAdvance(page);
+  await seekToShare(page, 0.97);
+  await expect(button(page, 'Play again')).toBeVisible();
+  await button(page, 'Play').click();
+  await expect(page).toHaveURL(`/watch/${title.episodes[0].id}`);
+  await pressControl(page, 'Back');
+  await expect(page).toHaveURL(`/title/${title.id}`);
 });

@@ -13,6 +13,7 @@ export const clips = {
   preview: { en: 'Preview', ko: '미리 보기' },
   name: { en: 'Clip name', ko: '클립 이름' },
   suggestedName: { en: 'Clip at {{time}}', ko: '{{time}} 장면' },
+  watchInFull: { en: 'Watch in full', ko: '본편 보기' },
   saved: { en: 'Saved to My Clips', ko: '마이 클립에 저장했어요' },
   kept: { en: '{{total}} of {{limit}} clips', ko: '클립 {{total}}/{{limit}}개' },
   none: { en: 'No clips yet', ko: '아직 만든 클립이 없어요' },

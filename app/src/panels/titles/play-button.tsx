@@ -1,5 +1,6 @@
 import type { TitleSummary } from '@movietv/domain/browse/api';
 import { isUnderWay, type EpisodeCard } from '@movietv/domain/library/progress';
+import { router } from 'expo-router';
 import type { TFunction } from 'i18next';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
@@ -11,12 +12,18 @@ import { Text } from '@/ui/text';
 import { watchEpisode } from './title-links';
 import { hasEpisodes } from './title-text';
 
+interface Props {
+  title: TitleSummary;
+  /** Takes the place of this screen, so that Back does not return to it. */
+  replace?: boolean;
+}
+
 /** A title's main action: Play, Resume, or Buy with any discount beside the full price. */
-export function PlayButton({ title }: { title: TitleSummary }): ReactNode {
+export function PlayButton({ title, replace }: Props): ReactNode {
   const { t } = useTranslation();
   const { upNext, price, fullPrice } = title;
   if (!upNext) return null;
-  const play = (): void => watchEpisode(title, upNext.id);
+  const play = (): void => watchEpisode(title, upNext.id, replace ? router.replace : router.push);
   if (title.owned || price === null) {
     return <Button look="primary" icon={Play} filled label={playLabel(t, title, upNext)} onPress={play} />;
   }

@@ -10,14 +10,21 @@ export function openTitle(card: TitleCard): void {
 }
 
 /** Opens a player's address, by way of the pass or the purchase if the viewer lacks it. */
-export function playTitle({ id, access }: { id: string; access: Access }, player: string): void {
-  if (access === 'allowed') router.push(player);
-  else
-    router.push({ pathname: access === 'pass_required' ? '/pass' : `/buy/${id}`, params: { next: player } });
+export function playTitle(
+  { id, access }: { id: string; access: Access },
+  player: string,
+  go = router.push,
+): void {
+  if (access === 'allowed') go(player);
+  else go({ pathname: access === 'pass_required' ? '/pass' : `/buy/${id}`, params: { next: player } });
 }
 
 /** The video starts loading at the tap, while its screen is still opening. */
-export function watchEpisode(title: { id: string; access: Access }, episodeId: string): void {
+export function watchEpisode(
+  title: { id: string; access: Access },
+  episodeId: string,
+  go = router.push,
+): void {
   if (title.access === 'allowed') prepareEpisode(episodeId);
-  playTitle(title, `/watch/${episodeId}`);
+  playTitle(title, `/watch/${episodeId}`, go);
 }
