@@ -63,5 +63,8 @@ export class ApiError extends Error {
 export const isApiError = (error: unknown, ...codes: ErrorCode[]): error is ApiError =>
   error instanceof ApiError && codes.includes(error.code);
 
+/** Of a request for something by its id. An id from a link that was cut short names nothing either. */
+export const isMissing = (error: unknown): boolean => isApiError(error, 'not_found', 'invalid_input');
+
 /** For `executeTakeFirstOrThrow(notFound)`. A row that the caller may not see is not found either. */
 export const notFound = (): ApiError => new ApiError('not_found');

@@ -1,4 +1,4 @@
-import { isApiError } from '@movietv/domain/errors';
+import { isMissing } from '@movietv/domain/errors';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Stored } from '@/platform/device-storage';
 
@@ -44,10 +44,7 @@ export function createOfflineQueue<Change>({ subjectOf, send }: Delivery<Change>
     const subject = subjectOf(change);
     if (Math.abs(Date.now() - (sentAt.get(subject) ?? 0)) < STALLED_MS) return;
     sentAt.set(subject, Date.now());
-    const settled = await send(change).then(
-      () => true,
-      (error) => isApiError(error, 'not_found', 'invalid_input'),
-    );
+    const settled = await send(change).then(() => true, isMissing);
     sentAt.delete(subject);
     const latest = waiting.getState().find((other) => subjectOf(other) === subject);
     if (latest === change && settled) keep(waiting.getState().filter((other) => other !== change));

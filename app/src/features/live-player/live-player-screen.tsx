@@ -1,4 +1,4 @@
-import { isApiError } from '@movietv/domain/errors';
+import { isMissing } from '@movietv/domain/errors';
 import { liveApi } from '@movietv/domain/live/api';
 import { useLocalSearchParams } from 'expo-router';
 import Tv from 'lucide-react-native/icons/tv';
@@ -15,8 +15,7 @@ export function LivePlayerScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const channel = useEndpoint(liveApi.channel, { params: { id } }, FOLLOW_GUIDE);
   // The video does not wait for the channel's details.
-  if (!isApiError(channel.error, 'not_found', 'invalid_input'))
-    return <LiveStage id={id} channel={channel} />;
+  if (!isMissing(channel.error)) return <LiveStage id={id} channel={channel} />;
   return (
     <Screen>
       <Header title={t('tabs.live')} />

@@ -1,5 +1,5 @@
 import { browseApi } from '@movietv/domain/browse/api';
-import { isApiError, notFound } from '@movietv/domain/errors';
+import { isMissing, notFound } from '@movietv/domain/errors';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { tappedCard } from '@/data/offline/tapped-card';
@@ -15,8 +15,7 @@ import { TitleSections } from './title-sections';
 export function TitleScreen(): ReactNode {
   const { titleId } = useLocalSearchParams<{ titleId: string }>();
   const query = useEndpoint(browseApi.title, { params: { titleId } });
-  // A shared link that was cut short names no title either.
-  const missing = isApiError(query.error, 'not_found', 'invalid_input');
+  const missing = isMissing(query.error);
   const card = missing ? undefined : (query.data ?? tappedCard(titleId));
   usePreparedEpisode(query.data?.access === 'allowed' ? query.data.upNext : null);
   return (

@@ -1,4 +1,4 @@
-import { isApiError } from '@movietv/domain/errors';
+import { isMissing } from '@movietv/domain/errors';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactNode } from 'react';
@@ -27,7 +27,7 @@ export function OrderOutcome({ orderId, payButton, onReopen }: Props): ReactNode
   const { data, error } = useOrder(orderId, waiting && POLL_MS);
   const status = data?.status ?? 'pending';
 
-  if (isApiError(error, 'not_found', 'invalid_input')) return payButton;
+  if (isMissing(error)) return payButton;
   if (status !== 'pending' && status !== 'paid') {
     const outcome = status === 'declined' ? status : 'refunded';
     return (

@@ -1,4 +1,4 @@
-import { ApiError } from '@movietv/domain/errors';
+import { ApiError, isMissing, notFound } from '@movietv/domain/errors';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -29,7 +29,9 @@ export function PlaybackStatus({ player }: PlayerProps): ReactNode {
             {t('player.failed')}
           </Text>
           <Text variant="caption" color="muted" centered>
-            {error instanceof ApiError ? describeError(error) : t('player.failedHint')}
+            {error instanceof ApiError
+              ? describeError(isMissing(error) ? notFound() : error)
+              : t('player.failedHint')}
           </Text>
           <Button look="primary" label={t('common.retry')} onPress={player.reload} />
         </View>
