@@ -1,16 +1,18 @@
-import { screen } from '@testing-library/react-native';
-import { launchCameraAsync } from 'expo-image-picker';
+import { screen, waitFor } from '@testing-library/react-native';
+import { File, Paths } from 'expo-file-system';
+import { launchCameraAsync, launchImageLibraryAsync } from 'expo-image-picker';
 import { getItemAsync } from 'expo-secure-store';
 import { Linking } from 'react-native';
-import { fill, openApp, tap } from './support/phone';
+import { fill, openApp, openSheets, tap } from './support/phone';
 
 jest.mock('expo-image-picker', () => ({
   ...jest.requireActual('expo-image-picker'),
   requestCameraPermissionsAsync: async () => ({ granted: false }),
   launchCameraAsync: jest.fn(),
+  launchImageLibraryAsync: jest.fn(),
 }));
 
-const { server } = backend;
+const { server, node } = backend;
 
 test('a new viewer signs in, denies the camera, and goes on with the default avatar', async () => {
   await openApp();
@@ -32,6 +34,20 @@ test('a new viewer signs in, denies the camera, and goes on with the default ava
   expect(await server.db.selectFrom('users').select(['nickname', 'photoKey']).execute()).toEqual([
     { nickname: '소라', photoKey: null },
   ]);
+});
+
+test('a photo from the gallery is saved, and its copy is taken off the phone', async () => {
+  const copy = new File(Paths.cache, 'picked.png');
+  await copy.write(new Uint8Array(await node.readFile(`${__dirname}/../../app/assets/splash.png`)));
+  launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri: copy.uri }] });
+  await openApp(await server.signIn(), '/profile');
+  await tap('Change photo');
+  await tap(/^Choose/);
+
+  await waitFor(() => expect(openSheets()).toHaveLength(0));
+  expect(copy.exists).toBe(false);
+  await tap('Change photo');
+  await screen.findByText(/^Remove/);
 });
 
 test('the help line opens the dialer, and shows its number on a device that has none', async () => {
