@@ -153,7 +153,7 @@ test('a file with no cues says whether it is a subtitle file at all', () => {
   expect(() => read('')).toThrow(refusal('subtitle_unreadable'));
 });
 
-test.each(['네', '배가 곧 떠납니다.', 'It’s… ♪ fine'])(
+test.each(['네', '배가 곧 떠납니다.', '똠방각하', 'It’s… ♪ fine'])(
   '%s alone in CP949 is refused, not garbled',
   (text) => {
     for (const write of [WRITERS.srt, WRITERS.smi]) {
@@ -163,3 +163,8 @@ test.each(['네', '배가 곧 떠납니다.', 'It’s… ♪ fine'])(
     }
   },
 );
+
+test('Western text is not taken for Korean', () => {
+  const text = 'It’s over… déjà vu, señor';
+  expect(texts(iconv.encode(WRITERS.srt([{ startMs: 0, endMs: 900, text }]), 'win1252'))).toEqual([text]);
+});

@@ -10,7 +10,7 @@ import { isSrtOrVtt, readSrtOrVtt } from './srt-and-vtt';
 /** Reads SRT, WebVTT, ASS or SMI. The content decides the format, since files are often misnamed. */
 export function readSubtitles(bytes: Buffer, fileName: string): CueTrack[] {
   const guesses = chardet.analyse(bytes);
-  if (mayGarbleKorean(guesses)) throw new ApiError('subtitle_encoding_unclear', { fileName });
+  if (mayGarbleKorean(bytes, guesses)) throw new ApiError('subtitle_encoding_unclear', { fileName });
   const encoding = guesses[0]?.name ?? '';
   if (!iconv.encodingExists(encoding)) throw new ApiError('subtitle_unreadable', { fileName });
 
@@ -27,9 +27,12 @@ export function readSubtitles(bytes: Buffer, fileName: string): CueTrack[] {
 }
 
 /** A few words of CP949 are too few for statistics, and pass for Latin, Greek or Japanese as well. */
-function mayGarbleKorean([best, ...others]: AnalyseResult): boolean {
-  const isSure = best?.confidence === 100 || best?.name.startsWith('UTF');
-  return !isSure && others.some(({ name }) => name === 'EUC-KR');
+function mayGarbleKorean(bytes: Buffer, [best, ...others]: AnalyseResult): boolean {
+  if (!best || best.confidence === 100 || /^(UTF|EUC-KR)/.test(best.name)) return false;
+  // One syllable that only CP949 has, such as 똠, makes chardet rule EUC-KR out.
+  const asKorean = iconv.decode(bytes, 'cp949');
+  const readsAsKorean = /[가-힣]{2}/.test(asKorean) && !asKorean.includes('\ufffd');
+  return readsAsKorean || others.some(({ name }) => name === 'EUC-KR');
 }
 
 function readTracks(source: string, fileName: string): CueTrack[] {
