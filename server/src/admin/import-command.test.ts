@@ -16,9 +16,9 @@ test.concurrent(
   async ({ server }) => {
     const { MEDIA_DIR } = server.services.settings;
     const folder = join(MEDIA_DIR, '항구의 불빛 100%');
-    await mkdir(folder);
+    await mkdir(join(folder, 'Subs'), { recursive: true });
     for (const name of ['10화.mp4', '2화.mp4']) await copyFile(await sampleVideo(), join(folder, name));
-    await writeFile(join(folder, '2화.en.srt'), '1\n00:00:01,000 --> 00:00:02,000\nHello\n');
+    await writeFile(join(folder, 'Subs/2화.en.srt'), '1\n00:00:01,000 --> 00:00:02,000\nHello\n');
     await writeFile(join(folder, 'notes.txt'), '');
 
     const { stdout, stderr, exitCode } = await runImport(server, folder);

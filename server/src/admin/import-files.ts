@@ -9,6 +9,8 @@ import type { CueTrack } from '../features/media/subtitles/cue';
 import { readSubtitles } from '../features/media/subtitles/read-subtitles';
 import { refusalOf } from './import-refusals';
 
+const SUBTITLES_FOLDER = /^(subs?|subtitles?|자막)$/i;
+
 export interface FoundTrack extends CueTrack {
   fileName: string;
 }
@@ -60,7 +62,13 @@ interface LocalFile {
 }
 
 async function filesIn(folder: string): Promise<LocalFile[]> {
-  return (await readdir(folder)).map((name) => ({ name, path: join(folder, name) }));
+  const files: LocalFile[] = [];
+  for (const entry of await readdir(folder, { withFileTypes: true })) {
+    const file = { name: entry.name, path: join(folder, entry.name) };
+    const holdsSubtitles = entry.isDirectory() && SUBTITLES_FOLDER.test(entry.name.normalize());
+    files.push(...(holdsSubtitles ? await filesIn(file.path) : [file]));
+  }
+  return files;
 }
 
 async function readTracks(subtitles: LocalFile[]): Promise<FoundTrack[]> {
