@@ -90,3 +90,26 @@ test('an upload goes on across screens, and resumes after the page was closed ha
   await expect(page.getByRole('group')).toHaveText([/^1 · .*Ready/], ENCODED);
   expect(offsets).toEqual([0, half]);
 });
+
+test('in a long series, an episode is found, and its upload is cancelled', async ({ page, server }) => {
+  const { id } = await insertTitle(server, { kind: 'series', episodes: 31 });
+  await page.route(
+    '**/api/editor/uploads/*',
+    (route, request) => request.method() === 'PATCH' || route.continue(),
+  );
+  await openAs(page, await server.signIn({ role: 'editor' }), `/editor/titles/${id}`);
+  await expect(page.getByRole('group')).toHaveCount(30);
+  await button(page, 'Show earlier episodes').click();
+  await expect(page.getByRole('group')).toHaveCount(31);
+
+  const sending = page.waitForRequest((request) => request.method() === 'PATCH');
+  await chooseFiles(zone(page), await named('Slack water.mp4', 'It never arrives.'));
+  await sending;
+  await page.getByLabel('Search episodes').fill('SLACKWATER');
+  await expect(page.getByRole('group')).toHaveText([/^32 · Slack water/]);
+
+  const removing = page.waitForResponse((response) => response.request().method() === 'DELETE');
+  await button(page, 'Cancel the upload of Slack water.mp4').click();
+  expect((await removing).status()).toBe(204);
+  await expect(page.getByRole('group')).toContainText('No video yet');
+});

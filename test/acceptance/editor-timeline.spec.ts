@@ -54,6 +54,11 @@ test('moments, intro and credits are marked from the keyboard, and an overlap is
     ],
     creditsStartSec: 33,
   });
+
+  await button(page, 'Zoom in').click();
+  const timeline = page.getByRole('slider', { name: 'Timeline' });
+  await timeline.click();
+  await expect(timeline).toHaveAttribute('aria-valuenow', '35');
 });
 
 test('on a phone a moment is added with a completed name, changed and deleted', async ({ page, server }) => {
