@@ -44,6 +44,15 @@
         outline: 2px solid #f5f5f7;
         outline-offset: -2px;
       }
+      /* A card's picture covers its outline, so the ring is drawn again on top, with a dark inner edge. */
+      button:focus-visible::after {
+        content: '';
+        position: absolute;
+        inset: 0;
+        border: 2px solid #f5f5f7;
+        border-radius: inherit;
+        box-shadow: inset 0 0 0 2px #0b0b10;
+      }
     </style>
   </head>
   <body>

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
 import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { usePageTitle } from '@/platform/use-page-title';
 import { IconButton } from './button';
 import { goBack } from './go-back';
 import { OfflineBanner } from './notice';
@@ -36,6 +37,7 @@ interface HeaderProps {
 
 export function Header({ title, back = true, parent, children }: HeaderProps): ReactNode {
   const { t } = useTranslation();
+  usePageTitle(title);
   return (
     <Row gap="xs" style={[styles.header, back && styles.headerWithBack]}>
       {back && (

@@ -10,6 +10,7 @@ import { HeroSkeleton } from '@/panels/titles/hero-skeleton';
 import { PosterShelf } from '@/panels/titles/poster-shelf';
 import { Shelf } from '@/panels/titles/shelf';
 import { usePageLayout } from '@/panels/titles/use-page-layout';
+import { usePageTitle } from '@/platform/use-page-title';
 import { Loaded } from '@/ui/loading/loaded';
 import { Logo } from '@/ui/logo';
 import { useWide } from '@/ui/use-wide';
@@ -19,6 +20,7 @@ import { FeaturedTitle } from './featured-title';
 
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
+  usePageTitle(t('tabs.home'));
   const { barBottom, stillWidth } = usePageLayout();
   // A wide window has the logo beside the tabs.
   const wide = useWide();

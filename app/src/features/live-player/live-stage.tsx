@@ -11,6 +11,7 @@ import { ChannelVideo } from '@/panels/channels/channel-video';
 import { useChannelPlayer } from '@/panels/channels/use-channel-player';
 import { ChatPanel } from '@/panels/chat/chat-panel';
 import { useLeadToPayment } from '@/panels/playback/use-lead-to-payment';
+import { usePageTitle } from '@/platform/use-page-title';
 import { PictureInPictureButton } from '@/player/controls/buttons';
 import { SleepBadge } from '@/player/controls/sleep-badge';
 import { TopBar } from '@/player/controls/top-bar';
@@ -34,6 +35,7 @@ export function LiveStage({ id, channel }: Props): ReactNode {
   const { t } = useTranslation();
   const { player, offAir } = useChannelPlayer(id, playbackApi.playChannel);
   useLeadToPayment(player);
+  usePageTitle(channel.data?.name);
   const fullScreen = useFullScreen();
   useBackButton(fullScreen.on ? fullScreen.toggle : null);
 

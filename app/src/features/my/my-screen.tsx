@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MyClips } from '@/panels/clips/my-clips';
 import { ListScreen } from '@/panels/titles/list-screen';
+import { usePageTitle } from '@/platform/use-page-title';
 import { TabStrip } from '@/ui/choices';
 import { Column } from '@/ui/stack';
 import { space } from '@/ui/tokens';
@@ -20,6 +21,7 @@ const TABS = [
 
 export function MyScreen(): ReactNode {
   const { t } = useTranslation();
+  usePageTitle(t('tabs.my'));
   const params = useLocalSearchParams();
   const shown = TABS.find(({ name }) => name === params.tab) ?? TABS[0];
   return (

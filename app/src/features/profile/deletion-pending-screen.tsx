@@ -7,6 +7,7 @@ import { useAction } from '@/data/actions';
 import { useFreshAccount } from '@/data/auth';
 import { updateSessionUser } from '@/data/session';
 import { signOut } from '@/data/sign-out';
+import { usePageTitle } from '@/platform/use-page-title';
 import { formatDate } from '@/strings/format';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/loading/empty-state';
@@ -15,6 +16,7 @@ import { Screen, ScrollBody } from '@/ui/screen';
 
 export function DeletionPendingScreen({ requestedAt }: { requestedAt: string }): ReactNode {
   const { t } = useTranslation();
+  usePageTitle(t('account.pendingTitle'));
   const withdraw = useAction(deletionApi.withdraw, updateSessionUser);
   const dates = { requested: formatDate(requestedAt), due: formatDate(deletionDueAt(requestedAt)) };
   useFreshAccount();

@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDictation } from '@/platform/use-dictation';
+import { usePageTitle } from '@/platform/use-page-title';
 import { IconButton } from '@/ui/button';
 import { TextField } from '@/ui/forms/text-field';
 import { Icon } from '@/ui/icon';
@@ -22,6 +23,7 @@ interface Props {
 
 export function SearchBar({ text, onChange, onSubmit }: Props): ReactNode {
   const { t, i18n } = useTranslation();
+  usePageTitle(t('tabs.search'));
   const { state, toggle } = useDictation(i18n.language === 'ko' ? 'ko-KR' : 'en-US', onChange);
   const buttons = (
     <>

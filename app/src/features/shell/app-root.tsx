@@ -13,8 +13,12 @@ import { colors } from '@/ui/tokens';
 
 void SplashScreen.preventAutoHideAsync();
 
+/** The navigator's own fonts differ from the one that all other text gets. */
+const font = { fontFamily: 'System', fontWeight: '700' } as const;
+
 const theme = {
   ...DarkTheme,
+  fonts: { regular: font, medium: font, bold: font, heavy: font },
   colors: { ...DarkTheme.colors, background: colors.ground, card: colors.ground, border: colors.raised },
 };
 

@@ -38,7 +38,7 @@ export function MainTabs(): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
   const bar = useWide()
     ? { ...TOP_BAR, tabBarStyle: [styles.topBar, { height: BAR_HEIGHT + top }] }
-    : { tabBarStyle: { height: BAR_HEIGHT + bottom } };
+    : { tabBarLabelStyle: typeScale.tag, tabBarStyle: { height: BAR_HEIGHT + bottom } };
   return (
     <Tabs
       screenOptions={{

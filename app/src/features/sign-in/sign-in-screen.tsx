@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { HelpLine } from '@/panels/help-line/help-line';
+import { usePageTitle } from '@/platform/use-page-title';
 import { describeCode } from '@/strings/describe-error';
 import { formatClock } from '@/strings/format';
 import { Button } from '@/ui/button';
@@ -18,6 +19,7 @@ import { useSignIn } from './use-sign-in';
 
 export function SignInScreen(): ReactNode {
   const { t } = useTranslation();
+  usePageTitle(t('auth.signIn'));
   const signIn = useSignIn();
   const { sentTo, lockedSec, slow } = signIn;
   return (

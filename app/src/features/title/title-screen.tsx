@@ -7,6 +7,7 @@ import { useEndpoint } from '@/data/queries';
 import { usePreparedEpisode } from '@/panels/playback/prepared-episode';
 import { HeroPage } from '@/panels/titles/hero-page';
 import { HeroSkeleton } from '@/panels/titles/hero-skeleton';
+import { usePageTitle } from '@/platform/use-page-title';
 import { Loaded } from '@/ui/loading/loaded';
 import { TitleBar } from './title-bar';
 import { TitleHero } from './title-hero';
@@ -17,6 +18,7 @@ export function TitleScreen(): ReactNode {
   const query = useEndpoint(browseApi.title, { params: { titleId } });
   const missing = isMissing(query.error);
   const card = missing ? undefined : (query.data ?? tappedCard(titleId));
+  usePageTitle(card?.name);
   usePreparedEpisode(query.data?.access === 'allowed' ? query.data.upNext : null);
   return (
     <HeroPage bar={<TitleBar title={card} />} onRefresh={query.refetch}>

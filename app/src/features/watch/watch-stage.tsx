@@ -2,6 +2,7 @@ import type { TitlePlayback } from '@movietv/domain/playback/playback';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLeadToPayment } from '@/panels/playback/use-lead-to-payment';
+import { usePageTitle } from '@/platform/use-page-title';
 import { PlaybackStatus } from '@/player/controls/playback-status';
 import { PlayerControls, type ControlSlots } from '@/player/controls/player-controls';
 import { Stage, useUpright } from '@/player/stage';
@@ -33,6 +34,7 @@ export function WatchStage({ player, overlay, aside, asideShown, prompts, ...con
   const fullScreen = useFullScreen(about && !aside);
   useBackButton(aside && fullScreen.on ? fullScreen.toggle : null);
   useLeadToPayment(player);
+  usePageTitle(about?.name);
 
   const split = !!aside && asideShown && !onDetour;
   const uprightShape = split ? 'boxed' : 'tall';

@@ -7,6 +7,7 @@ import { IconButton } from '@/ui/button';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
+import { useReducedMotion } from '@/ui/use-reduced-motion';
 import { useWide } from '@/ui/use-wide';
 import { SectionHeading } from './section-heading';
 import { usePageLayout } from './use-page-layout';
@@ -29,8 +30,9 @@ export function Shelf<Item>({ name, hint, items, cardWidth, onSeeAll, children }
   const arrows = useWide() && items.length > inView;
   const list = useRef<FlatList<Item>>(null);
   const [first, setFirst] = useState(0);
+  const animated = !useReducedMotion();
   const turn = (pages: number): void =>
-    list.current?.scrollToOffset({ offset: (first + pages * inView) * step });
+    list.current?.scrollToOffset({ offset: (first + pages * inView) * step, animated });
   if (items.length === 0) return null;
 
   return (
