@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { colors, type Color } from './tokens';
 
@@ -11,10 +11,15 @@ export interface IconProps {
   filled?: boolean;
 }
 
-export function Icon({ icon: Shape, size = 22, color = 'text', filled }: IconProps): ReactNode {
+export const Icon = memo(function Icon({
+  icon: Shape,
+  size = 22,
+  color = 'text',
+  filled,
+}: IconProps): ReactNode {
   return (
     <View aria-hidden>
       <Shape size={size} color={colors[color]} fill={filled ? colors[color] : 'none'} />
     </View>
   );
-}
+});

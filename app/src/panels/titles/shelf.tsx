@@ -1,15 +1,14 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { IconButton } from '@/ui/button';
+import { createStore } from 'zustand';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 import { useReducedMotion } from '@/ui/use-reduced-motion';
 import { useWide } from '@/ui/use-wide';
 import { SectionHeading } from './section-heading';
+import { ShelfArrows } from './shelf-arrows';
 import { usePageLayout } from './use-page-layout';
 
 interface Props<Item> {
@@ -29,30 +28,17 @@ export function Shelf<Item>({ name, hint, items, cardWidth, onSeeAll, children }
   const inView = Math.floor((useWindowDimensions().width - 2 * gutter + gap) / step);
   const arrows = useWide() && items.length > inView;
   const list = useRef<FlatList<Item>>(null);
-  const [first, setFirst] = useState(0);
+  // In a store, so that scrolling renders the arrows again and not the cards.
+  const [firstInView] = useState(() => createStore(() => 0));
   const animated = !useReducedMotion();
-  const turn = (pages: number): void =>
-    list.current?.scrollToOffset({ offset: (first + pages * inView) * step, animated });
+  const turnTo = (index: number): void => list.current?.scrollToOffset({ offset: index * step, animated });
   if (items.length === 0) return null;
 
   return (
     <View role="region" aria-label={name}>
       <SectionHeading name={name} hint={hint}>
         {arrows && (
-          <>
-            <IconButton
-              icon={ChevronLeft}
-              label={t('browse.previous')}
-              disabled={first <= 0}
-              onPress={() => turn(-1)}
-            />
-            <IconButton
-              icon={ChevronRight}
-              label={t('browse.next')}
-              disabled={first + inView >= items.length}
-              onPress={() => turn(1)}
-            />
-          </>
+          <ShelfArrows firstInView={firstInView} inView={inView} total={items.length} onTurn={turnTo} />
         )}
         {onSeeAll && (
           <Touchable aria-label={t('browse.seeAllOf', { name })} style={styles.seeAll} onPress={onSeeAll}>
@@ -73,7 +59,7 @@ export function Shelf<Item>({ name, hint, items, cardWidth, onSeeAll, children }
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={{ paddingLeft: gutter, paddingRight: gutter - gap }}
         onScroll={({ nativeEvent }) =>
-          arrows && setFirst(Math.ceil(Math.floor(nativeEvent.contentOffset.x) / step))
+          firstInView.setState(Math.ceil(Math.floor(nativeEvent.contentOffset.x) / step))
         }
       />
     </View>
