@@ -2,7 +2,7 @@ import type { TitleSummary } from '@movietv/domain/browse/api';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Backdrop } from '@/panels/titles/backdrop';
+import { Backdrop, WordsShade } from '@/panels/titles/backdrop';
 import { LikeButton } from '@/panels/titles/like-button';
 import { PlayButton } from '@/panels/titles/play-button';
 import { TitleHeading } from '@/panels/titles/title-heading';
@@ -26,24 +26,28 @@ export function FeaturedTitle({ title }: { title: TitleSummary }): ReactNode {
       >
         <Backdrop title={title} height={heroHeight} />
       </Touchable>
-      <Column gap="sm" style={[styles.column, styles.words]}>
-        <TitleHeading title={title} durationSec={title.upNext?.durationSec} />
-        {sideways && !!title.synopsis && <Text numberOfLines={3}>{title.synopsis}</Text>}
+      <Column gap="lg" style={styles.front}>
+        <WordsShade />
+        <Column gap="sm" style={[styles.column, styles.words]}>
+          <TitleHeading title={title} durationSec={title.upNext?.durationSec} />
+          {sideways && !!title.synopsis && <Text numberOfLines={3}>{title.synopsis}</Text>}
+        </Column>
+        <Row gap="sm" wrap style={[styles.column, sideways && styles.lifted]}>
+          <View style={styles.main}>
+            <PlayButton title={title} />
+          </View>
+          <View style={styles.second}>
+            <LikeButton title={title} />
+          </View>
+        </Row>
       </Column>
-      <Row gap="sm" wrap style={[styles.column, sideways && styles.lifted]}>
-        <View style={styles.main}>
-          <PlayButton title={title} />
-        </View>
-        <View style={styles.second}>
-          <LikeButton title={title} />
-        </View>
-      </Row>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  hero: { justifyContent: 'flex-end', gap: space.lg },
+  hero: { justifyContent: 'flex-end' },
+  front: { pointerEvents: 'box-none' },
   column: { maxWidth: 460 },
   words: { pointerEvents: 'none' },
   lifted: { marginBottom: space.xl },

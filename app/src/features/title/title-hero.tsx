@@ -2,7 +2,7 @@ import type { TitleSummary } from '@movietv/domain/browse/api';
 import type { TitleCard } from '@movietv/domain/library/title-card';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Backdrop, backdropOf } from '@/panels/titles/backdrop';
+import { Backdrop, backdropOf, WordsShade } from '@/panels/titles/backdrop';
 import { LikeButton } from '@/panels/titles/like-button';
 import { Poster } from '@/panels/titles/poster';
 import { TitleHeading } from '@/panels/titles/title-heading';
@@ -28,10 +28,13 @@ export function TitleHero({ card, title, loading }: Props): ReactNode {
     <View style={{ paddingHorizontal: gutter, minHeight: sideways ? heroHeight : 0 }}>
       <Backdrop title={card} height={sideways ? heroHeight : nameBottom} />
       <Column gap="lg" style={[styles.column, sideways && styles.beside]}>
-        <Row gap="lg" style={[styles.name, { minHeight: nameBottom, paddingTop: barBottom }]}>
-          {showsPoster && <Poster title={card} width={Math.round(posterWidth * 0.7)} />}
-          <TitleHeading title={card} durationSec={title?.upNext?.durationSec} />
-        </Row>
+        <View style={[styles.onPicture, { minHeight: nameBottom, paddingTop: barBottom }]}>
+          <Row gap="lg" style={styles.name}>
+            <WordsShade />
+            {showsPoster && <Poster title={card} width={Math.round(posterWidth * 0.7)} />}
+            <TitleHeading title={card} durationSec={title?.upNext?.durationSec} />
+          </Row>
+        </View>
         {loading && (
           <Skeleton>
             <Bone height={TOUCH} />
@@ -49,5 +52,6 @@ export function TitleHero({ card, title, loading }: Props): ReactNode {
 const styles = StyleSheet.create({
   column: { maxWidth: COLUMN },
   beside: { width: '43%', minWidth: 340 },
+  onPicture: { justifyContent: 'flex-end' },
   name: { alignItems: 'flex-end' },
 });

@@ -10,10 +10,14 @@ const SIDEWAYS_SHARE = 0.78;
 
 const shade = (opacity: number): string => translucent(colors.ground, opacity);
 
-const UNDER_WORDS = {
-  colors: [shade(0.65), shade(0), shade(0), shade(0.78), shade(1)],
-  locations: [0, 0.25, 0.42, 0.72, 1],
+const UPRIGHT = {
+  colors: [shade(0.65), shade(0), shade(0), shade(0.45), shade(1)],
+  locations: [0, 0.25, 0.55, 0.8, 1],
 } as const;
+
+const UNDER_WORDS = shade(0.62);
+const ABOVE_WORDS = [shade(0), shade(0.12), shade(0.34), shade(0.54), UNDER_WORDS] as const;
+const RAMP_HEIGHT = 96;
 
 const INTO_PAGE = { colors: [shade(0), shade(0.5), shade(1)], locations: [0.6, 0.84, 1] } as const;
 
@@ -30,7 +34,7 @@ export const backdropOf = (
   sideways: boolean,
 ): string | null => (sideways || hasStills ? (stillUrl ?? posterUrl) : (posterUrl ?? stillUrl));
 
-/** The picture behind a hero, shaded wherever words lie on it, and fading into the page. */
+/** The picture behind a hero, fading into the page. */
 export function Backdrop({ title, height }: { title: TitleCard; height: number }): ReactNode {
   const { sideways } = usePageLayout();
   const room = useWindowDimensions().width;
@@ -44,8 +48,21 @@ export function Backdrop({ title, height }: { title: TitleCard; height: number }
           <Artwork url={url} width={Math.max(width, height * ratio)} ratio={ratio} style={styles.picture} />
         )}
       </View>
-      <LinearGradient {...(sideways ? INTO_PAGE : UNDER_WORDS)} style={styles.shade} />
+      <LinearGradient {...(sideways ? INTO_PAGE : UPRIGHT)} style={styles.shade} />
       {sideways && <LinearGradient {...BESIDE_WORDS} style={styles.shade} />}
+    </View>
+  );
+}
+
+/** Darkens an upright hero behind its parent's words, however many lines they take. */
+export function WordsShade(): ReactNode {
+  const { gutter, sideways } = usePageLayout();
+  const { width } = useWindowDimensions();
+  if (sideways) return null;
+  return (
+    <View style={[styles.words, { left: -gutter, width }]}>
+      <LinearGradient colors={ABOVE_WORDS} style={styles.ramp} />
+      <View style={styles.underWords} />
     </View>
   );
 }
@@ -56,4 +73,7 @@ const styles = StyleSheet.create({
   picture: { borderRadius: 0 },
   // A point larger than the picture, or rounding could leave a bright line at its edge.
   shade: { position: 'absolute', top: 0, right: 0, bottom: -1, left: -1 },
+  words: { position: 'absolute', top: -0.75 * RAMP_HEIGHT, bottom: 0, pointerEvents: 'none' },
+  ramp: { height: RAMP_HEIGHT },
+  underWords: { flex: 1, backgroundColor: UNDER_WORDS },
 });
