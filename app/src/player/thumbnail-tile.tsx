@@ -23,7 +23,7 @@ export function ThumbnailTile({ source: { thumbnails }, second, width, height }:
         source={`${thumbnails.folderUrl}/${tile.file}`}
         cachePolicy="memory"
         contentFit="fill"
-        alt=""
+        accessibilityLabel=""
         style={{
           position: 'absolute',
           left: width / 2 - (tile.left + tile.width / 2) * scale,

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Row } from '@/ui/stack';
 import { canSeek } from '../core/state';
 import { usePlayerState, type PlayerProps } from '../use-player-state';
 import { QualityAction } from './quality-action';
@@ -22,22 +21,24 @@ interface Props extends PlayerProps, ActionSlots {
 
 export function ActionBar({ player, firstActions, lastActions, wrap }: Props): ReactNode {
   if (!usePlayerState(player, canSeek)) return null;
-  const actions = (
-    <Row wrap={wrap} style={styles.actions}>
+  // One scroll view in both shapes, so that an open sheet outlasts a turn of the phone.
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={[styles.actions, wrap && styles.wrapped]}
+    >
       {firstActions}
       <SleepAction player={player} />
       <TracksAction player={player} />
       <SpeedAction player={player} />
       <QualityAction player={player} />
       {lastActions}
-    </Row>
-  );
-  if (wrap) return actions;
-  return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.actions}>
-      {actions}
     </ScrollView>
   );
 }
 
-const styles = StyleSheet.create({ actions: { flexGrow: 1, justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  actions: { flexGrow: 1, justifyContent: 'center' },
+  wrapped: { width: '100%', flexWrap: 'wrap' },
+});
