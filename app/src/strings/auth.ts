@@ -2,7 +2,7 @@ import type { authErrors } from '@movietv/domain/auth/errors';
 import type { Phrases } from './phrases';
 
 export const auth = {
-  headline: { en: 'Films, series, sports and live TV', ko: '영화, 시리즈, 스포츠에 라이브 TV까지' },
+  headline: { en: 'Films, series,\nsports and live TV', ko: '영화부터 스포츠,\n라이브 TV까지' },
   phoneHint: { en: 'Sign in or join with your mobile number.', ko: '휴대폰 번호로 로그인하거나 가입하세요.' },
   phone: { en: 'Mobile number', ko: '휴대폰 번호' },
   sendCode: { en: 'Send code', ko: '인증번호 받기' },

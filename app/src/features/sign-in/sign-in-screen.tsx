@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { HelpLine } from '@/panels/help-line/help-line';
+import { usePageLayout } from '@/panels/titles/use-page-layout';
 import { usePageTitle } from '@/platform/use-page-title';
 import { describeCode } from '@/strings/describe-error';
 import { formatClock } from '@/strings/format';
@@ -11,7 +12,7 @@ import { Logo } from '@/ui/logo';
 import { Notice } from '@/ui/notice';
 import { Screen, ScrollBody } from '@/ui/screen';
 import { Column } from '@/ui/stack';
-import { space } from '@/ui/tokens';
+import { colors, radius, space } from '@/ui/tokens';
 import { CodeStep } from './code-step';
 import { Dusk } from './dusk';
 import { PhoneStep } from './phone-step';
@@ -20,12 +21,13 @@ import { useSignIn } from './use-sign-in';
 export function SignInScreen(): ReactNode {
   const { t } = useTranslation();
   usePageTitle(t('auth.signIn'));
+  const { sideways } = usePageLayout();
   const signIn = useSignIn();
   const { sentTo, lockedSec, slow } = signIn;
   return (
     <Screen>
-      <ScrollBody wide contentContainerStyle={styles.body}>
-        <View style={styles.picture}>
+      <ScrollBody wide contentContainerStyle={sideways ? styles.sideBySide : styles.stacked}>
+        <View style={[styles.picture, sideways ? styles.beside : styles.above]}>
           <Dusk />
           <Logo />
         </View>
@@ -51,7 +53,10 @@ export function SignInScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  body: { paddingHorizontal: 0, paddingTop: 0, gap: 0 },
-  picture: { flexGrow: 1, minHeight: 72, maxHeight: 400, padding: space.lg, overflow: 'hidden' },
+  stacked: { paddingHorizontal: 0, paddingTop: 0, gap: 0 },
+  sideBySide: { flexDirection: 'row', paddingTop: space.xl, paddingLeft: space.xl },
+  picture: { flexGrow: 1, padding: space.lg, overflow: 'hidden' },
+  above: { minHeight: 72, maxHeight: 400 },
+  beside: { borderRadius: radius.xl, borderWidth: 1, borderColor: colors.raised },
   form: { width: '100%', maxWidth: 440, alignSelf: 'center', paddingHorizontal: space.xl },
 });
