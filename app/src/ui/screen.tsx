@@ -2,7 +2,13 @@ import { router, type Href } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  type ScrollViewProps,
+} from 'react-native';
 import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePageTitle } from '@/platform/use-page-title';
 import { IconButton } from './button';
@@ -11,6 +17,7 @@ import { OfflineBanner } from './notice';
 import { Row } from './stack';
 import { Text } from './text';
 import { centredColumn, colors, space, TOUCH } from './tokens';
+import { useWide } from './use-wide';
 
 /** The frame of a screen: clear of the notch and the keyboard, with the offline banner. */
 export function Screen({ children }: { children: ReactNode }): ReactNode {
@@ -25,21 +32,26 @@ export function Screen({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
+const LEAST_TITLE_WIDTH = 88;
+
 interface HeaderProps {
   title: string;
   /** False on a screen that a tab or the side bar leads to. */
   back?: boolean;
   /** Where Back leads, however the screen was reached. By default it is the screen before. */
   parent?: Href;
-  /** Actions, at its end. */
+  /** Lines up with a centred column under it. */
+  column?: boolean;
+  /** Actions, at its end. With large text they take a line of their own. */
   children?: ReactNode;
 }
 
-export function Header({ title, back = true, parent, children }: HeaderProps): ReactNode {
+export function Header({ title, back = true, parent, column, children }: HeaderProps): ReactNode {
   const { t } = useTranslation();
+  const minWidth = LEAST_TITLE_WIDTH * useWindowDimensions().fontScale;
   usePageTitle(title);
   return (
-    <Row gap="xs" style={[styles.header, back && styles.headerWithBack]}>
+    <Row wrap gap="xs" style={[styles.header, back && styles.headerWithBack, column && centredColumn]}>
       {back && (
         <IconButton
           icon={ChevronLeft}
@@ -48,7 +60,7 @@ export function Header({ title, back = true, parent, children }: HeaderProps): R
           onPress={() => (parent ? router.dismissTo(parent) : goBack())}
         />
       )}
-      <Text variant={back ? 'heading' : 'title'} numberOfLines={1} style={styles.title}>
+      <Text variant={back ? 'heading' : 'title'} numberOfLines={1} style={[styles.title, { minWidth }]}>
         {title}
       </Text>
       {children}
@@ -63,9 +75,12 @@ export function ScrollBody({
   ...props
 }: ScrollViewProps & { wide?: boolean }): ReactNode {
   const paddingBottom = useSafeAreaInsets().bottom + space.xl;
+  // In a wide window a column's buttons follow it, instead of standing far below at the foot.
+  const flexGrow = useWide() && !wide ? 0 : 1;
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
+      style={{ flexGrow }}
       contentContainerStyle={[styles.body, !wide && centredColumn, { paddingBottom }, contentContainerStyle]}
       {...props}
     />
@@ -74,7 +89,12 @@ export function ScrollBody({
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.ground },
-  header: { minHeight: TOUCH + space.md, paddingHorizontal: space.lg },
+  header: {
+    alignContent: 'center',
+    minHeight: TOUCH + space.md,
+    paddingVertical: space.xs,
+    paddingHorizontal: space.lg,
+  },
   headerWithBack: { paddingLeft: space.xs },
   title: { flex: 1 },
   body: { flexGrow: 1, gap: space.lg, padding: space.lg },

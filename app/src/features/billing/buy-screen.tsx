@@ -19,7 +19,7 @@ export function BuyScreen(): ReactNode {
   const onward = useOnward(query);
   return (
     <Screen>
-      <Header title={t('billing.purchase')} />
+      <Header column title={t('billing.purchase')} />
       <Loaded query={query} skeleton={<FilmSaleSkeleton />}>
         {({ owned, sale, ...film }) => {
           if (owned && onward) return <Redirect href={onward} />;

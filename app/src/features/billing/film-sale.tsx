@@ -37,7 +37,7 @@ export function FilmSale({
         <Row gap="lg">
           <Artwork url={posterUrl} width={POSTER_WIDTH} ratio={POSTER} />
           <Column fill gap="xs">
-            <Text variant="title">{name}</Text>
+            <Text variant="heading">{name}</Text>
             <Text color="muted">{joinFacts(year, t('kind.movie'))}</Text>
           </Column>
         </Row>

@@ -21,7 +21,7 @@ export function MembershipScreen(): ReactNode {
   const { membershipNo } = useMe();
   return (
     <Screen>
-      <Header title={t('billing.membership')} />
+      <Header column title={t('billing.membership')} />
       <ScrollBody>
         <GlowCard
           icon={BadgePercent}

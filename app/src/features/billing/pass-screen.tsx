@@ -21,7 +21,7 @@ export function PassScreen(): ReactNode {
   const onward = useOnward(query);
   return (
     <Screen>
-      <Header title={t('billing.pass')} />
+      <Header column title={t('billing.pass')} />
       <Loaded query={query} skeleton={<CardSkeleton />}>
         {(pass) => {
           if (!isHeld(pass.state)) return <PassOffer pass={pass} />;

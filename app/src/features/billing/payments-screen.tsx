@@ -11,7 +11,7 @@ import { RowsSkeleton } from '@/ui/loading/skeleton';
 import { Header, Screen, ScrollBody } from '@/ui/screen';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
-import { centredColumn, space, type Color } from '@/ui/tokens';
+import { card, centredColumn, space, type Color } from '@/ui/tokens';
 
 const STATUS_COLORS: Record<Order['status'], Color> = {
   pending: 'accent',
@@ -26,7 +26,7 @@ export function PaymentsScreen(): ReactNode {
   const query = usePages(billingApi.orders, { query: {} });
   return (
     <Screen>
-      <Header title={t('billing.payments')} />
+      <Header column title={t('billing.payments')} />
       <PagedList
         query={query}
         keyExtractor={({ id }) => id}
@@ -47,32 +47,31 @@ export function PaymentsScreen(): ReactNode {
 function PaymentRow({ name, kind, amount, status, createdAt }: Order): ReactNode {
   const { t } = useTranslation();
   return (
-    <Row accessible gap="lg" style={styles.row}>
-      <Column fill gap="xs">
-        <Text variant="strong" numberOfLines={2}>
-          {name}
-        </Text>
-        <Text variant="caption" color="muted">
-          {joinFacts(formatDate(createdAt), t(`billing.kind_${kind}`))}
-        </Text>
-      </Column>
-      <Column gap="xs" style={styles.sum}>
-        <Text variant="strong" color={status === 'paid' ? 'text' : 'muted'}>
-          {formatWon(amount)}
-        </Text>
-        <Text variant="caption" color={STATUS_COLORS[status]}>
-          {t(`billing.order_${status}`)}
-        </Text>
-      </Column>
-    </Row>
+    <Column style={styles.place}>
+      <Row accessible gap="lg" style={styles.card}>
+        <Column fill gap="xs">
+          <Text variant="strong" numberOfLines={2}>
+            {name}
+          </Text>
+          <Text variant="caption" color="muted">
+            {joinFacts(formatDate(createdAt), t(`billing.kind_${kind}`))}
+          </Text>
+        </Column>
+        <Column gap="xs" style={styles.sum}>
+          <Text variant="strong" color={status === 'paid' ? 'text' : 'muted'}>
+            {formatWon(amount)}
+          </Text>
+          <Text variant="caption" color={STATUS_COLORS[status]}>
+            {t(`billing.order_${status}`)}
+          </Text>
+        </Column>
+      </Row>
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    ...centredColumn,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.md,
-  },
+  place: { ...centredColumn, paddingHorizontal: space.lg, paddingTop: space.sm },
+  card: { ...card, padding: space.lg },
   sum: { alignItems: 'flex-end' },
 });

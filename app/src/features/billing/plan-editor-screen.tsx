@@ -26,7 +26,7 @@ export function PlanEditorScreen(): ReactNode {
       <Header back={false} title={t('editor.pass')} />
       <Loaded query={fresh} skeleton={<CardSkeleton />}>
         {({ holders, ...saved }) => (
-          <ScrollBody>
+          <ScrollBody contentContainerStyle={{ alignSelf: 'flex-start' }}>
             <Text color="muted">{t('billing.holders', { holders: holders.toLocaleString('en') })}</Text>
             <PlanForm saved={saved} />
           </ScrollBody>

@@ -2,7 +2,7 @@ import { accountApi } from '@movietv/domain/account/api';
 import { router, usePathname } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useEndpoint } from '@/data/queries';
 import { Badge } from '@/ui/badge';
 import { Icon } from '@/ui/icon';
@@ -12,9 +12,12 @@ import { Touchable } from '@/ui/touchable';
 import { SECTIONS, type Section } from './sections';
 
 const RECOUNT_MS = 15_000;
+const LEAST_WIDTH_FOR_LABELS = 375;
 
 export function SectionLinks({ horizontal }: { horizontal?: boolean }): ReactNode {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const labelled = !horizontal || width / fontScale >= LEAST_WIDTH_FOR_LABELS;
   const pathname = usePathname();
   const current = SECTIONS.findLast(({ path }) => pathname.startsWith(path));
   const waiting: Partial<Record<Section['name'], number>> =
@@ -30,18 +33,23 @@ export function SectionLinks({ horizontal }: { horizontal?: boolean }): ReactNod
     >
       {SECTIONS.map((section) => {
         const { name, path, icon } = section;
+        const label = t(`editor.${name}`);
         const color = section === current ? 'text' : 'muted';
         return (
           <Touchable
             key={name}
             role="link"
+            aria-label={labelled ? undefined : label}
+            aria-current={section === current}
             style={[horizontal ? styles.tab : styles.link, section === current && styles.current]}
             onPress={() => router.dismissTo(path)}
           >
             <Icon icon={icon} size={18} color={color} />
-            <Text variant={horizontal ? 'tag' : 'body'} color={color}>
-              {t(`editor.${name}`)}
-            </Text>
+            {labelled && (
+              <Text variant={horizontal ? 'tag' : 'body'} color={color}>
+                {label}
+              </Text>
+            )}
             {!!waiting[name] && <Badge label={String(waiting[name])} style={horizontal && styles.corner} />}
           </Touchable>
         );

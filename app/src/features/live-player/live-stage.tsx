@@ -62,7 +62,7 @@ export function LiveStage({ id, channel }: Props): ReactNode {
   );
   const chat = (
     <>
-      {upright && <ChannelCaption caption={caption} />}
+      {upright && (!!caption || !channel.error) && <ChannelCaption caption={caption} />}
       <Loaded query={channel} skeleton={null}>
         {({ chatRoom }) => <ChatPanel room={chatRoom} onViewers={setViewers} />}
       </Loaded>

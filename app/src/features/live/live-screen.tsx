@@ -3,16 +3,17 @@ import Tv from 'lucide-react-native/icons/tv';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useEndpoint } from '@/data/queries';
 import { ChannelCard } from '@/panels/channels/channel-card';
 import { FOLLOW_GUIDE } from '@/panels/channels/guide-refresh';
+import { ListScreen } from '@/panels/titles/list-screen';
+import { usePageLayout } from '@/panels/titles/use-page-layout';
 import { WIDESCREEN } from '@/ui/artwork';
 import { EmptyState } from '@/ui/loading/empty-state';
 import { Loaded } from '@/ui/loading/loaded';
 import { PullToRefresh } from '@/ui/loading/pull-to-refresh';
 import { Bone, Skeleton } from '@/ui/loading/skeleton';
-import { Header, Screen, ScrollBody } from '@/ui/screen';
+import { Header, ScrollBody } from '@/ui/screen';
 import { Column } from '@/ui/stack';
 import { space } from '@/ui/tokens';
 
@@ -22,8 +23,8 @@ const SKELETON_ROWS = 2;
 export function LiveScreen(): ReactNode {
   const { t } = useTranslation();
   const channels = useEndpoint(liveApi.channels, {}, FOLLOW_GUIDE);
-  const { left, right } = useSafeAreaInsets();
-  const room = useWindowDimensions().width - left - right - space.lg;
+  const { gutter } = usePageLayout();
+  const room = useWindowDimensions().width - 2 * gutter + space.lg;
   const columns = Math.max(1, Math.round(room / CARD_WIDTH));
   const width = Math.floor(room / columns) - space.lg;
 
@@ -40,7 +41,7 @@ export function LiveScreen(): ReactNode {
   );
 
   return (
-    <Screen>
+    <ListScreen>
       <Header back={false} title={t('tabs.live')} />
       <ScrollBody
         wide
@@ -62,7 +63,7 @@ export function LiveScreen(): ReactNode {
           }
         </Loaded>
       </ScrollBody>
-    </Screen>
+    </ListScreen>
   );
 }
 

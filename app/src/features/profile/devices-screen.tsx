@@ -13,6 +13,7 @@ import { Failure } from '@/ui/notice';
 import { Header, Screen, ScrollBody } from '@/ui/screen';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
+import { card, space } from '@/ui/tokens';
 import { useSignOut } from './use-sign-out';
 
 export function DevicesScreen(): ReactNode {
@@ -20,8 +21,8 @@ export function DevicesScreen(): ReactNode {
   const query = useEndpoint(accountApi.devices, {});
   return (
     <Screen>
-      <Header title={t('account.devices')} />
-      <ScrollBody>
+      <Header column title={t('account.devices')} />
+      <ScrollBody contentContainerStyle={{ gap: space.sm }}>
         <Loaded query={query} skeleton={<RowsSkeleton />}>
           {(devices) => devices.map((device) => <DeviceRow key={device.id} device={device} />)}
         </Loaded>
@@ -37,7 +38,7 @@ function DeviceRow({ device: { id, name, current, lastSeenAt } }: { device: Devi
   const shownName = name ?? t('account.unknownDevice');
   return (
     <>
-      <Row gap="md">
+      <Row gap="md" style={[card, { padding: space.md }]}>
         <Icon icon={Smartphone} color={current ? 'accent' : 'muted'} />
         <Column fill>
           <Text variant="strong">{shownName}</Text>

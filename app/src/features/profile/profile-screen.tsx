@@ -32,7 +32,7 @@ export function ProfileScreen(): ReactNode {
   useFreshAccount();
   return (
     <Screen>
-      <Header title={t('account.profile')} />
+      <Header column title={t('account.profile')} />
       <ScrollBody>
         <View>
           <PhotoPicker />

@@ -12,7 +12,7 @@ export function SetupScreen(): ReactNode {
   const form = useNicknameForm();
   return (
     <Screen>
-      <Header back={false} title={t('account.setupTitle')} />
+      <Header column back={false} title={t('account.setupTitle')} />
       <ScrollBody>
         <PhotoPicker />
         <Text color="muted" centered>

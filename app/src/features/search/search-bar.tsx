@@ -13,7 +13,7 @@ import { TextField } from '@/ui/forms/text-field';
 import { Icon } from '@/ui/icon';
 import { Column } from '@/ui/stack';
 import { Text } from '@/ui/text';
-import { space } from '@/ui/tokens';
+import { colors, radius, space } from '@/ui/tokens';
 
 interface Props {
   text: string;
@@ -32,7 +32,13 @@ export function SearchBar({ text, onChange, onSubmit }: Props): ReactNode {
         <IconButton icon={Mic} color="accent" label={t('search.voice')} onPress={toggle} />
       )}
       {state === 'listening' && (
-        <IconButton icon={AudioLines} color="accent" label={t('search.stopListening')} onPress={toggle} />
+        <IconButton
+          icon={AudioLines}
+          color="onAccent"
+          style={styles.listening}
+          label={t('search.stopListening')}
+          onPress={toggle}
+        />
       )}
     </>
   );
@@ -62,4 +68,7 @@ export function SearchBar({ text, onChange, onSubmit }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ bar: { padding: space.lg, paddingBottom: space.xs } });
+const styles = StyleSheet.create({
+  bar: { padding: space.lg, paddingBottom: space.xs },
+  listening: { borderRadius: radius.lg, backgroundColor: colors.accent },
+});

@@ -43,6 +43,7 @@ export function MainTabs(): ReactNode {
     <Tabs
       screenOptions={{
         headerShown: false,
+        tabBarAllowFontScaling: false,
         tabBarActiveTintColor: colors.text,
         tabBarInactiveTintColor: colors.muted,
         ...bar,

@@ -29,7 +29,7 @@ export function ClipRow({ clip, onMenu }: { clip: Clip; onMenu: () => void }): R
     <MediaRow
       imageUrl={clip.frameUrl}
       title={name}
-      detail={joinFacts(clip.titleName, episode, formatClock(endSec - startSec))}
+      detail={joinFacts(formatClock(endSec - startSec), episode, clip.titleName)}
       onPress={open}
       trailing={<ItemMenuButton name={name} onPress={onMenu} />}
     >

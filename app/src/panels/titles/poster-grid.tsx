@@ -44,7 +44,6 @@ const styles = StyleSheet.create({
   skeleton: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    flexShrink: 1,
     padding: space.lg,
     paddingTop: space.sm,
   },

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Icon, type IconProps } from '../icon';
 import { Text } from '../text';
 import { colors, radius, space } from '../tokens';
@@ -12,9 +12,14 @@ interface Props extends Pick<IconProps, 'icon'> {
   children?: ReactNode;
 }
 
+/** It scrolls where it does not fit, as on a phone on its side or with large text. */
 export function EmptyState({ icon, title, hint, children }: Props): ReactNode {
   return (
-    <View style={styles.state}>
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.state}
+    >
       <View style={styles.disc}>
         <Icon icon={icon} size={28} color="accent" />
       </View>
@@ -25,7 +30,7 @@ export function EmptyState({ icon, title, hint, children }: Props): ReactNode {
         {hint}
       </Text>
       {children}
-    </View>
+    </ScrollView>
   );
 }
 

@@ -55,7 +55,7 @@ export function RowsSkeleton({
 }
 
 const styles = StyleSheet.create({
-  skeleton: { gap: space.md, overflow: 'hidden' },
+  skeleton: { flexShrink: 1, gap: space.md, overflow: 'hidden' },
   padded: { flexShrink: 1, padding: space.lg },
   bone: { minHeight: space.md, borderRadius: radius.md, backgroundColor: colors.raised },
 });

@@ -1,4 +1,5 @@
-import Check from 'lucide-react-native/icons/check';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../icon';
@@ -32,7 +33,7 @@ export function OptionList<Value>({ label, options, value, onChoose, onDone }: P
               onDone?.();
             }}
           >
-            {chosen && <Icon icon={Check} size={20} color="accent" />}
+            <Icon icon={chosen ? CircleCheck : Circle} size={20} color={chosen ? 'accent' : 'track'} />
           </ListRow>
         );
       })}

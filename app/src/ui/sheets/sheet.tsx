@@ -9,6 +9,7 @@ import { Text } from '../text';
 import { colors, COLUMN, radius, space } from '../tokens';
 import { useReducedMotion } from '../use-reduced-motion';
 import { useWide } from '../use-wide';
+import { useFocusReturn } from './use-focus-return';
 
 export interface SheetProps {
   title: string;
@@ -26,6 +27,7 @@ export function Sheet({ title, onClose, children, footer }: SheetProps): ReactNo
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const aboveHomeBar = { paddingBottom: insets.bottom + space.lg };
+  useFocusReturn();
   const wide = useWide();
   const still = useReducedMotion() || wide;
   const [translateY] = useState(() => new Animated.Value(still ? 0 : 2 * space.xxl));
