@@ -57,3 +57,10 @@ test('what belongs to no episode is reported, except what the system left in the
   expect(episodes).toMatchObject([{ video: { name: 'e1.mp4' }, subtitles: [] }]);
   expect(leftovers).toEqual([{ name: 'e1.jpg' }, { name: 'e11.srt' }]);
 });
+
+test('subtitles are left over when two videos have their name', () => {
+  expect(sort('01.mkv', '01.srt', '01.mkv', '01.srt')).toMatchObject({
+    episodes: [{ subtitles: [] }, { subtitles: [] }],
+    leftovers: [{ name: '01.srt' }, { name: '01.srt' }],
+  });
+});

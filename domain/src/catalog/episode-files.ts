@@ -49,6 +49,10 @@ export function sortIntoEpisodes<File extends Named>(files: readonly File[]): So
       subtitles: [],
     }));
   const byStem = new Map(episodes.map((episode) => [comparableStem(episode.video), episode]));
+  // Subfolders may hold videos of the same name, and then nobody can tell whose the subtitles are.
+  for (const [index, { video }] of episodes.entries()) {
+    if (video.name === episodes[index + 1]?.video.name) byStem.delete(comparableStem(video));
+  }
 
   function pair(file: File, stem: string): boolean {
     const episode = byStem.get(stem);
