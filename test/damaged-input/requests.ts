@@ -22,6 +22,7 @@ const REAL_VALUES = [
   [/ signature$/, playbackPart(2)],
   [/ encode$/, playbackPart(3)],
   [/ file$/, '180p.m3u8'],
+  [/playback key$/, ({ encoded }) => encoded.videoKey],
   [/ key$/, async ({ video }) => (await video).key],
   [/ room$/, async ({ channel }) => (await channel).chatRoom],
   [/ phone$/, ({ phone }) => phone],

@@ -71,8 +71,8 @@ export async function prepareSubjects(server) {
         durationSec: 9,
         createdAt: clock.now(),
       }),
-    ad: async ({ video }) =>
-      insert('ads', { name: 'Ad', videoKey: (await video).key, createdAt: clock.now() }),
+    ad: async () =>
+      insert('ads', { name: 'Ad', videoKey: (await makers.video()).key, createdAt: clock.now() }),
     upload: async () => ({ id: await uploadFile(server, editor, await sampleVideo()) }),
     async unfinishedUpload() {
       const headers = {
