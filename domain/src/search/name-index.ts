@@ -29,8 +29,9 @@ function pairBits(text: string): number {
  * Finds each id once, by its likeliest reading and then shortest name first, which puts an exact match on top.
  * A search runs through one number a name, and reads only the few names that pass.
  */
-export function indexNames<Entry extends Name & { id: string }>(unordered: Entry[]): FindNames<Entry> {
-  const entries = [...unordered].sort((a, b) => a.jamo.length - b.jamo.length || (a.id < b.id ? -1 : 1));
+export function indexNames<Entry extends Name & { id: string }>(entries: Entry[]): FindNames<Entry> {
+  // In place, so that indexing them again after a small change finds them nearly in order.
+  entries.sort((a, b) => a.jamo.length - b.jamo.length || (a.id < b.id ? -1 : 1));
   const bits = {
     jamo: new Int32Array(entries.map(({ jamo }) => pairBits(jamo))),
     initials: new Int32Array(entries.map(({ initials }) => pairBits(initials))),
