@@ -29,6 +29,7 @@ const REAL_VALUES = [
   [/ code$/, ({ code }) => code],
   [/ streamUrl$/, ({ streamUrl }) => streamUrl],
   [/ url$/, ({ guideUrl }) => guideUrl],
+  [/ tokenHash$/, 'a'.repeat(64)],
   [/ returnUrl$/, 'movietv://paid/'],
   [/ externalId$/, 'tt0000001'],
   [/ version$/, 1],

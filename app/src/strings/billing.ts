@@ -97,7 +97,7 @@ export const billing = {
     ko: '{{name}} 결제가 확인됐어요. 지금 볼 수 있어요.',
   },
 
-  payments: { en: 'Payments', ko: '결제 내역' },
+  payments: { en: 'Payment history', ko: '결제 내역' },
   noPayments: { en: 'No payments yet', ko: '결제 내역이 없어요' },
   noPaymentsHint: {
     en: 'What you pay for the pass and for films is listed here.',
