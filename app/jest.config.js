@@ -21,4 +21,9 @@ function project(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 120_000, maxWorkers: 2 };
+module.exports = {
+  projects: ['ios', 'android'].map(project),
+  testTimeout: 120_000,
+  maxWorkers: 2,
+  workerGracefulExitTimeout: 5000,
+};

@@ -47,7 +47,7 @@ test('a photo from the gallery is saved, and its copy is taken off the phone', a
   await waitFor(() => expect(openSheets()).toHaveLength(0));
   expect(copy.exists).toBe(false);
   await tap('Change photo');
-  await screen.findByText(/^Remove/);
+  await screen.findByText('Use the default avatar');
 });
 
 test('the help line opens the dialer, and shows its number on a device that has none', async () => {

@@ -7,7 +7,7 @@ module.exports = function controlTimers(global) {
     global[name] = (callback, delay, ...values) => {
       const run = () => callback(...values);
       const timer = globalThis[name](() => (overdue ? overdue.set(timer, run) : run()), delay);
-      started.add(timer);
+      started.add(timer.unref());
       return timer;
     };
   }
@@ -24,6 +24,9 @@ module.exports = function controlTimers(global) {
       overdue = undefined;
     },
     /** As when the app's process ends. */
-    clear: () => started.forEach(clearTimeout),
+    clear() {
+      started.forEach(clearTimeout);
+      this.freeze();
+    },
   };
 };
