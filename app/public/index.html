@@ -44,14 +44,16 @@
         outline: 2px solid #f5f5f7;
         outline-offset: -2px;
       }
-      /* A card's picture covers its outline, so the ring is drawn again on top, with a dark inner edge. */
-      button:focus-visible::after {
-        content: '';
-        position: absolute;
-        inset: 0;
-        border: 2px solid #f5f5f7;
-        border-radius: inherit;
-        box-shadow: inset 0 0 0 2px #0b0b10;
+      /* A card's picture would cover its outline, so its ring is drawn on top, clear of its words. */
+      #root :is(button, [role='link']):focus-visible:has(img) {
+        outline-color: transparent;
+        &::after {
+          content: '';
+          position: absolute;
+          inset: 0 -4px;
+          border: 2px solid #f5f5f7;
+          border-radius: 8px;
+        }
       }
     </style>
   </head>

@@ -67,7 +67,14 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
   },
   tabs: { flexGrow: 1 },
-  tab: { flexGrow: 1, alignItems: 'center', gap: 2, paddingHorizontal: space.xs, paddingVertical: 6 },
+  tab: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    paddingHorizontal: space.xs,
+    paddingVertical: 6,
+  },
   corner: { position: 'absolute', top: 0, left: '56%' },
   current: { borderRadius: radius.md, backgroundColor: colors.raised },
 });

@@ -3,13 +3,13 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useFocusReturn } from '@/platform/use-focus-return';
 import { IconButton } from '../button';
 import { Row } from '../stack';
 import { Text } from '../text';
 import { colors, COLUMN, radius, space } from '../tokens';
 import { useReducedMotion } from '../use-reduced-motion';
 import { useWide } from '../use-wide';
-import { useFocusReturn } from './use-focus-return';
 
 export interface SheetProps {
   title: string;
