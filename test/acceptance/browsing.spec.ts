@@ -1,3 +1,5 @@
+import { libraryApi } from '@movietv/domain/library/api';
+import { PAGE_SIZE } from '@movietv/domain/values';
 import { button, expect, openAs, signInByCode, test } from '../support/browser-test';
 import { insertPurchase, insertTitle, signInWithPass } from '../support/rows';
 import { card, openTab } from '../support/tabs';
@@ -98,4 +100,27 @@ test('a shared link opens a series of 1,000 episodes after sign-in, at the place
   await page.waitForURL(
     (url) => url.pathname === '/pass' && url.searchParams.get('next') === `/watch/${episodes.at(-1).id}`,
   );
+});
+
+test('a kept list whose end is in sight is brought up to date before it grows', async ({ page, server }) => {
+  const viewer = await server.signIn();
+  async function like(name) {
+    const { id: titleId } = await insertTitle(server, { name });
+    await viewer.call(libraryApi.setLike, { params: { titleId }, body: { liked: true } });
+  }
+  await like('Oldest');
+  for (let number = 0; number < PAGE_SIZE; number++) await like(`Film ${number}`);
+  await page.setViewportSize({ width: 1600, height: 1600 });
+  await openAs(page, viewer, '/my');
+  await expect(card(page, 'Oldest')).toBeVisible();
+
+  await like('Liked elsewhere');
+  await page.route(/liked\??$/, async (firstPage) => {
+    await card(page, 'Film 0').waitFor();
+    await firstPage.continue();
+  });
+  await page.reload();
+
+  await expect(card(page, 'Liked elsewhere')).toBeVisible();
+  await expect(card(page, 'Oldest')).toBeVisible();
 });

@@ -10,9 +10,10 @@ import { Spinner } from './spinner';
 
 export interface Pages<Item> extends Loadable<Item[]> {
   hasNextPage: boolean;
+  isRefetching: boolean;
   isFetchingNextPage: boolean;
   isFetchNextPageError: boolean;
-  fetchNextPage: () => unknown;
+  fetchNextPage: (options: { cancelRefetch: boolean }) => Promise<unknown>;
 }
 
 interface Props<Item> extends Omit<FlashListProps<Item>, 'data'> {
@@ -25,8 +26,8 @@ interface Props<Item> extends Omit<FlashListProps<Item>, 'data'> {
 export function PagedList<Item>({ query, skeleton, empty, ...list }: Props<Item>): ReactNode {
   const { t } = useTranslation();
   const marginBottom = useSafeAreaInsets().bottom;
-  const { hasNextPage, isFetchingNextPage, isFetchNextPageError, fetchNextPage } = query;
-  const loadMore = (): unknown => hasNextPage && !isFetchingNextPage && fetchNextPage();
+  const { isFetchingNextPage, isFetchNextPageError } = query;
+  const loadMore = (): void => void loadNextPage(query);
   const footer = (
     <View style={[styles.footer, { marginBottom }]}>
       {isFetchingNextPage ? (
@@ -55,6 +56,14 @@ export function PagedList<Item>({ query, skeleton, empty, ...list }: Props<Item>
       }
     </Loaded>
   );
+}
+
+/** Left alone, it would cancel a refresh that is under way, and the pages in sight would stay stale. */
+async function loadNextPage({ hasNextPage, isRefetching, fetchNextPage }: Pages<unknown>): Promise<void> {
+  if (!hasNextPage) return;
+  // During a refresh, this only waits for it.
+  if (isRefetching) await fetchNextPage({ cancelRefetch: false });
+  await fetchNextPage({ cancelRefetch: false });
 }
 
 const styles = StyleSheet.create({ footer: { alignItems: 'center', padding: space.lg } });
