@@ -32,6 +32,10 @@ export default defineConfig(
     files: ['app/src/**/*.{ts,tsx}'],
     extends: [reactHooks.configs.flat.recommended],
     rules: {
+      'no-restricted-properties': [
+        'error',
+        { object: 'router', property: 'push', message: 'A double tap would push twice. Use navigate.' },
+      ],
       'no-restricted-syntax': [
         'error',
         {

@@ -124,3 +124,19 @@ test('a kept list whose end is in sight is brought up to date before it grows', 
   await expect(card(page, 'Liked elsewhere')).toBeVisible();
   await expect(card(page, 'Oldest')).toBeVisible();
 });
+
+test('a double tap opens a title once', async ({ page, server }) => {
+  await insertTitle(server);
+  await insertTitle(server, { name: 'Noon Train' });
+  await openAs(page, await server.signIn());
+  const tapTwice = (control) => control.evaluate((element) => [element.click(), element.click()]);
+  await tapTwice(card(page, 'Harbor Lights'));
+  await expect(button(page, 'Share')).toBeVisible();
+  await tapTwice(card(page, 'Noon Train'));
+  await expect(page.getByRole('heading', { name: 'Noon Train' })).toBeVisible();
+
+  await button(page, 'Back').click();
+  await expect(page.getByRole('heading', { name: 'Harbor Lights' })).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(page.getByRole('heading', { name: 'New films' })).toBeVisible();
+});

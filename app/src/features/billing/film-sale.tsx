@@ -62,7 +62,7 @@ export function FilmSale({
             icon={BadgePercent}
             label={t('billing.offerMembership')}
             detail={t('billing.offerMembershipHint', DISCOUNT)}
-            onPress={() => router.push('/membership')}
+            onPress={() => router.navigate('/membership')}
           />
         )}
         <Text variant="caption" color="muted">

@@ -25,7 +25,11 @@ export function HeldPass({ pass }: { pass: Pass }): ReactNode {
     <ScrollBody>
       <PassStanding pass={pass} />
       <PlanCard name={pass.plan.name} price={pass.renewalPrice} />
-      <LinkRow icon={ReceiptText} label={t('billing.payments')} onPress={() => router.push('/payments')} />
+      <LinkRow
+        icon={ReceiptText}
+        label={t('billing.payments')}
+        onPress={() => router.navigate('/payments')}
+      />
       <Failure error={resume.error} />
       {pass.state === 'cancelled' ? (
         <Button

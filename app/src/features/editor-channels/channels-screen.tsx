@@ -20,7 +20,7 @@ import { Status } from '@/ui/status';
 import { NewChannelSheet } from './new-channel-sheet';
 import { useFeedHealth } from './use-feed-health';
 
-const open = (id: string): void => router.push(`/editor/channels/${id}`);
+const open = (id: string): void => router.navigate(`/editor/channels/${id}`);
 
 export function ChannelsScreen(): ReactNode {
   const { t } = useTranslation();

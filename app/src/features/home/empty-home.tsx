@@ -12,7 +12,7 @@ export function EmptyHome(): ReactNode {
   return (
     <EmptyState icon={Popcorn} title={t('browse.empty')} hint={t('browse.emptyHint')}>
       {role === 'editor' && (
-        <Button look="primary" label={t('browse.addFirstTitle')} onPress={() => router.push('/editor')} />
+        <Button look="primary" label={t('browse.addFirstTitle')} onPress={() => router.navigate('/editor')} />
       )}
     </EmptyState>
   );

@@ -46,7 +46,7 @@ export function HomeScreen(): ReactNode {
                 key={kind}
                 name={t(`browse.shelf_${kind}`)}
                 titles={titles}
-                onSeeAll={() => router.push(`/browse/${kind}`)}
+                onSeeAll={() => router.navigate(`/browse/${kind}`)}
               />
             ))}
           </>

@@ -26,7 +26,7 @@ export function MyHeader(): ReactNode {
           {pass}
         </Text>
       </Column>
-      <IconButton icon={Settings} label={t('my.profile')} onPress={() => router.push('/profile')} />
+      <IconButton icon={Settings} label={t('my.profile')} onPress={() => router.navigate('/profile')} />
     </Row>
   );
 }

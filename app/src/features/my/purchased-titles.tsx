@@ -21,7 +21,7 @@ export function PurchasedTitles(): ReactNode {
       skeleton={<MediaRowsSkeleton />}
       empty={
         <EmptyState icon={Ticket} title={t('my.noPurchases')} hint={t('my.noPurchasesHint')}>
-          <Button label={t('my.seeNewFilms')} onPress={() => router.push('/browse/movie')} />
+          <Button label={t('my.seeNewFilms')} onPress={() => router.navigate('/browse/movie')} />
         </EmptyState>
       }
       keyExtractor={(film) => film.id}

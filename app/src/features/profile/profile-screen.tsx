@@ -47,7 +47,7 @@ export function ProfileScreen(): ReactNode {
               icon={Clapperboard}
               color="accent"
               label={t('account.editorArea')}
-              onPress={() => router.push('/editor')}
+              onPress={() => router.navigate('/editor')}
             />
           </View>
         )}
@@ -56,22 +56,30 @@ export function ProfileScreen(): ReactNode {
             icon={Ticket}
             label={t('account.pass')}
             detail={passSummary}
-            onPress={() => router.push('/pass')}
+            onPress={() => router.navigate('/pass')}
           />
           <LinkRow
             icon={BadgePercent}
             label={t('account.membership')}
             detail={membershipNo ?? t('account.membershipHint', { percent: MEMBERSHIP_DISCOUNT_PERCENT })}
-            onPress={() => router.push('/membership')}
+            onPress={() => router.navigate('/membership')}
           />
-          <LinkRow icon={Receipt} label={t('account.payments')} onPress={() => router.push('/payments')} />
+          <LinkRow
+            icon={Receipt}
+            label={t('account.payments')}
+            onPress={() => router.navigate('/payments')}
+          />
         </Group>
         <Group title={t('account.app')}>
           <LanguageRow />
           <HelpLine look="row" />
         </Group>
         <Group title={t('account.account')}>
-          <LinkRow icon={Smartphone} label={t('account.devices')} onPress={() => router.push('/devices')} />
+          <LinkRow
+            icon={Smartphone}
+            label={t('account.devices')}
+            onPress={() => router.navigate('/devices')}
+          />
           <DeletionRow />
           <ListRow icon={LogOut} label={t('account.signOut')} onPress={signOut.start} />
         </Group>

@@ -19,7 +19,7 @@ export function ResultRow({ result, onOpen }: { result: SearchResult; onOpen: ()
   function open(): void {
     onOpen();
     if (title) openTitle(title);
-    else router.push(`/channel/${id}`);
+    else router.navigate(`/channel/${id}`);
   }
 
   return (

@@ -42,7 +42,7 @@ export function TitleActions({ title }: { title: TitleSummary }): ReactNode {
             <Button
               icon={Clapperboard}
               label={t('browse.trailer')}
-              onPress={() => router.push(`/trailer/${title.id}`)}
+              onPress={() => router.navigate(`/trailer/${title.id}`)}
             />
           </Column>
         )}

@@ -24,7 +24,7 @@ export function ChannelCard({ channel, width, detailed }: Props): ReactNode {
   const { t } = useTranslation();
   const { heading, source, next } = describeChannel(channel);
   return (
-    <Touchable role="link" style={{ width }} onPress={() => router.push(`/channel/${channel.id}`)}>
+    <Touchable role="link" style={{ width }} onPress={() => router.navigate(`/channel/${channel.id}`)}>
       <Artwork url={channel.imageUrl} width={width} ratio={WIDESCREEN} style={styles.picture}>
         <Badge
           tone={channel.offAir ? 'raised' : 'live'}

@@ -29,7 +29,7 @@ export function FailedRenewalSheet({ pass }: { pass: Pass }): ReactNode {
   }
   function openPass(): void {
     close();
-    router.push('/pass');
+    router.navigate('/pass');
   }
   return (
     <Sheet title={t('billing.renewalFailed')} onClose={close}>

@@ -19,9 +19,9 @@ export function ClipRow({ clip, onMenu }: { clip: Clip; onMenu: () => void }): R
 
   function open(): void {
     const path = `/clip/${clip.id}`;
-    if (access === 'allowed') router.push(path);
-    else if (access === 'pass_required') router.push(`/pass?next=${path}`);
-    else if (access === 'purchase_required') router.push(`/buy/${clip.titleId}?next=${path}`);
+    if (access === 'allowed') router.navigate(path);
+    else if (access === 'pass_required') router.navigate(`/pass?next=${path}`);
+    else if (access === 'purchase_required') router.navigate(`/buy/${clip.titleId}?next=${path}`);
     else toast(t('clips.not_found'));
   }
 

@@ -23,7 +23,7 @@ export function PlayButton({ title, replace }: Props): ReactNode {
   const { t } = useTranslation();
   const { upNext, price, fullPrice } = title;
   if (!upNext) return null;
-  const play = (): void => watchEpisode(title, upNext.id, replace ? router.replace : router.push);
+  const play = (): void => watchEpisode(title, upNext.id, replace ? router.replace : router.navigate);
   if (title.owned || price === null) {
     return <Button look="primary" icon={Play} filled label={playLabel(t, title, upNext)} onPress={play} />;
   }

@@ -6,14 +6,14 @@ import { prepareEpisode } from '../playback/prepared-episode';
 
 export function openTitle(card: TitleCard): void {
   rememberTappedCard(card);
-  router.push(`/title/${card.id}`);
+  router.navigate(`/title/${card.id}`);
 }
 
 /** Opens a player's address, by way of the pass or the purchase if the viewer lacks it. */
 export function playTitle(
   { id, access }: { id: string; access: Access },
   player: string,
-  go = router.push,
+  go = router.navigate,
 ): void {
   if (access === 'allowed') go(player);
   else go({ pathname: access === 'pass_required' ? '/pass' : `/buy/${id}`, params: { next: player } });
@@ -23,7 +23,7 @@ export function playTitle(
 export function watchEpisode(
   title: { id: string; access: Access },
   episodeId: string,
-  go = router.push,
+  go = router.navigate,
 ): void {
   if (title.access === 'allowed') prepareEpisode(episodeId);
   playTitle(title, `/watch/${episodeId}`, go);

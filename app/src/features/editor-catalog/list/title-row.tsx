@@ -20,7 +20,7 @@ export function TitleRow({ title }: { title: ListedTitle }): ReactNode {
   const wide = useWide();
   const { id, kind, name, year, posterUrl, episodeCount, isNewRelease, price, standing } = title;
   return (
-    <Touchable style={styles.row} onPress={() => router.push(`/editor/titles/${id}`)}>
+    <Touchable style={styles.row} onPress={() => router.navigate(`/editor/titles/${id}`)}>
       <Artwork url={posterUrl} width={POSTER_WIDTH} ratio={POSTER} />
       <Column fill>
         <Text variant="strong" numberOfLines={2}>

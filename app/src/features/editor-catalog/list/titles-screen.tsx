@@ -36,7 +36,7 @@ export function TitlesScreen(): ReactNode {
           look="primary"
           icon={Plus}
           label={t('catalog.newTitle')}
-          onPress={() => router.push('/editor/titles/new')}
+          onPress={() => router.navigate('/editor/titles/new')}
         />
       </Header>
       <ListSearch label={t('catalog.searchTitles')} value={typed} onChangeText={setTyped} />

@@ -37,7 +37,7 @@ export function EpisodesSection({ title }: { title: EditedTitle }): ReactNode {
             title={joinFacts(episode.number, episode.name)}
             slot={episode}
             fact={episode.momentCount > 0 && t('catalog.momentCount', { count: episode.momentCount })}
-            onPress={() => router.push(`/editor/titles/${title.id}/episodes/${episode.id}`)}
+            onPress={() => router.navigate(`/editor/titles/${title.id}/episodes/${episode.id}`)}
             onFile={(file) => sendVideo(episode.id, file)}
           />
         ))}
