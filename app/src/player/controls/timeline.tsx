@@ -4,6 +4,7 @@ import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { formatClock } from '@/strings/format';
 import { Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
+import { timeSlider } from '@/ui/time-slider';
 import { colors, radius, TOUCH } from '@/ui/tokens';
 import { endOf, type Range } from '../core/programme';
 import { canSeek, SKIP_SEC } from '../core/state';
@@ -40,18 +41,14 @@ function RangeTimeline({ player, range }: PlayerProps & { range: Range }): React
         {formatClock(shownSec)}
       </Text>
       <View
-        accessible
-        role="slider"
+        {...timeSlider({
+          label: t('player.position'),
+          second: shownSec,
+          durationSec: lengthSec,
+          onStep: (direction) => player.seekBy(direction * SKIP_SEC),
+        })}
         tabIndex={0}
-        aria-label={t('player.position')}
-        aria-valuemin={0}
-        aria-valuemax={Math.floor(lengthSec)}
-        aria-valuenow={Math.floor(shownSec)}
         aria-valuetext={`${formatClock(shownSec)} / ${formatClock(lengthSec)}`}
-        accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-        onAccessibilityAction={({ nativeEvent }) =>
-          player.seekBy(nativeEvent.actionName === 'increment' ? SKIP_SEC : -SKIP_SEC)
-        }
         style={styles.slider}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         onStartShouldSetResponder={() => width > 0}

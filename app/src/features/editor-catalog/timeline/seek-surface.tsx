@@ -3,7 +3,7 @@ import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { SKIP_SEC } from '@/player/core/state';
-import { formatClock } from '@/strings/format';
+import { timeSlider } from '@/ui/time-slider';
 
 export interface Seeking {
   durationSec: number;
@@ -39,18 +39,13 @@ export function SeekSurface({
 
   return (
     <View
-      accessible
-      role="slider"
+      {...timeSlider({
+        label: t('timeline.timeline'),
+        second: positionSec,
+        durationSec,
+        onStep: (direction) => onSeek(positionSec + direction * SKIP_SEC),
+      })}
       tabIndex={0}
-      aria-label={t('timeline.timeline')}
-      aria-valuemin={0}
-      aria-valuemax={durationSec}
-      aria-valuenow={positionSec}
-      aria-valuetext={formatClock(positionSec)}
-      accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-      onAccessibilityAction={({ nativeEvent: { actionName } }) =>
-        onSeek(positionSec + (actionName === 'increment' ? SKIP_SEC : -SKIP_SEC))
-      }
       style={styles.surface}
       onLayout={({ nativeEvent: { layout } }) => setWidth(layout.width)}
       onStartShouldSetResponder={() => width > 0}

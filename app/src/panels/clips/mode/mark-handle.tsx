@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { formatClock } from '@/strings/format';
+import { timeSlider } from '@/ui/time-slider';
 import { colors, radius } from '@/ui/tokens';
 import type { Mark } from './marking';
 
@@ -19,17 +19,12 @@ export function MarkHandle({ mark, second, durationSec, onMove }: Props): ReactN
   const { t } = useTranslation();
   return (
     <View
-      accessible
-      role="slider"
-      aria-label={t(`clips.${mark}`)}
-      aria-valuemin={0}
-      aria-valuemax={durationSec}
-      aria-valuenow={second}
-      aria-valuetext={formatClock(second)}
-      accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-      onAccessibilityAction={({ nativeEvent }) =>
-        onMove(mark, second + (nativeEvent.actionName === 'increment' ? 1 : -1))
-      }
+      {...timeSlider({
+        label: t(`clips.${mark}`),
+        second,
+        durationSec,
+        onStep: (direction) => onMove(mark, second + direction),
+      })}
       style={styles.handle}
     >
       <View style={styles.grip} />
