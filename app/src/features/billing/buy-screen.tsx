@@ -5,12 +5,12 @@ import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpoint } from '@/data/queries';
-import { useOnward } from '@/panels/checkout/use-checkout';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/loading/empty-state';
 import { Loaded } from '@/ui/loading/loaded';
 import { Header, Screen } from '@/ui/screen';
 import { FilmSale, FilmSaleSkeleton } from './film-sale';
+import { useOnward } from './use-onward';
 
 export function BuyScreen(): ReactNode {
   const { t } = useTranslation();

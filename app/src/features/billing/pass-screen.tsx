@@ -5,7 +5,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePass } from '@/data/billing';
 import { CheckoutPanel } from '@/panels/checkout/checkout-panel';
-import { useOnward } from '@/panels/checkout/use-checkout';
 import { formatWon } from '@/strings/format';
 import { Loaded } from '@/ui/loading/loaded';
 import { Header, Screen, ScrollBody } from '@/ui/screen';
@@ -14,6 +13,7 @@ import { CardSkeleton } from './card-skeleton';
 import { HeldPass } from './held-pass';
 import { PassStanding } from './pass-standing';
 import { PlanCard } from './plan-card';
+import { useOnward } from './use-onward';
 
 export function PassScreen(): ReactNode {
   const { t } = useTranslation();

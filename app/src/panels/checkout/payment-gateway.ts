@@ -2,7 +2,7 @@ import { billingApi } from '@movietv/domain/billing/api';
 import { call } from '@/data/call';
 import { appAddress, openPaymentPage } from '@/platform/payment-page';
 
-export interface Purchase {
+interface Purchase {
   userId: string;
   /** Left out for the pass. */
   titleId?: string;

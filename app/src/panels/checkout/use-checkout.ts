@@ -1,8 +1,7 @@
-import { useMutation, type UseQueryResult } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { useLocalSearchParams, usePathname } from 'expo-router';
 import { useMe } from '@/data/auth';
 import { queryClient } from '@/data/query-client';
-import { isOwnPath } from '@/ui/own-path';
 import { paymentGateway } from './payment-gateway';
 
 interface Checkout {
@@ -24,13 +23,4 @@ export function useCheckout(shownPrice: number, titleId?: string): Checkout {
     onSettled: () => void queryClient.invalidateQueries(),
   });
   return { pay: () => mutate(), paying: isPending, error, orderId: isIdle ? order : data };
-}
-
-/**
- * Where to go once `offer` says that the viewer holds the thing. A cached answer does not count:
- * access may have ended since, and the player would send them straight back.
- */
-export function useOnward(offer: UseQueryResult): string | undefined {
-  const { next } = useLocalSearchParams();
-  return offer.isSuccess && offer.isFetchedAfterMount && isOwnPath(next) ? next : undefined;
 }

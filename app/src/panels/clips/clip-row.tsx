@@ -1,9 +1,9 @@
 import type { Clip } from '@movietv/domain/clips/api';
-import { router } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { playTitle } from '@/panels/titles/title-links';
 import { formatClock, joinFacts } from '@/strings/format';
 import { Icon } from '@/ui/icon';
 import { MediaRow } from '@/ui/media-row';
@@ -18,11 +18,8 @@ export function ClipRow({ clip, onMenu }: { clip: Clip; onMenu: () => void }): R
   const episode = clip.kind !== 'movie' && t('common.episode', { number: clip.episodeNumber });
 
   function open(): void {
-    const path = `/clip/${clip.id}`;
-    if (access === 'allowed') router.navigate(path);
-    else if (access === 'pass_required') router.navigate(`/pass?next=${path}`);
-    else if (access === 'purchase_required') router.navigate(`/buy/${clip.titleId}?next=${path}`);
-    else toast(t('clips.not_found'));
+    if (access === 'not_found') toast(t('clips.not_found'));
+    else playTitle({ id: clip.titleId, access }, `/clip/${clip.id}`);
   }
 
   return (

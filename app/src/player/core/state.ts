@@ -3,7 +3,7 @@ import type { Engine, Tracks } from './engine';
 import { isLive, type Programme, type Range } from './programme';
 
 /** `loading` is any wait for frames. `retrying` is a wait for the connection to come back. */
-export type Phase = 'closed' | 'loading' | 'ready' | 'retrying' | 'failed' | 'ended';
+type Phase = 'closed' | 'loading' | 'ready' | 'retrying' | 'failed' | 'ended';
 
 /** Minutes, or the end of what is playing. */
 export type SleepChoice = number | 'end';

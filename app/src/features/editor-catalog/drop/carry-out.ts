@@ -1,8 +1,8 @@
 import { episodesApi } from '@movietv/domain/catalog/episodes-api';
 import { call } from '@/data/call';
 import { queryClient } from '@/data/query-client';
+import { usableFiles } from '../videos/read-subtitles';
 import { sendSubtitles, sendVideo } from '../videos/send-episode-files';
-import { usableFiles } from '../videos/subtitle-preview';
 import type { DropPlan } from './plan-drop';
 
 /** The videos go on uploading after this has returned. */

@@ -5,7 +5,8 @@ import { Failure, Notice } from '@/ui/notice';
 import { Sheet } from '@/ui/sheets/sheet';
 import { Column } from '@/ui/stack';
 import { Text } from '@/ui/text';
-import { SubtitlePreview, usableFiles } from '../videos/subtitle-preview';
+import { usableFiles } from '../videos/read-subtitles';
+import { SubtitlePreview } from '../videos/subtitle-preview';
 import type { DropPlan } from './plan-drop';
 
 interface Props {

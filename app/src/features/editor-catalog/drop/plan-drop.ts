@@ -1,12 +1,12 @@
-import { matchDrop, type Drop, type HeldEpisode } from '@movietv/domain/catalog/match-drop';
 import type { EditedEpisode } from '@movietv/domain/catalog/episodes-api';
 import { MAX_EPISODES_AT_ONCE } from '@movietv/domain/catalog/limits';
+import { matchDrop, type Drop, type HeldEpisode } from '@movietv/domain/catalog/match-drop';
 import type { EditedTitle } from '@movietv/domain/catalog/titles-api';
 import { ApiError } from '@movietv/domain/errors';
 import { findUpload } from '@/panels/uploads/upload-queue';
 import type { PickedFile } from '@/platform/picked-file';
+import { readSubtitles, type ReadSubtitles } from '../videos/read-subtitles';
 import { hasWaitingSubtitles } from '../videos/send-episode-files';
-import { readSubtitles, type ReadSubtitles } from '../videos/subtitle-preview';
 
 export type DropPlan = Drop<PickedFile, ReadSubtitles>;
 

@@ -9,7 +9,7 @@ import { Section } from '@/ui/section';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { ReviewedDropZone } from '../drop/reviewed-drop-zone';
-import { readSubtitles } from '../videos/subtitle-preview';
+import { readSubtitles } from '../videos/read-subtitles';
 
 export function SubtitlesSection({ episode }: { episode: MarkedEpisode }): ReactNode {
   const { t } = useTranslation();

@@ -1,40 +1,12 @@
-import { subtitlesApi, type TrackPreview } from '@movietv/domain/catalog/subtitles-api';
-import { isApiError } from '@movietv/domain/errors';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { callWithFile } from '@/panels/uploads/file-action';
-import type { PickedFile } from '@/platform/picked-file';
 import { formatClock, joinFacts } from '@/strings/format';
 import { Failure } from '@/ui/notice';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { colors, radius, space } from '@/ui/tokens';
-
-/** A subtitle file that the server has read but not saved: its tracks, or why it has none. */
-export interface ReadSubtitles {
-  file: PickedFile;
-  tracks: TrackPreview[];
-  refusal?: unknown;
-}
-
-export const readSubtitles = (files: PickedFile[]): Promise<ReadSubtitles[]> =>
-  Promise.all(
-    files.map(async (file) => {
-      try {
-        return {
-          file,
-          tracks: await callWithFile(subtitlesApi.preview, { query: { fileName: file.name }, file }),
-        };
-      } catch (refusal) {
-        if (!isApiError(refusal, ...subtitlesApi.preview.errors)) throw refusal;
-        return { file, tracks: [], refusal };
-      }
-    }),
-  );
-
-export const usableFiles = (read: ReadSubtitles[]): PickedFile[] =>
-  read.filter(({ refusal }) => !refusal).map(({ file }) => file);
+import type { ReadSubtitles } from './read-subtitles';
 
 /** The first cues, in which the editor can see whether the text was read in the right encoding. */
 export function SubtitlePreview({ file, tracks, refusal }: ReadSubtitles): ReactNode {
