@@ -1,4 +1,6 @@
-import { plainReadings, slipReadings, type Name, type Reading } from './readings';
+import { plainReadings, type Name, type Reading } from './readings';
+import { createSieve } from './sieve';
+import { slipReadings } from './slips';
 import { locate, type Span } from './spelling';
 
 /** With this many plain matches, the query is taken to have no slip in it. */
@@ -16,36 +18,20 @@ export type FindNames<Entry> = (
   accepts?: (entry: Entry) => boolean,
 ) => Found<Entry>[];
 
-/** One bit for each pair of neighbouring letters. A text cannot hold a clue that has a bit which it lacks. */
-function pairBits(text: string): number {
-  let bits = 0;
-  for (let index = 1; index < text.length; index++) {
-    bits |= 1 << (Math.imul((text.charCodeAt(index - 1) << 16) | text.charCodeAt(index), 0x9e3779b1) >>> 27);
-  }
-  return bits;
-}
-
-/**
- * Finds each id once, by its likeliest reading and then shortest name first, which puts an exact match on top.
- * A search runs through one number a name, and reads only the few names that pass.
- */
+/** Finds each id once, by its likeliest reading and then shortest name first, which puts an exact match on top. */
 export function indexNames<Entry extends Name & { id: string }>(entries: Entry[]): FindNames<Entry> {
   // In place, so that indexing them again after a small change finds them nearly in order.
   entries.sort((a, b) => a.jamo.length - b.jamo.length || (a.id < b.id ? -1 : 1));
-  const bits = {
-    jamo: new Int32Array(entries.map(({ jamo }) => pairBits(jamo))),
-    initials: new Int32Array(entries.map(({ initials }) => pairBits(initials))),
+  const sieves = {
+    jamo: createSieve(entries.map(({ jamo }) => jamo)),
+    initials: createSieve(entries.map(({ initials }) => initials)),
   };
 
   return (typed, limit, accepts = () => true) => {
     const found = new Map<string, { entry: Entry; span: Span }>();
 
     function collect(reading: Reading): void {
-      const has = bits[reading.spelling];
-      const [first = 0, second = first] = reading.clues.map(pairBits);
-      for (let index = 0; index < has.length; index++) {
-        const lacks = ~(has[index] ?? 0);
-        if (first & lacks && second & lacks) continue;
+      for (const index of sieves[reading.spelling](reading.clues)) {
         const entry = entries[index];
         if (!entry || found.size >= limit) return;
         const span = reading.find(entry);

@@ -9,12 +9,9 @@ export interface Name extends Spelling {
 export interface Reading {
   /** A name can match only if this spelling of it holds one of the `clues`. */
   spelling: 'jamo' | 'initials';
-  clues: [string] | [string, string];
+  clues: string[];
   find(name: Name): Span | undefined;
 }
-
-/** In a shorter query one wrong letter would match nearly anything, and nobody types a longer one. */
-const SLIP_LENGTH = { min: 4, max: 60 };
 
 const spanAt = (spelling: keyof Spelling, start: number, length: number): Span | undefined =>
   start < 0 ? undefined : { spelling, start, end: start + length };
@@ -35,17 +32,6 @@ export function plainReadings(typed: string): Reading[] {
     ...[query, ...inKorean].flatMap((meant) => [...atPlace(meant, 'start'), ...atPlace(meant, 'anywhere')]),
     ...(words.length > 1 ? [inAnyOrder(words)] : []),
   ];
-}
-
-/** The query with one key, or one whole syllable, wrong. */
-export function slipReadings(typed: string): Reading[] {
-  const query = spell(typed);
-  const spellings = query.letters === query.jamo ? (['jamo'] as const) : (['jamo', 'letters'] as const);
-  return spellings
-    .filter(
-      (spelling) => query[spelling].length >= SLIP_LENGTH.min && query[spelling].length <= SLIP_LENGTH.max,
-    )
-    .map((spelling) => withOneSlip(query[spelling], spelling));
 }
 
 /** A capital may mean a doubled consonant, or only that the keyboard capitalised it. */
@@ -99,30 +85,5 @@ function inAnyOrder(words: Spelling[]): Reading {
       words.every((word) => jamo.includes(word.jamo))
         ? spanAt('jamo', jamo.indexOf(longest), longest.length)
         : undefined,
-  };
-}
-
-function withOneSlip(typed: string, spelling: 'jamo' | 'letters'): Reading {
-  // A spelling holds only letters and digits, so it needs no escaping.
-  const slips = typed.split('').flatMap((letter, index) => {
-    const [before, after] = [typed.slice(0, index), typed.slice(index + 1)];
-    const [wrongOrExtra, missing, swapped] = [
-      `.?${after}`,
-      `.${letter}${after}`,
-      after.slice(0, 1) + letter + after.slice(1),
-    ];
-    return [wrongOrExtra, missing, swapped].map((rest) => before + rest);
-  });
-  const pattern = new RegExp(slips.join('|'));
-  // One slip leaves at least one side of the middle letter whole.
-  const middle = typed.length >> 1;
-  const clues: [string, string] = [spell(typed.slice(0, middle)).jamo, spell(typed.slice(middle + 1)).jamo];
-  return {
-    spelling: 'jamo',
-    clues,
-    find(name) {
-      const match = clues.some((clue) => name.jamo.includes(clue)) && pattern.exec(name[spelling]);
-      return match ? spanAt(spelling, match.index, match[0].length) : undefined;
-    },
   };
 }
