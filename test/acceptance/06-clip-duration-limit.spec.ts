@@ -47,7 +47,7 @@ test('marks 2 s apart are refused, and a clip of 20 s is saved, played, renamed 
   await page.goto('/my');
   await page.getByRole('tab', { name: 'My Clips' }).click();
   await expect(page.getByText('1 of 200')).toBeVisible();
-  await page.getByText('Harbor Lights · 0:20').click();
+  await page.getByText('0:20 · Harbor Lights').click();
   expect(await expectFramesToAdvance(page)).toBeGreaterThanOrEqual(startSec);
   await seekToShare(page, 0.95);
   await expect(button(page, 'Play again')).toBeVisible();

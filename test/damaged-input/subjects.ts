@@ -21,7 +21,12 @@ export async function prepareSubjects(server) {
     .toBuffer();
   const subtitles = Buffer.from('1\n00:00:01,000 --> 00:00:02,000\n안녕하세요\n');
   const guide = Buffer.from(guideOf(server, { 'Sports One': ['News'] }));
-  const feed = await startMockFeed({ '/live.m3u8': livePlaylist(0, ['0.ts', '1.ts']), '/guide.xml': guide });
+  // A playlist that stood still would be off air before a slow run reached it.
+  const onAir = (_request, response) => {
+    const first = Math.floor(clock.now() / 2000);
+    response.end(livePlaylist(first, [`${first}.ts`, `${first + 1}.ts`]));
+  };
+  const feed = await startMockFeed({ '/live.m3u8': onAir, '/guide.xml': guide });
   const [encoded] = (await publishFilm(server)).episodes;
   const editor = await server.signIn({ role: 'editor' });
   const { posterKey } = await editor.call(titlesApi.draftPoster, { file: image });
