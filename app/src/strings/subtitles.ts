@@ -6,10 +6,6 @@ export const subtitleRefusals: Phrases<keyof typeof subtitleErrors> = {
     en: '{{fileName}} is not a subtitle file. Use SRT, WebVTT, ASS or SMI.',
     ko: '{{fileName}} 파일은 자막이 아니에요. SRT, WebVTT, ASS, SMI 파일을 올려 주세요.',
   },
-  subtitle_encoding_unclear: {
-    en: 'The encoding of {{fileName}} cannot be told, so its text might be garbled. Save it as UTF-8.',
-    ko: '{{fileName}} 파일의 인코딩을 알 수 없어 글자가 깨질 수 있어요. UTF-8로 저장한 뒤 올려 주세요.',
-  },
   subtitle_empty: {
     en: '{{fileName}} holds no text to show.',
     ko: '{{fileName}} 파일에 표시할 자막이 없어요.',

@@ -8,13 +8,7 @@ const subtitleFile = {
   query: z.object({ fileName: characters(1, 255).describe('It may name the language, as in film.ko.srt') }),
   file: { maxBytes: MAX_SUBTITLE_BYTES },
 };
-const refusals = [
-  'subtitle_unreadable',
-  'subtitle_encoding_unclear',
-  'subtitle_empty',
-  'subtitle_bad_time',
-  'too_large',
-] as const;
+const refusals = ['subtitle_unreadable', 'subtitle_empty', 'subtitle_bad_time', 'too_large'] as const;
 
 const trackPreview = z.object({
   language: z.string().nullable(),

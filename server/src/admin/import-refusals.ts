@@ -17,7 +17,6 @@ export function refusalOf(
     video_disk_full: 'could not be stored, because the disk that holds MEDIA_DIR is full.',
     video_encoder_failed: 'could not be encoded. Check that ffmpeg 5.1 or later, with libx264, is on PATH.',
     subtitle_unreadable: 'is not an SRT, WebVTT, ASS or SMI file.',
-    subtitle_encoding_unclear: 'is in an encoding that cannot be told for sure. Save it as UTF-8.',
     subtitle_empty: 'has no cues.',
     subtitle_bad_time: `has a time that cannot be read on line ${String(details.line)}.`,
   };

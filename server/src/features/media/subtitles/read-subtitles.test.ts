@@ -154,11 +154,11 @@ test('a file with no cues says whether it is a subtitle file at all', () => {
 });
 
 test.each(['네', '배가 곧 떠납니다.', '똠방각하', 'It’s… ♪ fine'])(
-  '%s alone in CP949 is refused, not garbled',
+  '%s alone in CP949 is read rightly',
   (text) => {
     for (const write of [WRITERS.srt, WRITERS.smi]) {
       const source = write([{ startMs: 1000, endMs: 2000, text }]);
-      expect(() => read(iconv.encode(source, 'cp949'))).toThrow(refusal('subtitle_encoding_unclear'));
+      expect(texts(iconv.encode(source, 'cp949'))).toEqual([text]);
       expect(texts(source)).toEqual([text]);
     }
   },

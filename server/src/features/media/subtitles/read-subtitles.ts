@@ -1,5 +1,5 @@
 import { ApiError } from '@movietv/domain/errors';
-import chardet, { type AnalyseResult } from 'chardet';
+import chardet from 'chardet';
 import iconv from 'iconv-lite';
 import { isAss, readAss } from './ass';
 import { BadTimeError, type Cue, type CueTrack } from './cue';
@@ -9,9 +9,7 @@ import { isSrtOrVtt, readSrtOrVtt } from './srt-and-vtt';
 
 /** Reads SRT, WebVTT, ASS or SMI. The content decides the format, since files are often misnamed. */
 export function readSubtitles(bytes: Buffer, fileName: string): CueTrack[] {
-  const guesses = chardet.analyse(bytes);
-  if (mayGarbleKorean(bytes, guesses)) throw new ApiError('subtitle_encoding_unclear', { fileName });
-  const encoding = guesses[0]?.name ?? '';
+  const encoding = encodingOf(bytes);
   if (!iconv.encodingExists(encoding)) throw new ApiError('subtitle_unreadable', { fileName });
 
   const tracks = readTracks(iconv.decode(bytes, encoding).replace(/\r{1,2}\n|\r/g, '\n'), fileName)
@@ -26,13 +24,16 @@ export function readSubtitles(bytes: Buffer, fileName: string): CueTrack[] {
   }));
 }
 
-/** A few words of CP949 are too few for statistics, and pass for Latin, Greek or Japanese as well. */
-function mayGarbleKorean(bytes: Buffer, [best, ...others]: AnalyseResult): boolean {
-  if (!best || best.confidence === 100 || /^(UTF|EUC-KR)/.test(best.name)) return false;
-  // One syllable that only CP949 has, such as 똠, makes chardet rule EUC-KR out.
+/** chardet's guess, except where it is unsure and the bytes read as Korean: it misreads short CP949 files. */
+function encodingOf(bytes: Buffer): string {
+  const guesses = chardet.analyse(bytes);
+  const { name = '', confidence } = guesses[0] ?? {};
+  if (confidence === 100 || name.startsWith('UTF')) return name;
+  const telltale = guesses.some((guess) => guess.name === 'EUC-KR')
+    ? /[^\p{ASCII}\p{Script=Han}]/u
+    : /[가-힣]{2}/;
   const asKorean = iconv.decode(bytes, 'cp949');
-  const readsAsKorean = /[가-힣]{2}/.test(asKorean) && !asKorean.includes('\ufffd');
-  return readsAsKorean || others.some(({ name }) => name === 'EUC-KR');
+  return telltale.test(asKorean) && !asKorean.includes('\ufffd') ? 'cp949' : name;
 }
 
 function readTracks(source: string, fileName: string): CueTrack[] {
