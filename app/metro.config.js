@@ -1,5 +1,12 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
+// Expo's development server needs this, and Node 20 lacks it.
+Promise.withResolvers ??= () => {
+  const settlers = {};
+  const promise = new Promise((resolve, reject) => Object.assign(settlers, { resolve, reject }));
+  return { promise, ...settlers };
+};
+
 const ORIGIN = /^https?:\/\/[^\s/?#@]+\/?$/;
 
 /** A browser asks the server that it was loaded from, but a phone has to be told. */
