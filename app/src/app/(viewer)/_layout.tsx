@@ -8,9 +8,9 @@ import { usePreloaded } from '@/platform/use-preloaded';
 /** A browser keeps its own history, and there the tabs would hide where Back should lead after a checkout. */
 export const unstable_settings = Platform.OS === 'web' ? {} : { anchor: '(tabs)' };
 
+const HOME = [() => import('./(tabs)/_layout'), () => import('./(tabs)/index')];
+
 const BROWSING_SCREENS = [
-  () => import('./(tabs)/_layout'),
-  () => import('./(tabs)/index'),
   () => import('./(tabs)/live'),
   () => import('./(tabs)/search'),
   () => import('./(tabs)/my'),
@@ -20,7 +20,6 @@ const BROWSING_SCREENS = [
 ];
 
 const OTHER_SCREENS = [
-  () => import('./watch/[episodeId]'),
   () => import('./trailer/[titleId]'),
   () => import('./artist/[titleId]'),
   () => import('./clip/[clipId]'),
@@ -33,10 +32,11 @@ const OTHER_SCREENS = [
   () => import('./membership'),
 ];
 
+const PRELOADED = [HOME, BROWSING_SCREENS, OTHER_SCREENS];
+
 export default function ViewerGuard(): ReactNode {
   const user = useSession((session) => session?.user);
-  usePreloaded(BROWSING_SCREENS, { afterMs: 300 });
-  usePreloaded(OTHER_SCREENS, { afterMs: 3000 });
+  usePreloaded(PRELOADED);
   const pathname = usePathname();
   // A link is followed after signing in. The screen from which someone signed out is not.
   const [link] = useState(() => ((user && isSettled(user)) || pathname === '/' ? {} : { next: pathname }));
