@@ -17,6 +17,7 @@ const clip = z.object({
   titleId: id,
   titleName: z.string(),
   kind: titleKind,
+  episodeCount: z.int(),
   access: access.describe('Whether the clip plays, and if not, why'),
 });
 export type Clip = z.input<typeof clip>;

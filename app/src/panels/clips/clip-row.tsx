@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { playTitle } from '@/panels/titles/title-links';
+import { hasEpisodes } from '@/panels/titles/title-text';
 import { formatClock, joinFacts } from '@/strings/format';
 import { Icon } from '@/ui/icon';
 import { MediaRow } from '@/ui/media-row';
@@ -15,7 +16,7 @@ import { toast } from '@/ui/toast';
 export function ClipRow({ clip, onMenu }: { clip: Clip; onMenu: () => void }): ReactNode {
   const { t } = useTranslation();
   const { name, access, startSec, endSec } = clip;
-  const episode = clip.kind !== 'movie' && t('common.episode', { number: clip.episodeNumber });
+  const episode = hasEpisodes(clip) && t('common.episode', { number: clip.episodeNumber });
 
   function open(): void {
     if (access === 'not_found') toast(t('clips.not_found'));

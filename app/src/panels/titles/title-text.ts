@@ -7,7 +7,7 @@ export const formatRating = (rating: number | null): string | null =>
   rating === null ? null : `★ ${rating.toFixed(1)}`;
 
 /** A film or a single match is one video, and is not spoken of as an episode. */
-export const hasEpisodes = ({ kind, episodeCount }: TitleCard): boolean =>
+export const hasEpisodes = ({ kind, episodeCount }: Pick<TitleCard, 'kind' | 'episodeCount'>): boolean =>
   episodeCount > 1 || kind === 'series' || kind === 'entertainment';
 
 /** `47 min`, `12 min left` or `Finished`. */

@@ -29,7 +29,14 @@ export async function listClips(
     .leftJoin('videos', 'videos.key', 'episodes.videoKey')
     .where('userId', '=', userId)
     .selectAll('clips')
-    .select(['titleId', 'titles.name as titleName', 'kind', 'visible', 'isNewRelease'])
+    .select([
+      'titleId',
+      'titles.name as titleName',
+      'kind',
+      'readyEpisodes as episodeCount',
+      'visible',
+      'isNewRelease',
+    ])
     .select(['number as episodeNumber', 'episodes.durationSec', 'stillKey'])
     .select((eb) => [
       ownsTitle(userId, eb.ref('titles.id')).as('owned'),
