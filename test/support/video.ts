@@ -28,14 +28,15 @@ export async function expectFramesToAdvance(page) {
   return times[2];
 }
 
-/** Call it before opening the app. Gives a function that lists each frame presented since the page loaded. */
+/** Call it before opening the app. Gives a function that lists each frame shown since the page loaded. */
 export async function recordFrames(page) {
   await page.addInitScript(() => {
     const frames = (globalThis.presentedFrames = []);
     const followed = new WeakSet();
     const follow = (video) =>
       video.requestVideoFrameCallback((_, { mediaTime }) => {
-        frames.push({ mediaTime, duration: video.duration, load: video.currentSrc });
+        if (getComputedStyle(video).opacity !== '0')
+          frames.push({ mediaTime, duration: video.duration, load: video.currentSrc });
         follow(video);
       });
     new MutationObserver(() => {

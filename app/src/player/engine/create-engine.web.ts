@@ -39,6 +39,8 @@ export function createEngine(events: EngineEvents): Engine {
 
   async function load(stream: Stream): Promise<void> {
     unload(stream);
+    // Given the first segment, a browser may paint the opening frame before it seeks to the start.
+    video.style.opacity = stream.startSec ? '0' : '';
     preloadOpening(stream);
     const { attachHls } = await loadHls();
     if (latest !== stream) return;
@@ -48,8 +50,9 @@ export function createEngine(events: EngineEvents): Engine {
   }
 
   function reportFrame(): void {
-    if (hls && !video.seeking && video.readyState >= video.HAVE_FUTURE_DATA)
-      events.onFrame(video.currentTime, hls.bufferedSec());
+    if (!hls || video.seeking || video.readyState < video.HAVE_FUTURE_DATA) return;
+    video.style.opacity = '';
+    events.onFrame(video.currentTime, hls.bufferedSec());
   }
 
   /** `timeupdate` comes only four times a second, which is too coarse for the end of a range. */
