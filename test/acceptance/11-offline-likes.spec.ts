@@ -19,13 +19,12 @@ test('a like made offline is in Liked at once, and persists after reconnecting',
     posterKey: await storeImage(server.services, await picture.png().toBuffer()),
   });
   const viewer = await server.signIn();
-  const preloaded = [/\/my-\w+\.js/, /titleId/].map(async (code) =>
-    (await page.waitForResponse(code)).finished(),
-  );
+  // A screen is several files. Profile's are asked for only once the browsing screens have all of theirs.
+  const preloaded = page.waitForRequest(/\/profile-\w+\.js/, { timeout: 0 });
   await openAs(page, viewer);
   const poster = card(page, 'Harbor Lights').locator('img[src$=".webp"]');
   await expect(poster).toHaveJSProperty('naturalWidth', 160);
-  await Promise.all(preloaded);
+  await preloaded;
 
   await context.setOffline(true);
   await expect(page.getByRole('alert')).toHaveText('You are offline');
