@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useEndpoint } from '@/data/queries';
 import { Badge } from '@/ui/badge';
+import { useFontScale } from '@/ui/font-scale';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { colors, radius, space } from '@/ui/tokens';
@@ -16,7 +17,8 @@ const LEAST_WIDTH_FOR_LABELS = 375;
 
 export function SectionLinks({ horizontal }: { horizontal?: boolean }): ReactNode {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const labelled = !horizontal || width / fontScale >= LEAST_WIDTH_FOR_LABELS;
   const pathname = usePathname();
   const current = SECTIONS.findLast(({ path }) => pathname.startsWith(path));

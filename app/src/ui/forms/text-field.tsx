@@ -1,8 +1,11 @@
 import { useState, type ComponentRef, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import { scalable } from '../font-scale';
 import { Column, Row } from '../stack';
 import { Text } from '../text';
 import { colors, radius, space, TOUCH } from '../tokens';
+
+const MOST_SCALE = 2;
 
 export interface TextFieldProps extends TextInputProps {
   label: string;
@@ -47,8 +50,8 @@ export function TextField(props: TextFieldProps): ReactNode {
           placeholderTextColor={colors.muted}
           selectionColor={colors.accent}
           keyboardAppearance="dark"
-          maxFontSizeMultiplier={2}
-          style={[styles.input, input.multiline && styles.multiline, style]}
+          maxFontSizeMultiplier={MOST_SCALE}
+          style={scalable([styles.input, input.multiline && styles.multiline, style], MOST_SCALE)}
           onFocus={(event) => {
             setFocused(true);
             onFocus?.(event);

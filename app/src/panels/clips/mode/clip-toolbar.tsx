@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Button } from '@/ui/button';
+import { useFontScale } from '@/ui/font-scale';
 import { FormField } from '@/ui/forms/form';
 import { Column, Row } from '@/ui/stack';
 import { space } from '@/ui/tokens';
@@ -19,7 +20,8 @@ interface Props {
 
 export function ClipToolbar({ form, onSet, onPreview }: Props): ReactNode {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const oneRow = width >= ONE_ROW_WIDTH * fontScale;
   const share = !oneRow && styles.share;
   const preview = <Button icon={Play} label={t('clips.preview')} style={share} onPress={onPreview} />;
