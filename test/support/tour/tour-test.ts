@@ -1,8 +1,8 @@
 import { WEB_DIR } from '../../../dev/web-build';
-import { test as base, expect, openAs } from '../browser-test';
+import { test as base } from '../browser-test';
 import { LIVE_ENV } from '../live';
 import { startTestServer } from '../test-server';
-import { expectFramesToAdvance } from '../video';
+import { createGuide } from './guide';
 import { fillWorld } from './world';
 
 /** These tests share one server, which is filled once. */
@@ -17,24 +17,5 @@ export const test = base.extend({
     { scope: 'worker' },
   ],
   server: ({ world }, use) => use(world.server),
-  /** The last control whose name holds these words. */
-  control: ({ page }, use) => use((name, role = 'button') => page.getByRole(role, { name }).last()),
-  guide: ({ page, world, control }, use) => use(createGuide(page, world, control)),
+  guide: ({ page, world }, use) => use(createGuide(page, world)),
 });
-
-function createGuide(page, world, control) {
-  const loaded = () => expect(control('Loading', 'progressbar')).toBeHidden();
-
-  /** A player is paused, so that its controls stay. */
-  async function open({ as, path, plays }) {
-    await (as ? openAs(page, world.people[as], path(world)) : page.goto(path(world)));
-    if (plays) {
-      await expectFramesToAdvance(page);
-      await control('Pause').press('Enter');
-    }
-    await page.getByRole('heading').first().waitFor();
-    await loaded();
-  }
-
-  return { page, control, loaded, open };
-}
