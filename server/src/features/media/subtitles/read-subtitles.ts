@@ -9,7 +9,7 @@ import { isSrtOrVtt, readSrtOrVtt } from './srt-and-vtt';
 
 /** Reads SRT, WebVTT, ASS or SMI. The content decides the format, since files are often misnamed. */
 export function readSubtitles(bytes: Buffer, fileName: string): CueTrack[] {
-  const encoding = encodingOf(bytes);
+  const encoding = chardet.detect(bytes) ?? '';
   if (!iconv.encodingExists(encoding)) throw new ApiError('subtitle_unreadable', { fileName });
 
   const tracks = readTracks(iconv.decode(bytes, encoding).replace(/\r{1,2}\n|\r/g, '\n'), fileName)
@@ -22,18 +22,6 @@ export function readSubtitles(bytes: Buffer, fileName: string): CueTrack[] {
     language: named ?? language ?? languageOfCues(cues),
     cues: cues.sort((a, b) => a.startMs - b.startMs),
   }));
-}
-
-/** chardet's guess, except where it is unsure and the bytes read as Korean: it misreads short CP949 files. */
-function encodingOf(bytes: Buffer): string {
-  const guesses = chardet.analyse(bytes);
-  const { name = '', confidence } = guesses[0] ?? {};
-  if (confidence === 100 || name.startsWith('UTF')) return name;
-  const telltale = guesses.some((guess) => guess.name === 'EUC-KR')
-    ? /[^\p{ASCII}\p{Script=Han}]/u
-    : /[가-힣]{2}/;
-  const asKorean = iconv.decode(bytes, 'cp949');
-  return telltale.test(asKorean) && !asKorean.includes('\ufffd') ? 'cp949' : name;
 }
 
 function readTracks(source: string, fileName: string): CueTrack[] {
