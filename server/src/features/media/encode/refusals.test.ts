@@ -4,6 +4,7 @@ import { describe, expect } from 'vitest';
 import { test } from '../../../../../test/support/api-test';
 import { madeByFfmpeg, sampleVideo } from '../../../../../test/support/films';
 import { ingest } from '../../../../../test/support/packages';
+import { inspect } from '../source/inspect';
 
 const made = async (args, extension) => readFile(await madeByFfmpeg(args, extension));
 const withCover = (extension) =>
@@ -12,9 +13,12 @@ const withCover = (extension) =>
     extension,
   );
 
-async function firstHalfOf(extension, options = '') {
-  const whole = await made(`-f lavfi -i testsrc2=160x90:d=8 -f lavfi -i sine=d=8 ${options}`, extension);
-  return whole.subarray(0, whole.length / 2);
+const film = (extension, options = '') =>
+  made(`-f lavfi -i testsrc2=160x90:d=8 -f lavfi -i sine=d=8 ${options}`, extension);
+
+async function firstHalfOf(extension, options) {
+  const whole = await film(extension, options);
+  return whole.subarray(0, whole.length / 2 - 1);
 }
 
 describe.concurrent('a file that is not a whole video', () => {
@@ -30,6 +34,10 @@ describe.concurrent('a file that is not a whole video', () => {
     ['half.avi', 'video_truncated', () => firstHalfOf('avi')],
     ['half.flv', 'video_truncated', () => firstHalfOf('flv')],
     ['half.wmv', 'video_truncated', () => firstHalfOf('wmv')],
+    ['half.ts', 'video_truncated', () => firstHalfOf('ts')],
+    ['half.m2ts', 'video_truncated', () => firstHalfOf('m2ts')],
+    ['half.mpg', 'video_truncated', () => firstHalfOf('mpg')],
+    ['half.vob', 'video_truncated', () => firstHalfOf('vob')],
     [
       'fragments.mp4',
       'video_truncated',
@@ -47,6 +55,16 @@ describe.concurrent('a file that is not a whole video', () => {
     expect(await ingest(server, path)).toMatchObject({ status: 'failed', failure: { code }, rungs: [] });
   });
 });
+
+test.for(['ts', 'm2ts', 'mpg', 'vob'])(
+  'a .%s recording that begins inside a packet is whole',
+  async (extension, { server }) => {
+    const path = join(server.services.settings.MEDIA_DIR, `recording.${extension}`);
+    const whole = await film(extension);
+    await writeFile(path, Buffer.concat([whole.subarray(-50), whole]));
+    expect((await inspect(path, new AbortController().signal)).seconds).toBeCloseTo(8, 0);
+  },
+);
 
 test('a video over its limit fails with both lengths', async ({ server }) => {
   const { failure } = await ingest(server, await sampleVideo({ seconds: 6 }), { maxSeconds: 5 });

@@ -1,8 +1,9 @@
 import { ApiError } from '@movietv/domain/errors';
 import { steadyFrameRate } from './frame-rate';
+import { missesBytes } from './missing-bytes';
 import { probe, rotationOf, type Stream } from './probe';
 import { emptySpan, scan, type Scan, type Span } from './scan';
-import { isTruncated, isTruncatedAsf } from './truncation';
+import { isTruncated } from './truncation';
 
 /** Sound may outlast the picture by this much before the last frame is held for it. */
 const SOUND_OVERHANG_SEC = 0.5;
@@ -43,7 +44,7 @@ export async function inspect(path: string, signal: AbortSignal): Promise<Source
     .sort((a, b) => b.width * b.height - a.width * a.height);
   if (!pictureStream) throw new ApiError(soundStreams.length > 0 ? 'video_is_sound' : 'video_unreadable');
   if (!pictureStream.pix_fmt || !pictureStream.width) throw new ApiError('video_damaged');
-  if (await isTruncatedAsf(path, format)) throw new ApiError('video_truncated');
+  if (await missesBytes(path, format)) throw new ApiError('video_truncated');
 
   const { spans, log, ...frames } = await scan(path, pictureStream, soundStreams, signal);
   const spanAt = (position: number): Span => spans[position] ?? emptySpan();
