@@ -28,12 +28,11 @@ export async function createAdmission(http: FastifyInstance, settings: Settings)
   const count = { requests: http.createRateLimit(), files: http.createRateLimit({ max: FILES_A_MINUTE }) };
 
   return async (request, role, counted = 'requests') => {
-    const viewer =
-      role === 'anyone' ? undefined : await http.findViewer(bearerToken(request.headers.authorization));
-    request.viewer = viewer ?? null;
+    if (role !== 'anyone')
+      request.viewer = (await http.findViewer(bearerToken(request.headers.authorization))) ?? null;
     const limit = await count[counted](request);
     if (!limit.isAllowed && limit.isExceeded)
       throw new ApiError('too_many_requests', { retryAfterSec: limit.ttlInSeconds });
-    if (role !== 'anyone') requireRole(viewer, role);
+    if (role !== 'anyone') requireRole(request.viewer, role);
   };
 }

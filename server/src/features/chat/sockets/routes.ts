@@ -2,6 +2,7 @@ import websocket from '@fastify/websocket';
 import { roomQuery, type ChatMessage } from '@movietv/domain/chat/api';
 import { PROTOCOL, SOCKET_PATH, tokenOfProtocols, type OutgoingMessage } from '@movietv/domain/chat/protocol';
 import { ApiError } from '@movietv/domain/errors';
+import type { FastifyRequest } from 'fastify';
 import type { Http } from '../../../infra/http/http';
 import type { Services } from '../../../services';
 import { createWordFilter } from '../moderation/word-filter';
@@ -20,6 +21,9 @@ const options = {
   // Left alone, the first protocol on offer is echoed, even if that is the token.
   handleProtocols: () => PROTOCOL,
 };
+
+const tokenOf = ({ headers }: FastifyRequest): string | undefined =>
+  tokenOfProtocols(headers['sec-websocket-protocol']);
 
 export async function serveSockets(http: Http, services: Services): Promise<void> {
   const roster = new Roster();
@@ -48,14 +52,19 @@ export async function serveSockets(http: Http, services: Services): Promise<void
     },
   });
 
+  // An opening counts as a request. Refused before the upgrade, it is not final, so the app backs off and returns.
+  async function onRequest(request: FastifyRequest): Promise<void> {
+    request.viewer = (await http.findViewer(tokenOf(request))) ?? null;
+    await http.admit(request, 'anyone');
+  }
+
   http.get<{ Querystring: { room: string } }>(
     SOCKET_PATH,
-    { websocket: true, schema: { hide: true, querystring: roomQuery } },
-    async (socket, { query, headers }) => {
+    { websocket: true, schema: { hide: true, querystring: roomQuery }, onRequest },
+    async (socket, request) => {
       // Frames wait unread until it is known who sent them.
       socket.pause();
-      const token = tokenOfProtocols(headers['sec-websocket-protocol']);
-      const member = await door.enter(socket, { token, room: query.room });
+      const member = await door.enter(socket, { token: tokenOf(request), room: request.query.room });
       if (member) answerFrames(services, member, (message) => post(member, message));
       socket.resume();
     },

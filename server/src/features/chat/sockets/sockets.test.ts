@@ -43,6 +43,21 @@ test('a socket that floods is closed', async ({ server }) => {
   expect(await client.closed).toBe('too_many_requests');
 });
 
+test('openings are limited for each account, and for each address without one', async ({ server }) => {
+  const sibling = await server.startSibling({
+    env: { REQUESTS_PER_ACCOUNT: '1', REQUESTS_PER_ADDRESS: '1' },
+  });
+  const room = await insertRoom(server);
+  const stranger = { token: 'unknown' };
+  expect(await openSocket(sibling, stranger, room).closed).toBe('sign_in_required');
+  await expect(openSocket(sibling, stranger, room).closed).rejects.toThrow('429');
+
+  const viewer = await joinRoom(sibling, room);
+  await expect(openSocket(sibling, viewer, room).closed).rejects.toThrow('429');
+  expect((await viewer.say('Still here')).type).toBe('accepted');
+  await sibling.stop();
+});
+
 test("past the cap, an account's oldest socket makes way", async ({ server }) => {
   const viewer = await signInWithPass(server);
   const clients = [];
