@@ -1,5 +1,4 @@
 import { randomBytes } from 'node:crypto';
-import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { rm } from 'node:fs/promises';
 import { networkInterfaces } from 'node:os';
 import { join, resolve } from 'node:path';
@@ -39,7 +38,8 @@ export async function devEnvironment({ empty, lan }: DevOptions): Promise<DevEnv
   const settings = readSettings(serverSettings, {
     PUBLIC_URL: `http://${lan ? hostname : '127.0.0.1'}:${port}`,
     APP_ORIGINS: [hostname, 'localhost', '127.0.0.1'].map((host) => `http://${host}:${appUrl.port}`).join(),
-    SIGNING_SECRET: signingSecret(),
+    // Every clone shares the database, which a secret seals. It hides nothing here: /dev lists each code.
+    SIGNING_SECRET: 'for development with stand-ins only',
     CODES_PER_NUMBER: RAISED_CAP,
     CODES_PER_ADDRESS: RAISED_CAP,
     CODES_PER_DAY: RAISED_CAP,
@@ -70,12 +70,4 @@ function lanAddress(): string {
   if (!found)
     throw new SetupError("This machine is on no network: join the phone's Wi-Fi, or leave out --lan.");
   return found.address;
-}
-
-/** Kept between runs, so that a restart does not break what is playing. */
-function signingSecret(): string {
-  const file = join(DATA_DIR, 'signing-secret');
-  mkdirSync(DATA_DIR, { recursive: true });
-  if (!existsSync(file)) writeFileSync(file, randomBytes(32).toString('base64url'), { mode: 0o600 });
-  return readFileSync(file, 'utf8');
 }

@@ -55,7 +55,15 @@ create index on orders (user_id, created_at, id);
 create index on orders (title_id);
 create index on orders (check_at) where check_at is not null;
 
+create table sealing_key (
+  only_row boolean primary key default true check (only_row),
+  wrapped bytea not null,
+  -- Tells which SIGNING_SECRET it is wrapped under.
+  secret_fingerprint bytea not null
+);
+
 create table billing_keys (
+  -- Sealed with the sealing key.
   key text primary key,
   -- A key without a viewer is waiting to be given up at the provider.
   user_id uuid unique references users on delete set null

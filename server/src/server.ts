@@ -4,6 +4,7 @@ import { ads } from './features/ads/routes';
 import { auth } from './features/auth/routes';
 import { findViewer } from './features/auth/sessions';
 import { billing } from './features/billing/routes';
+import { withSealedKeys } from './features/billing/sealing/sealed-gateway';
 import { browse } from './features/browse/routes';
 import { catalog } from './features/catalog/routes';
 import { chat } from './features/chat/routes';
@@ -64,8 +65,14 @@ export async function createServer({ settings, clock, logTo, ...providers }: Ser
   const monitoring = settings.SENTRY_DSN ? await startMonitoring(settings.SENTRY_DSN) : undefined;
   const log = createLog(settings.LOG_LEVEL, logTo, monitoring?.report);
   const core = await openCore(settings, { clock, log });
+  const payments = await withSealedKeys(providers.payments, core.db, settings).catch(
+    async (error: unknown) => {
+      await core.db.destroy();
+      throw error;
+    },
+  );
   const bus = await openBus(settings.DATABASE_URL, log);
-  const services: Services = { ...providers, ...core, settings, bus };
+  const services: Services = { ...providers, ...core, payments, settings, bus };
 
   const http = await createHttp(settings, log, (token) => findViewer(core, token));
   serveProbes(http, core.db, bus);

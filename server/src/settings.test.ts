@@ -1,5 +1,8 @@
 import { readFileSync } from 'node:fs';
+import { resolve } from 'node:path';
+import { format } from 'prettier';
 import { expect, test } from 'vitest';
+import { SERVER_FOLDER } from './infra/server-folder';
 import { productionSettings, readSettings } from './settings';
 
 const REQUIRED = {
@@ -11,11 +14,24 @@ const REQUIRED = {
   PROVIDERS: 'providers.js',
 };
 
-test("the operator's page lists every setting", () => {
-  const listed = [...readFileSync('docs/operations.md', 'utf8').matchAll(/^\| `([A-Z][A-Z_\d]+)` /gm)].map(
-    ([, name]) => name,
+function rowOf([name, setting]) {
+  const { success, data = '' } = setting.safeParse(undefined);
+  const value = String(data).replace(SERVER_FOLDER, 'server');
+  return {
+    success,
+    text: `| \`${name}\` | ${success ? value && `\`${value}\`` : 'required'} | ${setting.description} |\n`,
+  };
+}
+
+test("the operator's table is what `npm run docs:settings` writes", async () => {
+  const page = resolve('docs/operations.md');
+  const rows = Object.entries(productionSettings.shape)
+    .map(rowOf)
+    .sort((a, b) => a.success - b.success);
+  const written = readFileSync(page, 'utf8').replace(/(^\| `[A-Z][A-Z_\d]+` .*\n)+/m, () =>
+    rows.map(({ text }) => text).join(''),
   );
-  expect(listed.sort()).toEqual(Object.keys(productionSettings.shape).sort());
+  await expect(await format(written, { filepath: page })).toMatchFileSnapshot(page);
 });
 
 test('values are read as people write them', () => {

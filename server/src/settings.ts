@@ -15,13 +15,13 @@ const list = z.string().transform((text) => text.split(/[\s,;]+/).filter(Boolean
 
 /** The settings that the operator's commands share with the server. */
 export const coreSettings = z.object({
-  DATABASE_URL: z.string().describe('The address of PostgreSQL'),
+  DATABASE_URL: z
+    .string()
+    .describe('The address of PostgreSQL itself. A pooler in transaction mode cannot carry `LISTEN`'),
   MEDIA_DIR: z.string().describe('The folder for media, uploads and scratch files'),
   MEDIA_BUCKET: bucketAddress
     .optional()
-    .describe(
-      '`s3://BUCKET` or `https://HOST/BUCKET`: keeps media and uploads there, and only scratch files on disk',
-    ),
+    .describe('`s3://BUCKET` or `https://HOST/BUCKET`, to keep media and uploads there'),
   SIGN_IN_COUNTRIES: z
     .string()
     .toUpperCase()
@@ -30,7 +30,7 @@ export const coreSettings = z.object({
     .describe('Countries whose mobiles may sign in; the first needs no country code'),
   LOG_LEVEL: oneOf('debug', 'info', 'warn', 'error', 'silent')
     .default('info')
-    .describe('The least that is logged'),
+    .describe('`debug`, `info`, `warn`, `error` or `silent`'),
 });
 
 export const serverSettings = coreSettings.extend({
@@ -44,7 +44,9 @@ export const serverSettings = coreSettings.extend({
   WEB_DIR: z.string().optional(),
   TRUSTED_PROXIES: list
     .default([])
-    .describe('Addresses or ranges whose X-Forwarded-For is believed, or `loopback`'),
+    .describe(
+      'Addresses or ranges whose `X-Forwarded-For` is believed, or `loopback`. Without it, a proxy counts as one client',
+    ),
   DRAIN_SEC: count.default(25).describe('How long a stopping process waits for requests under way'),
   SIGNING_SECRET: z
     .string()
@@ -52,23 +54,40 @@ export const serverSettings = coreSettings.extend({
       (secret) => secret.length >= 32 && new Set(secret).size >= 10 && !/^(.+)\1+$/.test(secret),
       'It needs 32 or more random characters, such as from `openssl rand -base64 32`',
     )
-    .describe('Signs playback addresses and hashes sign-in codes'),
-  REQUESTS_PER_ACCOUNT: count.default(1200).describe('Requests a minute from one viewer, to each process'),
+    .describe(
+      '32 or more random characters, the same on every process. It guards playbacks, codes and billing keys',
+    ),
+  FORMER_SIGNING_SECRET: z.string().optional().describe('The old secret, while the secret is changing'),
+  REQUESTS_PER_ACCOUNT: count
+    .default(1200)
+    .describe(
+      'Requests and socket openings a minute from one viewer to each process. Segments and images do not count',
+    ),
   REQUESTS_PER_ADDRESS: count
     .default(6000)
-    .describe('Requests a minute without a sign-in from one client address, to each process'),
+    .describe('The same for one client address, counting only those without a sign-in'),
   CODES_PER_NUMBER: count.default(10).describe('Texts a day to one number'),
   CODES_PER_ADDRESS: count.default(60).describe('Unverified texts an hour for one client address'),
   CODES_PER_DAY: count
     .default(10_000)
     .describe('Unverified texts a day, after which only existing accounts get one'),
   LEASE_SEC: count.default(300).describe('How long a playback address works without being renewed'),
-  SEGMENT_CACHE_MB: count.default(256).describe('The memory of each process for the segments that it sends'),
+  SEGMENT_CACHE_MB: count
+    .default(256)
+    .describe('The memory of each process for segments, cached or being sent'),
   PRIVATE_HOSTS: list
     .default([])
-    .describe('Private or loopback hosts from which feeds, guides and posters may come'),
-  METADATA_FILE: z.string().optional().describe('Title records for the lookup, in place of the bundled ones'),
-  HELP_LINE: z.string().optional().describe('The number that "Call help line" dials'),
+    .describe(
+      'Private or loopback hosts from which feeds, guides and posters may come, as their addresses spell them',
+    ),
+  METADATA_FILE: z
+    .string()
+    .optional()
+    .describe("Title records for the editors' lookup, in place of the bundled ones"),
+  HELP_LINE: z
+    .string()
+    .optional()
+    .describe('The number that "Call help line" dials. Without it there is no such button'),
   APPLE_TEAM_ID: z
     .string()
     .trim()
@@ -85,6 +104,7 @@ export const serverSettings = coreSettings.extend({
   APP_SENTRY_DSN: z.url().optional().describe("Where the app's crashes and player errors are reported"),
 });
 
+/** `npm run docs:settings` writes the table in docs/operations.md from these. */
 export const productionSettings = serverSettings.extend({
   PROVIDERS: z.string().describe('The path of the module that supplies SMS, payments and memberships'),
   RUN: oneOf('api', 'worker', 'both').default('both').describe('`api`, `worker` or `both`'),

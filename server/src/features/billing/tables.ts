@@ -34,6 +34,7 @@ declare module '../../infra/database' {
       periodStart: Date | null;
       periodEnd: Date | null;
     };
+    sealingKey: { wrapped: Buffer; secretFingerprint: Buffer };
     billingKeys: { key: string; userId: string | null };
   }
 }

@@ -48,6 +48,24 @@ test('a pass begun on 31 January renews on the last day of February, then on 31 
   expect(pass.charges).toHaveBeenCalledTimes(2);
 });
 
+test('the billing key is stored sealed, and renews on old and new processes while the secret changes', async () => {
+  const pass = await subscribe();
+  const { server } = pass;
+  const changed = { SIGNING_SECRET: 'Zb7nQ2xW9cE4vR6tY1uI3oP5aS8dF0gHjKlM' };
+  await expect(server.startSibling({ env: changed })).rejects.toThrow('FORMER_SIGNING_SECRET');
+  await server.startSibling({
+    env: { ...changed, FORMER_SIGNING_SECRET: server.services.settings.SIGNING_SECRET },
+  });
+
+  for (const worker of [server, await server.startSibling({ env: changed })]) {
+    await pass.moveTo(-1);
+    await worker.runJob(renewPasses);
+  }
+  expect(await pass.standing()).toBe('renewing 2027-04-30');
+  const { key } = await server.db.selectFrom('billingKeys').select('key').executeTakeFirst();
+  expect(key + atob(key)).not.toContain(pass.charges.mock.lastCall[1]);
+});
+
 test('two workers renewing together charge once', async () => {
   const pass = await subscribe();
   const workers = [pass.server, await pass.server.startSibling()];
