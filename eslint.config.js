@@ -3,10 +3,19 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import ts from 'typescript-eslint';
+import usedExports from './app/bundler/used-exports.json' with { type: 'json' };
 import hermesLacks from './test/phone/support/hermes-lacks.json' with { type: 'json' };
 
 const BROWSER_OR_NODE = ['Buffer', 'document', 'localStorage', 'location', 'navigator', 'window'];
 const message = 'A phone does not have it.';
+
+const { zod: usedOfZod, ...usedOfOthers } = usedExports;
+const UNLISTED = 'The bundle holds only what app/bundler/used-exports.json lists. Add it there.';
+
+const ON_ANY_PLATFORM = [
+  { object: 'router', property: 'push', message: 'A double tap would push twice. Use navigate.' },
+  { object: 'z', allowProperties: usedOfZod, message: UNLISTED },
+];
 
 export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', '.data', 'app/android', 'app/ios', 'test-results']),
@@ -15,7 +24,7 @@ export default defineConfig(
   { rules: { eqeqeq: 'error', 'object-shorthand': 'error' } },
   { files: ['**/*.{js,cjs}'], languageOptions: { globals: globals.node } },
   {
-    files: ['**/*.cjs', 'app/*.js', 'app/plugins/*.js'],
+    files: ['**/*.cjs', 'app/*.js', 'app/{bundler,plugins}/*.js'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   {
@@ -32,10 +41,6 @@ export default defineConfig(
     files: ['app/src/**/*.{ts,tsx}'],
     extends: [reactHooks.configs.flat.recommended],
     rules: {
-      'no-restricted-properties': [
-        'error',
-        { object: 'router', property: 'push', message: 'A double tap would push twice. Use navigate.' },
-      ],
       'no-restricted-syntax': [
         'error',
         {
@@ -48,6 +53,22 @@ export default defineConfig(
   },
   {
     files: ['{domain,app}/src/**/*.{ts,tsx}'],
+    ignores: ['**/*.test.{ts,tsx}'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        ...Object.entries({ ...usedOfOthers, zod: ['z'] }).map(([name, allowImportNames]) => ({
+          name,
+          allowImportNames,
+          allowTypeImports: true,
+          message: UNLISTED,
+        })),
+      ],
+      'no-restricted-properties': ['error', ...ON_ANY_PLATFORM],
+    },
+  },
+  {
+    files: ['{domain,app}/src/**/*.{ts,tsx}'],
     ignores: ['**/*.{web,test}.{ts,tsx}'],
     rules: {
       'no-restricted-globals': [
@@ -56,6 +77,7 @@ export default defineConfig(
       ],
       'no-restricted-properties': [
         'error',
+        ...ON_ANY_PLATFORM,
         ...hermesLacks.intl.map((property) => ({ object: 'Intl', property, message })),
         ...hermesLacks.arrayMethods.map((property) => ({ property, message })),
       ],

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { expo } from '../scripts/expo';
 
 const ROOT = join(import.meta.dirname, '..');
-const FOLDERS = ['app/src', 'app/public', 'app/assets', 'domain/src'];
+const FOLDERS = ['app/src', 'app/bundler', 'app/public', 'app/assets', 'domain/src'];
 const FILES = ['app/app.json', 'app/app.config.js', 'app/metro.config.js', 'package-lock.json'];
 
 export const WEB_DIR = join(ROOT, '.data/web');
