@@ -33,10 +33,16 @@ export async function recordFrames(page) {
   await page.addInitScript(() => {
     const frames = (globalThis.presentedFrames = []);
     const followed = new WeakSet();
+    // A browser may decode the opening frame on its way to the start, while the player still covers it.
+    const isCovered = (video) => {
+      const { x, y, width, height } = video.getBoundingClientRect();
+      const layers = document.elementsFromPoint(x + width / 2, y + height / 2);
+      const above = layers.slice(0, layers.indexOf(video));
+      return above.some((layer) => getComputedStyle(layer).backgroundColor === 'rgb(0, 0, 0)');
+    };
     const follow = (video) =>
       video.requestVideoFrameCallback((_, { mediaTime }) => {
-        if (getComputedStyle(video).opacity !== '0')
-          frames.push({ mediaTime, duration: video.duration, load: video.currentSrc });
+        if (!isCovered(video)) frames.push({ mediaTime, duration: video.duration, load: video.currentSrc });
         follow(video);
       });
     new MutationObserver(() => {

@@ -39,8 +39,6 @@ export function createEngine(events: EngineEvents): Engine {
 
   async function load(stream: Stream): Promise<void> {
     unload(stream);
-    // Given the first segment, a browser may paint the opening frame before it seeks to the start.
-    video.style.opacity = stream.startSec ? '0' : '';
     preloadOpening(stream);
     const { attachHls } = await loadHls();
     if (latest !== stream) return;
@@ -51,7 +49,6 @@ export function createEngine(events: EngineEvents): Engine {
 
   function reportFrame(): void {
     if (!hls || video.seeking || video.readyState < video.HAVE_FUTURE_DATA) return;
-    video.style.opacity = '';
     events.onFrame(video.currentTime, hls.bufferedSec());
   }
 
