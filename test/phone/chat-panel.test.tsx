@@ -40,7 +40,7 @@ async function openPanel() {
   return { online, sayAs, field: screen.getByLabelText('Message') };
 }
 
-test('the send key sends, and the field then empties', async () => {
+test('the send key sends, the field then empties, and what was sent has no flag', async () => {
   const { field } = await openPanel();
   await fill('Message', '이겼다 👨‍👩‍👧‍👦');
   expect(screen.getByText('5/200')).toBeVisible();
@@ -49,6 +49,7 @@ test('the send key sends, and the field then empties', async () => {
 
   expect(await screen.findByText('소라 이겼다 👨‍👩‍👧‍👦')).toBeVisible();
   expect(field).toHaveDisplayValue('');
+  expect(screen.queryByRole('button', { name: /^Report/ })).toBeNull();
 });
 
 test('text outlasts a refusal and a lost connection', async () => {

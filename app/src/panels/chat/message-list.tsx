@@ -3,33 +3,31 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
+import { useMe } from '@/data/auth';
+import type { ChatRoom } from '@/data/chat/chat';
 import { Button } from '@/ui/button';
 import { Column } from '@/ui/stack';
 import { radius, space } from '@/ui/tokens';
 import { MessageRow } from './message-row';
+import { useShownMessages } from './use-shown-messages';
 
 /** Any nearer to the newest message counts as following the room. */
 const SCROLLED_BACK = space.lg;
 
 interface Props {
-  messages: ChatMessage[];
-  /** False while disconnected, when what is held could miss a hide. */
-  live: boolean;
-  isShown: (message: ChatMessage) => boolean;
+  room: ChatRoom;
+  /** The ids of the viewers whose messages are left out. */
+  blocked: Set<string>;
   onFlag: (message: ChatMessage) => void;
 }
 
-/** Follows the room. While the viewer is scrolled back, it holds the messages that it had. */
-export function MessageList({ messages, live, isShown, onFlag }: Props): ReactNode {
+/** The only part of the panel that renders again with each batch. */
+export function MessageList({ room, blocked, onFlag }: Props): ReactNode {
   const { t } = useTranslation();
   const list = useRef<FlatList<ChatMessage>>(null);
-  const [held, setHeld] = useState<ChatMessage[]>();
+  const me = useMe();
   const [scrolledBack, setScrolledBack] = useState(false);
-  const holds = scrolledBack && live;
-  if (holds !== !!held) setHeld(holds ? messages : undefined);
-
-  const newestFirst = (held ?? messages).filter(isShown).reverse();
-  const hasNews = newestFirst[0]?.id !== messages.findLast(isShown)?.id;
+  const { newestFirst, hasNews } = useShownMessages(room, blocked, scrolledBack);
 
   return (
     <Column fill>
@@ -41,11 +39,11 @@ export function MessageList({ messages, live, isShown, onFlag }: Props): ReactNo
         aria-live="off"
         aria-label={t('chat.messages')}
         data={newestFirst}
-        renderItem={({ item }) => <MessageRow message={item} onFlag={onFlag} />}
+        renderItem={({ item }) => <MessageRow message={item} own={item.userId === me.id} onFlag={onFlag} />}
         // A batch can replace every row in sight. Rows keyed by place are reused instead of built anew.
         keyExtractor={(_, place) => String(place)}
         initialNumToRender={15}
-        windowSize={holds ? 9 : 2}
+        windowSize={scrolledBack ? 9 : 2}
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={16}
         onScroll={({ nativeEvent }) => setScrolledBack(nativeEvent.contentOffset.y > SCROLLED_BACK)}

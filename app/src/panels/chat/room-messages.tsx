@@ -18,12 +18,15 @@ interface Props {
   onFlag: (message: ChatMessage) => void;
 }
 
-/** The only part of the panel that renders again with each batch. */
 export function RoomMessages({ room, blocks, onFlag }: Props): ReactNode {
   const { t } = useTranslation();
-  const { status, messages, hiddenIds } = useStore(room.state);
+  const connecting = useStore(room.state, ({ status }) => status === 'connecting');
+  const empty = useStore(
+    room.state,
+    ({ status, messages }) => status === 'connected' && messages.length === 0,
+  );
 
-  if (status === 'connecting' || !blocks) {
+  if (connecting || !blocks) {
     return (
       <Skeleton style={styles.loading}>
         {BONES.map((width) => (
@@ -32,7 +35,7 @@ export function RoomMessages({ room, blocks, onFlag }: Props): ReactNode {
       </Skeleton>
     );
   }
-  if (status === 'connected' && messages.length === 0) {
+  if (empty) {
     return (
       <View style={styles.empty}>
         <Text color="muted" centered>
@@ -43,14 +46,7 @@ export function RoomMessages({ room, blocks, onFlag }: Props): ReactNode {
   }
 
   const blocked = new Set(blocks.map((block) => block.userId));
-  return (
-    <MessageList
-      messages={messages}
-      live={status === 'connected'}
-      isShown={({ id, userId }) => !blocked.has(userId) && !hiddenIds.includes(id)}
-      onFlag={onFlag}
-    />
-  );
+  return <MessageList room={room} blocked={blocked} onFlag={onFlag} />;
 }
 
 const styles = StyleSheet.create({
