@@ -40,6 +40,9 @@
           translate: 0 -96px;
         }
       }
+      #faded-controls {
+        cursor: none;
+      }
       :focus-visible:not(input, textarea) {
         outline: 2px solid #f5f5f7;
         outline-offset: -2px;

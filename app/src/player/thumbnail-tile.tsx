@@ -1,6 +1,6 @@
 import { thumbnailAt } from '@movietv/domain/media/thumbnails';
 import { Image } from 'expo-image';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '@/ui/tokens';
 import type { Source } from './core/programme';
@@ -13,7 +13,12 @@ interface Props {
 }
 
 /** The frame nearest to a second of the video, cut from its thumbnail sheet to cover a box. */
-export function ThumbnailTile({ source: { thumbnails }, second, width, height }: Props): ReactNode {
+export const ThumbnailTile = memo(function ThumbnailTile({
+  source: { thumbnails },
+  second,
+  width,
+  height,
+}: Props): ReactNode {
   if (!thumbnails) return <View style={[styles.box, { width, height }]} />;
   const tile = thumbnailAt(thumbnails, second);
   const scale = Math.max(width / tile.width, height / tile.height);
@@ -34,6 +39,6 @@ export function ThumbnailTile({ source: { thumbnails }, second, width, height }:
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ box: { overflow: 'hidden', backgroundColor: colors.raised } });

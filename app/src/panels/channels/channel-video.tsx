@@ -1,9 +1,9 @@
 import Moon from 'lucide-react-native/icons/moon';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
-import { FullScreenButton, MuteButton } from '@/player/controls/buttons';
+import { FullScreenButton } from '@/player/controls/buttons';
 import { IconsOnly } from '@/player/controls/control-action';
 import { ControlsLayer } from '@/player/controls/controls-layer';
 import { Pill } from '@/player/controls/pill';
@@ -12,6 +12,7 @@ import { QualityAction } from '@/player/controls/quality-action';
 import { SleepAction } from '@/player/controls/sleep-action';
 import { TracksAction } from '@/player/controls/tracks-action';
 import { Transport } from '@/player/controls/transport';
+import { VolumeControl } from '@/player/controls/volume-control';
 import type { FullScreen } from '@/player/use-full-screen';
 import { usePlayerState } from '@/player/use-player-state';
 import { Video } from '@/player/video';
@@ -47,7 +48,7 @@ export function ChannelVideo({ player, offAir, topBar, fullScreen, edges = [], s
           </View>
           <Row>
             <Row fill>{!offAir && <LiveEdge player={player} />}</Row>
-            {Platform.OS === 'web' && <MuteButton player={player} />}
+            <VolumeControl player={player} />
             <IconsOnly value>
               {hasTracks && <TracksAction player={player} />}
               <SleepAction player={player} />

@@ -4,8 +4,6 @@ import Pause from 'lucide-react-native/icons/pause';
 import PictureInPicture from 'lucide-react-native/icons/picture-in-picture-2';
 import Play from 'lucide-react-native/icons/play';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import Volume from 'lucide-react-native/icons/volume-2';
-import VolumeOff from 'lucide-react-native/icons/volume-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/ui/button';
@@ -29,18 +27,6 @@ export function PlayButton({ player, size }: PlayerProps & { size?: number }): R
       label={t(`player.${action}`)}
       hitSlop={12}
       onPress={player.togglePlay}
-    />
-  );
-}
-
-export function MuteButton({ player }: PlayerProps): ReactNode {
-  const { t } = useTranslation();
-  const muted = usePlayerState(player, (state) => state.muted);
-  return (
-    <IconButton
-      icon={muted ? VolumeOff : Volume}
-      label={t(muted ? 'player.unmute' : 'player.mute')}
-      onPress={() => player.adjust({ muted: !muted })}
     />
   );
 }

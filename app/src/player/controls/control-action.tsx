@@ -2,9 +2,9 @@ import { createContext, use, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, type IconProps } from '@/ui/icon';
 import { Sheet } from '@/ui/sheets/sheet';
-import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
+import { OverlayText } from './overlay-text';
 import { useHoldControls } from './use-auto-hide';
 
 /** Leaves out the words of the actions inside it, where there is no room for them. */
@@ -28,11 +28,7 @@ export function ControlAction({
   return (
     <Touchable aria-label={value ? `${label}: ${value}` : label} style={styles.action} onPress={onPress}>
       <Icon icon={icon} color={color} size={iconOnly ? 22 : 18} />
-      {!iconOnly && (
-        <Text color={color} maxFontSizeMultiplier={1.3}>
-          {value ?? label}
-        </Text>
-      )}
+      {!iconOnly && <OverlayText color={color}>{value ?? label}</OverlayText>}
     </Touchable>
   );
 }

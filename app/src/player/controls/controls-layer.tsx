@@ -5,7 +5,7 @@ import { shadow } from '@/ui/tokens';
 import { isTroubled } from '../core/state';
 import { usePlayerState, type PlayerProps } from '../use-player-state';
 import { TapArea } from './tap-area';
-import { HoldContext, useAutoHide } from './use-auto-hide';
+import { ControlsShown, HoldContext, useAutoHide } from './use-auto-hide';
 import { useKeyboard } from './use-keyboard';
 
 /** Dark enough at the edges for white text over a white picture. */
@@ -31,8 +31,8 @@ export function ControlsLayer({ player, onFullScreen, style, children }: Props):
 
   return (
     <View
-      // The web page's style sheet lifts the subtitles above them.
-      id={shown ? 'shown-controls' : undefined}
+      // The web page's style sheet lifts the subtitles above them, and hides the mouse with them.
+      id={shown ? 'shown-controls' : 'faded-controls'}
       style={[StyleSheet.absoluteFill, styles.layer]}
       onPointerMove={({ nativeEvent }) => nativeEvent.pointerType === 'mouse' && show()}
       onTouchStart={() => shown && show()}
@@ -42,7 +42,9 @@ export function ControlsLayer({ player, onFullScreen, style, children }: Props):
       </Animated.View>
       <TapArea player={player} onTap={shown ? hide : show} covering={!shown}>
         <Animated.View style={[styles.fill, { opacity }, style]}>
-          <HoldContext value={hold}>{children}</HoldContext>
+          <HoldContext value={hold}>
+            <ControlsShown value={shown}>{children}</ControlsShown>
+          </HoldContext>
         </Animated.View>
       </TapArea>
     </View>

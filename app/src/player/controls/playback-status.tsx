@@ -6,9 +6,9 @@ import { StyleSheet, View } from 'react-native';
 import { describeError } from '@/strings/describe-error';
 import { Button } from '@/ui/button';
 import { Spinner } from '@/ui/loading/spinner';
-import { Text } from '@/ui/text';
 import { colors, radius, space } from '@/ui/tokens';
 import { usePlayerState, type PlayerProps } from '../use-player-state';
+import { OverlayText } from './overlay-text';
 import { Pill } from './pill';
 
 /** A shorter wait, as for a seek within the buffer, shows no spinner. */
@@ -25,14 +25,14 @@ export function PlaybackStatus({ player }: PlayerProps): ReactNode {
       {phase === 'retrying' && <Pill role="alert" icon={WifiOff} text={t('player.retrying')} />}
       {phase === 'failed' && (
         <View role="alert" style={styles.failure}>
-          <Text variant="strong" centered>
+          <OverlayText variant="strong" centered>
             {t('player.failed')}
-          </Text>
-          <Text variant="caption" color="muted" centered>
+          </OverlayText>
+          <OverlayText variant="caption" color="muted" centered>
             {error instanceof ApiError
               ? describeError(isMissing(error) ? notFound() : error)
               : t('player.failedHint')}
-          </Text>
+          </OverlayText>
           <Button look="primary" label={t('common.retry')} onPress={player.reload} />
         </View>
       )}

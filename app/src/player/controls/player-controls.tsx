@@ -2,7 +2,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import Moon from 'lucide-react-native/icons/moon';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/ui/button';
 import { Column, Row } from '@/ui/stack';
@@ -12,7 +12,7 @@ import type { FullScreen } from '../use-full-screen';
 import { usePlayerState, type PlayerProps } from '../use-player-state';
 import { ActionBar, type ActionSlots } from './action-bar';
 import { AdCountdown } from './ad-countdown';
-import { FullScreenButton, MuteButton, PictureInPictureButton } from './buttons';
+import { FullScreenButton, PictureInPictureButton } from './buttons';
 import { IconsOnly } from './control-action';
 import { ControlsLayer } from './controls-layer';
 import { Pill } from './pill';
@@ -21,6 +21,7 @@ import { Timeline } from './timeline';
 import { TopBar, type TopBarProps } from './top-bar';
 import { TouchLock } from './touch-lock';
 import { Transport } from './transport';
+import { VolumeControl } from './volume-control';
 
 export interface ControlSlots extends ActionSlots {
   /** Offers that stay when the controls fade, such as Skip intro. */
@@ -62,7 +63,7 @@ export function PlayerControls(props: Props): ReactNode {
                 <Column fill>
                   <Timeline player={player} />
                 </Column>
-                {Platform.OS === 'web' && shape === 'wide' && <MuteButton player={player} />}
+                {shape === 'wide' && <VolumeControl player={player} />}
                 <FullScreenButton fullScreen={fullScreen} />
               </Row>
               <IconsOnly value={shape === 'boxed'}>

@@ -2,24 +2,25 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatClock } from '@/strings/format';
 import { WIDESCREEN } from '@/ui/artwork';
-import { Text } from '@/ui/text';
 import { colors, radius, space } from '@/ui/tokens';
-import type { Range } from '../core/programme';
+import { endOf, type Range } from '../core/programme';
 import { ThumbnailTile } from '../thumbnail-tile';
+import { OverlayText } from './overlay-text';
 
 const WIDTH = 160;
 
 interface Props {
   range: Range;
-  /** From the start of the range. */
-  offsetSec: number;
-  x: number;
+  /** Of the range, from 0 to 1. */
+  share: number;
   trackWidth: number;
 }
 
 /** The frame and the time under the finger, above the timeline. */
-export function ScrubPreview({ range: { source, startSec }, offsetSec, x, trackWidth }: Props): ReactNode {
-  const left = Math.max(-WIDTH / 4, Math.min(x - WIDTH / 2, trackWidth - (WIDTH * 3) / 4));
+export function ScrubPreview({ range, share, trackWidth }: Props): ReactNode {
+  const { source, startSec } = range;
+  const offsetSec = share * (endOf(range) - startSec);
+  const left = Math.max(-WIDTH / 4, Math.min(share * trackWidth - WIDTH / 2, trackWidth - (WIDTH * 3) / 4));
   return (
     <View style={[styles.preview, { left }]}>
       {source.thumbnails && (
@@ -30,9 +31,9 @@ export function ScrubPreview({ range: { source, startSec }, offsetSec, x, trackW
           height={WIDTH / WIDESCREEN}
         />
       )}
-      <Text variant="label" centered style={styles.time}>
+      <OverlayText variant="label" centered style={styles.time}>
         {formatClock(offsetSec)}
-      </Text>
+      </OverlayText>
     </View>
   );
 }
@@ -45,6 +46,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     borderRadius: radius.md,
     backgroundColor: colors.raised,
+    pointerEvents: 'none',
   },
   time: { paddingVertical: space.xs },
 });

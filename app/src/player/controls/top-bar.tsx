@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/ui/button';
 import { Column, Row } from '@/ui/stack';
-import { Text } from '@/ui/text';
+import { OverlayText } from './overlay-text';
 
 export interface TopBarProps {
   title?: string;
@@ -23,14 +23,14 @@ export function TopBar({
       <IconButton icon={ChevronLeft} size={26} label={t('common.back')} onPress={onBack} />
       <Column fill>
         {!!title && (
-          <Text role="heading" variant="strong" numberOfLines={1}>
+          <OverlayText role="heading" variant="strong" numberOfLines={1}>
             {title}
-          </Text>
+          </OverlayText>
         )}
         {!!subtitle && (
-          <Text variant="caption" numberOfLines={1}>
+          <OverlayText variant="caption" numberOfLines={1}>
             {subtitle}
-          </Text>
+          </OverlayText>
         )}
       </Column>
       {children}

@@ -8,6 +8,9 @@ type Hold = () => () => void;
 
 export const HoldContext = createContext<Hold | null>(null);
 
+/** False while the surrounding controls are faded away. */
+export const ControlsShown = createContext(true);
+
 /** Keeps the surrounding controls on screen, as during a drag or under an open sheet. */
 export function useHoldControls(holding: boolean): void {
   const hold = use(HoldContext);

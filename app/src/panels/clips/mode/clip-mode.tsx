@@ -11,7 +11,7 @@ import { Text } from '@/ui/text';
 import { ClipOverlay } from './clip-overlay';
 import { ClipToolbar } from './clip-toolbar';
 import { Filmstrip } from './filmstrip';
-import { dragMark, firstMarks, setMark, type Mark } from './marking';
+import { dragMark, firstMarks, playheadSec, setMark, type Mark } from './marking';
 import { useClipForm } from './use-clip-form';
 
 interface Props extends PlayerProps {
@@ -32,14 +32,14 @@ export function ClipMode(props: Props): ReactNode {
 function ClipEditor({ player, episodeId, range }: Props & { range: Range }): ReactNode {
   const { t } = useTranslation();
   const durationSec = endOf(range);
-  const positionSec = usePlayerState(player, (state) => Math.min(durationSec, Math.round(state.positionSec)));
-  const [marks, setMarks] = useState(() => firstMarks(positionSec, durationSec));
+  const playhead = (): number => playheadSec(player.getState());
+  const [marks, setMarks] = useState(() => firstMarks(playhead(), durationSec));
   const form = useClipForm({ id: episodeId, durationSec }, marks, player.endDetour);
   const { startSec, endSec } = marks;
 
   function show(second: number): void {
     player.pause();
-    if (second !== positionSec) player.seek(second);
+    if (second !== playhead()) player.seek(second);
   }
 
   function move(mark: Mark, second: number): void {
@@ -49,11 +49,7 @@ function ClipEditor({ player, episodeId, range }: Props & { range: Range }): Rea
   }
 
   return (
-    <ClipOverlay
-      player={player}
-      clock={`${formatClock(positionSec)} / ${formatClock(durationSec)}`}
-      unsaved={form.hasName}
-    >
+    <ClipOverlay player={player} durationSec={durationSec} unsaved={form.hasName}>
       <Failure error={form.error} />
       <Text variant="strong" centered>
         {`${formatClock(startSec)} – ${formatClock(endSec)}`}
@@ -62,16 +58,16 @@ function ClipEditor({ player, episodeId, range }: Props & { range: Range }): Rea
         </Text>
       </Text>
       <Filmstrip
+        player={player}
         source={range.source}
         marks={marks}
-        positionSec={positionSec}
         durationSec={durationSec}
         onMove={move}
         onSeek={show}
       />
       <ClipToolbar
         form={form}
-        onSet={(mark) => setMarks(setMark(marks, mark, positionSec, durationSec))}
+        onSet={(mark) => setMarks(setMark(marks, mark, playhead(), durationSec))}
         onPreview={() => player.preview(startSec, endSec)}
       />
     </ClipOverlay>

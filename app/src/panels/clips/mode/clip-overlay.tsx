@@ -4,15 +4,17 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { OverlayText } from '@/player/controls/overlay-text';
 import { Transport } from '@/player/controls/transport';
 import { useKeyboard } from '@/player/controls/use-keyboard';
-import type { PlayerProps } from '@/player/use-player-state';
+import { usePlayerState, type PlayerProps } from '@/player/use-player-state';
+import { formatClock } from '@/strings/format';
 import { IconButton } from '@/ui/button';
 import { DiscardQuestion } from '@/ui/forms/unsaved-guard';
 import { Column, Row } from '@/ui/stack';
-import { Text } from '@/ui/text';
 import { shadow, space, TOUCH } from '@/ui/tokens';
 import { useBackButton } from '@/ui/use-back-button';
+import { playheadSec } from './marking';
 
 /** Lighter in the middle than under the usual controls, since marks are set by the picture. */
 const SHADE = [shadow(0.7), shadow(0.15), shadow(0.55), shadow(0.9)] as const;
@@ -20,14 +22,14 @@ const SHADE = [shadow(0.7), shadow(0.15), shadow(0.55), shadow(0.9)] as const;
 const TRANSPORT_HEIGHT = 48;
 
 interface Props extends PlayerProps {
-  clock: string;
+  durationSec: number;
   /** Closing asks first. */
   unsaved: boolean;
   children: ReactNode;
 }
 
 /** Holds its children at the bottom. When the keyboard leaves little room, the top gives way. */
-export function ClipOverlay({ player, clock, unsaved, children }: Props): ReactNode {
+export function ClipOverlay({ player, durationSec, unsaved, children }: Props): ReactNode {
   const { t } = useTranslation();
   const [asking, setAsking] = useState(false);
   const close = unsaved ? () => setAsking(true) : player.endDetour;
@@ -39,12 +41,10 @@ export function ClipOverlay({ player, clock, unsaved, children }: Props): ReactN
         <Column style={styles.upperHalf} onTouchStart={() => Keyboard.dismiss()}>
           <Row style={styles.header}>
             <IconButton icon={X} label={t('common.close')} onPress={close} />
-            <Text variant="heading" style={styles.title}>
+            <OverlayText variant="heading" style={styles.title}>
               {t('clips.new')}
-            </Text>
-            <Text role="timer" variant="caption" style={styles.clock}>
-              {clock}
-            </Text>
+            </OverlayText>
+            <Clock player={player} durationSec={durationSec} />
           </Row>
         </Column>
         <Column style={styles.transport}>
@@ -60,11 +60,18 @@ export function ClipOverlay({ player, clock, unsaved, children }: Props): ReactN
   );
 }
 
+function Clock({ player, durationSec }: Pick<Props, 'player' | 'durationSec'>): ReactNode {
+  return (
+    <OverlayText role="timer" variant="caption">
+      {`${formatClock(usePlayerState(player, playheadSec))} / ${formatClock(durationSec)}`}
+    </OverlayText>
+  );
+}
+
 const styles = StyleSheet.create({
   overlay: { flex: 1, justifyContent: 'flex-end', padding: space.sm },
   header: { paddingRight: space.sm },
   title: { flex: 1 },
-  clock: { fontVariant: ['tabular-nums'] },
   upperHalf: { flexBasis: '50%', flexShrink: 1, minHeight: TOUCH + TRANSPORT_HEIGHT / 2 },
   transport: { height: TRANSPORT_HEIGHT, marginTop: -TRANSPORT_HEIGHT / 2 },
   tools: { width: '100%', maxWidth: 960, alignSelf: 'center', padding: space.sm },

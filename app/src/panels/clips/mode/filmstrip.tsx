@@ -3,18 +3,18 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import type { Source } from '@/player/core/programme';
 import { ThumbnailTile } from '@/player/thumbnail-tile';
+import { usePlayerState, type PlayerProps } from '@/player/use-player-state';
 import { Row } from '@/ui/stack';
 import { colors, radius, TOUCH } from '@/ui/tokens';
 import { HANDLE_WIDTH, MarkHandle } from './mark-handle';
-import { stretchAround, type Mark } from './marking';
+import { playheadSec, stretchAround, type Mark } from './marking';
 
 const HEIGHT = 52;
 const WIDEST_TILE = 80;
 
-interface Props {
+interface Props extends PlayerProps {
   source: Source;
   marks: Marks;
-  positionSec: number;
   durationSec: number;
   onMove: (mark: Mark, second: number) => void;
   onSeek: (second: number) => void;
@@ -30,7 +30,8 @@ interface Drag {
 }
 
 /** Frames around the clip, with a handle at each mark. A touch anywhere else moves the playhead. */
-export function Filmstrip({ source, marks, positionSec, durationSec, onMove, onSeek }: Props): ReactNode {
+export function Filmstrip({ player, source, marks, durationSec, onMove, onSeek }: Props): ReactNode {
+  const positionSec = usePlayerState(player, playheadSec);
   const [width, setWidth] = useState(0);
   const [drag, setDrag] = useState<Drag>();
   const shown = drag?.shown ?? stretchAround(marks, positionSec, durationSec);

@@ -1,4 +1,6 @@
 import type { Marks } from '@movietv/domain/clips/rules';
+import { endOf } from '@/player/core/programme';
+import type { PlayerState } from '@/player/core/state';
 
 export type Mark = keyof Marks;
 
@@ -11,6 +13,10 @@ function spanFrom(startSec: number, lengthSec: number, durationSec: number): Mar
   const start = clamp(startSec, 0, durationSec - lengthSec);
   return { startSec: start, endSec: Math.min(start + lengthSec, durationSec) };
 }
+
+/** Marks are whole seconds, and so is the playhead. */
+export const playheadSec = ({ range, positionSec }: PlayerState): number =>
+  Math.min(range ? endOf(range) : 0, Math.round(positionSec));
 
 export const firstMarks = (positionSec: number, durationSec: number): Marks =>
   spanFrom(positionSec, FIRST_LENGTH_SEC, durationSec);
