@@ -1,7 +1,7 @@
 import { addSubtitleTracks } from '@movietv/server/features/media/subtitle-tracks';
-import { button, expect, test } from '../support/browser-test';
+import { button, expect, openAs, test } from '../support/browser-test';
 import { madeByFfmpeg, publishFilm } from '../support/films';
-import { signInWithPass } from '../support/rows';
+import { insertTitle, signInWithPass } from '../support/rows';
 import {
   chooseOption,
   expectFramesToAdvance,
@@ -93,4 +93,35 @@ test('a series skips its intro, counts down to the next episode, and stops at "E
   await expect(page.getByText('The sleep timer stopped playback')).toBeVisible();
   await expect(button(page, 'Next episode')).toBeVisible();
   await expect(page).toHaveURL(`/watch/${episodes[0].id}`);
+});
+
+test("a mouse sets the volume and sees ahead, and a film's credits and its end lead to similar titles", async ({
+  page,
+  server,
+}) => {
+  const { id } = await publishFilm(server, { seconds: 60 });
+  await server.db.updateTable('episodes').set({ creditsStartSec: 20 }).execute();
+  const similar = await insertTitle(server, { name: 'Noon Train' });
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await openAs(page, await signInWithPass(server), `/title/${id}`);
+  await button(page, 'Play').click();
+  await expectFramesToAdvance(page);
+  await pressControl(page, 'Pause');
+
+  await page.getByRole('slider', { name: 'Volume' }).click();
+  await expectVideo(page).toMatchObject({ volume: expect.closeTo(0.5, 1) });
+  const timeline = page.getByRole('slider', { name: 'Position' });
+  await timeline.hover();
+  await expect(timeline).toHaveText(/^0:(29|30)$/);
+
+  await timeline.click();
+  await button(page, 'More like this').click();
+  await button(page, 'Watch credits').click();
+  expect(await expectFramesToAdvance(page)).toBeGreaterThan(29);
+  await seekToShare(page, 0.99);
+  await expect(button(page, 'Play again')).toBeVisible();
+  await page.getByRole('button', { name: 'Noon Train' }).click();
+  await expect(page).toHaveURL(`/title/${similar.id}`);
+  await page.goBack();
+  await expect(page).toHaveURL(`/title/${id}`);
 });

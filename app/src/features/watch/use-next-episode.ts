@@ -1,10 +1,11 @@
-import type { EpisodePlayback } from '@movietv/domain/playback/playback';
+import type { EpisodePlayback, PlaybackEpisode } from '@movietv/domain/playback/playback';
 import { useEffect, useState } from 'react';
 import type { Player } from '@/player/core/player';
 import { usePlayerState } from '@/player/use-player-state';
 import { watchForHandover } from './autoplay';
 
 export interface NextEpisode {
+  episode: PlaybackEpisode;
   play: () => void;
   /** Stops it from starting by itself. */
   cancel: () => void;
@@ -24,6 +25,7 @@ export function useNextEpisode(
   );
   return (
     next && {
+      episode: next,
       cancelled: next === declined,
       play: () => playEpisode(next.id),
       cancel: () => setDeclined(next),

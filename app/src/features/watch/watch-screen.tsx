@@ -6,10 +6,13 @@ import { ChatPanel } from '@/panels/chat/chat-panel';
 import { ClipAction, ClipMode } from '@/panels/clips/mode/clip-mode';
 import { ControlAction } from '@/player/controls/control-action';
 import { usePlayerState } from '@/player/use-player-state';
+import { Button } from '@/ui/button';
+import { EndScreen } from './end-screen';
 import { episodeLabel } from './episode-label';
 import { EpisodesAction } from './episodes-action';
 import { NextEpisodePrompt } from './next-episode-prompt';
 import { SkipIntro } from './skip-intro';
+import { useEnding } from './use-ending';
 import { useEpisodePlayer } from './use-episode-player';
 import { useNextEpisode } from './use-next-episode';
 import { WatchStage } from './watch-stage';
@@ -19,6 +22,8 @@ export function WatchScreen(): ReactNode {
   const { player, playEpisode } = useEpisodePlayer();
   const next = useNextEpisode(player, playEpisode);
   const about = usePlayerState(player, (state) => state.programme?.about);
+  const ending = useEnding(player);
+  const clipping = usePlayerState(player, (state) => state.detour !== null);
   const [chatShown, setChatShown] = useState(true);
   const episode = about?.sources[0]?.episode;
   const oneOfMany = episode && (next !== null || episode.number > 1);
@@ -28,7 +33,11 @@ export function WatchScreen(): ReactNode {
       subtitle={oneOfMany ? episodeLabel(episode) : undefined}
       aside={about?.chatRoom && <ChatPanel room={about.chatRoom} />}
       asideShown={chatShown}
-      overlay={episode && <ClipMode player={player} episodeId={episode.id} />}
+      overlay={
+        clipping
+          ? episode && <ClipMode player={player} episodeId={episode.id} />
+          : ending?.shown && <EndScreen ending={ending} />
+      }
       firstActions={<ClipAction player={player} />}
       lastActions={
         <>
@@ -49,6 +58,7 @@ export function WatchScreen(): ReactNode {
         <>
           <SkipIntro player={player} />
           {next && <NextEpisodePrompt player={player} next={next} />}
+          {ending && <Button label={t('browse.similar')} onPress={ending.show} />}
         </>
       }
     />

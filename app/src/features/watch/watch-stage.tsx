@@ -18,7 +18,7 @@ const LEAST_BOX = 232;
 
 interface Props extends PlayerProps<TitlePlayback>, ControlSlots {
   subtitle?: string;
-  /** Replaces the controls while the player is on a detour. */
+  /** Takes the place of the controls and of the aside. */
   overlay?: ReactNode;
   /** Below the video in portrait, and beside it in landscape. With it, a phone is not turned by default. */
   aside?: ReactNode;
@@ -29,14 +29,13 @@ interface Props extends PlayerProps<TitlePlayback>, ControlSlots {
 /** The screen around any video on demand. */
 export function WatchStage({ player, overlay, aside, asideShown, prompts, ...controls }: Props): ReactNode {
   const about = usePlayerState(player, (state) => state.programme?.about);
-  const onDetour = usePlayerState(player, (state) => state.detour !== null);
   const upright = useUpright();
   const fullScreen = useFullScreen(about && !aside);
   useBackButton(aside && fullScreen.on ? fullScreen.toggle : null);
   useLeadToPayment(player);
   usePageTitle(about?.name);
 
-  const split = !!aside && asideShown && !onDetour;
+  const split = !!aside && asideShown && !overlay;
   const uprightShape = split ? 'boxed' : 'tall';
   // In a box, the prompts would cover the play button.
   const promptsBelow = split && upright;
@@ -49,9 +48,7 @@ export function WatchStage({ player, overlay, aside, asideShown, prompts, ...con
   return (
     <Stage aside={split && side} leastHeight={LEAST_BOX}>
       <Video player={player} style={StyleSheet.absoluteFill}>
-        {onDetour ? (
-          overlay
-        ) : (
+        {overlay || (
           <PlayerControls
             player={player}
             fullScreen={fullScreen}

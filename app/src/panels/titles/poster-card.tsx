@@ -1,4 +1,5 @@
 import type { TitleCard } from '@movietv/domain/library/title-card';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -10,12 +11,19 @@ import { Poster } from './poster';
 import { openTitle } from './title-links';
 import { formatRating } from './title-text';
 
+interface Props {
+  title: TitleCard;
+  width: number;
+  /** Takes the place of this screen, so that Back does not return to it. */
+  replace?: boolean;
+}
+
 /** The name stands under the poster, which may or may not have it drawn in. */
-export function PosterCard({ title, width }: { title: TitleCard; width: number }): ReactNode {
+export function PosterCard({ title, width, replace }: Props): ReactNode {
   const { t } = useTranslation();
   const tag = title.owned ? t('browse.owned') : title.price !== null && formatWon(title.price);
   return (
-    <Touchable style={{ width }} onPress={() => openTitle(title)}>
+    <Touchable style={{ width }} onPress={() => openTitle(title, replace ? router.replace : router.navigate)}>
       <Poster title={title} width={width} />
       <Text variant="label" numberOfLines={2} style={styles.name}>
         {title.name}

@@ -4,9 +4,9 @@ import { router } from 'expo-router';
 import { rememberTappedCard } from '@/data/offline/tapped-card';
 import { prepareEpisode } from '../playback/prepared-episode';
 
-export function openTitle(card: TitleCard): void {
+export function openTitle(card: TitleCard, go = router.navigate): void {
   rememberTappedCard(card);
-  router.navigate(`/title/${card.id}`);
+  go(`/title/${card.id}`);
 }
 
 /** Opens a player's address, by way of the pass or the purchase if the viewer lacks it. */
