@@ -1,96 +1,35 @@
-import { assemble, convertHangulToQwerty, disassemble, getChoseong } from 'es-hangul';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { indexNames } from './name-index';
+import { findNames } from './find-names';
+import { replaceNames } from './name-index';
 import { spell } from './spelling';
 
-const indexOf = (names) => indexNames(names.map((text) => ({ id: text, text, ...spell(text) })));
-const marked = ({ entry: { text }, match: [from, to] }) =>
-  `${text.slice(0, from)}[${text.slice(from, to)}]${text.slice(to)}`;
+const named = (id, text) => ({ id: String(id), text, ...spell(text) });
+const catalogue = Array.from({ length: 8190 }, (_, id) => named(id, `part ${id * 7}`));
+const whole = replaceNames([], [], catalogue);
+const listed = (index) =>
+  findNames(index, 'p', Infinity)
+    .map(({ entry }) => entry.id + entry.text)
+    .join();
 
-const find = indexOf([
-  '등대지기의 여름',
-  '겨울 등대',
-  '등대',
-  '달빛 도둑',
-  '고속 열차',
-  '꽃길',
-  'Harbor Lights',
-  'Café 100%',
-  "Don't_stop",
-]);
-const search = (typed) => find(typed, 30).map(marked);
-
-test.each([
-  ['ㄱㅇㄷㄷ', '[겨울 등대]'],
-  ['겨울 ㄷㄷ', '[겨울 등대]'],
-  ['ㄳㅇㅊ', '[고속 열차]'],
-  ['겨우', '[겨울] 등대'],
-  ['겨울 등ㄷ', '[겨울 등대]'],
-  ['겨울등대', '[겨울 등대]'],
-  ['겨 울 등 대', '[겨울 등대]'],
-  ['지기', '등대[지기]의 여름'],
-  ['겨을 등대', '[겨울 등대]'],
-  ['겨울 촛대', '[겨울 등대]'],
-  ['도둑 달빛', '[달빛] 도둑'],
-  ['겨울 등대'.normalize('NFD'), '[겨울 등대]'],
-  ['rudnf emdeo', '[겨울 등대]'],
-  ['Rudnf', '[겨울] 등대'],
-  ['Rhcrlf', '[꽃길]'],
-  ['HARBOR li', '[Harbor Li]ghts'],
-  ['harbro lights', '[Harbor Lights]'],
-  ['ｃａｆｅ', '[Café] 100%'],
-])('%s finds %s', (typed, first) => expect(search(typed)[0]).toBe(first));
-
-test('an exact match comes first, then a prefix, then the rest', () => {
-  expect(search('등대')).toEqual(['[등대]', '[등대]지기의 여름', '겨울 [등대]']);
-  expect(search('ㄷㄷ')).toEqual(['[등대]', '[등대]지기의 여름', '겨울 [등대]', '달빛 [도둑]']);
-});
-
-test('signs that mean something in SQL or in a pattern are just text', () => {
-  const names = (typed) => find(typed, 30).map(({ entry }) => entry.text);
-  expect(['%', '_', "'", '.*', '(', '\\', ''].map(names)).toEqual([
-    ['Café 100%'],
-    ["Don't_stop"],
-    ["Don't_stop"],
-    [],
-    [],
-    [],
-    [],
-  ]);
-});
-
-const syllable = fc.integer({ min: 0xac00, max: 0xd7a3 }).map(String.fromCharCode);
-const koreanNames = fc.uniqueArray(fc.string({ unit: syllable, minLength: 3, maxLength: 7 }), {
-  minLength: 1,
-});
-const finds = (names, typed) => indexOf(names)(typed, 30).some(({ entry }) => entry.text === names[0]);
-
-test('a name is found after every key that types it, in either layout, and by its initials', () => {
+test('an index finds the same, in the same order, however it came to hold its names', () => {
+  const change = fc.tuple(fc.nat(9000), fc.array(fc.nat(99_999), { maxLength: 4 }));
   fc.assert(
-    fc.property(koreanNames, (names) => {
-      const keys = [...disassemble(names[0])];
-      const onScreen = keys.map((_, index) => assemble(keys.slice(0, index + 1)));
-      const queries = [...onScreen, convertHangulToQwerty(names[0]), getChoseong(names[0])];
-      expect(queries.filter((typed) => !finds(names, typed))).toEqual([]);
+    fc.property(fc.array(change), (changes) => {
+      let [index, entries] = [whole, catalogue];
+      for (const [id, numbers] of changes) {
+        const added = numbers.map((number) => named(id, `part ${number}`));
+        index = replaceNames(index, [String(id)], added);
+        entries = entries.filter((entry) => entry.id !== String(id)).concat(added);
+      }
+      expect(listed(index)).toBe(listed(replaceNames([], [], entries)));
     }),
+    { numRuns: 15 },
   );
+  expect(findNames(whole, 't', Infinity)).toHaveLength(catalogue.length);
 });
 
-test('a name is found with any one key wrong, missing, added or swapped', () => {
-  fc.assert(
-    fc.property(koreanNames, fc.nat(), fc.constantFrom(...'ㄱㅁㅎㅏㅜ'), (names, position, key) => {
-      const keys = disassemble(names[0]);
-      const at = position % (keys.length - 1);
-      const slips = [
-        key + keys[at + 1],
-        keys[at + 1],
-        keys[at] + key + keys[at + 1],
-        keys[at + 1] + keys[at],
-      ];
-      expect(slips.filter((slip) => !finds(names, keys.slice(0, at) + slip + keys.slice(at + 2)))).toEqual(
-        [],
-      );
-    }),
-  );
+test('a new name indexes only the blocks that it leaves and joins, and a full one splits', () => {
+  const renamed = replaceNames(whole, ['0'], [named(0, 'The longest name of all')]);
+  expect(renamed.map((block) => whole.includes(block))).toEqual([false, true, true, false, false]);
 });

@@ -1,46 +1,55 @@
-import { plainReadings, type Name, type Reading } from './readings';
-import { createSieve } from './sieve';
-import { slipReadings } from './slips';
-import { locate, type Span } from './spelling';
+import type { Name } from './readings';
+import { createSieve, type Sieve } from './sieve';
 
-/** With this many plain matches, the query is taken to have no slip in it. */
-const ENOUGH = 10;
+/** A change indexes one block again, which takes a millisecond or two. */
+const BLOCK_SIZE = 2048;
 
-export interface Found<Entry> {
-  entry: Entry;
-  /** The part of its text that matched. */
-  match: [from: number, to: number];
+export interface IndexedName extends Name {
+  /** Of what bears the name, which may bear others too. */
+  id: string;
 }
 
-export type FindNames<Entry> = (
-  typed: string,
-  limit: number,
-  accepts?: (entry: Entry) => boolean,
-) => Found<Entry>[];
+interface Block<Entry> {
+  entries: Entry[];
+  ids: Set<string>;
+  sieves: Record<'jamo' | 'initials', Sieve>;
+}
 
-/** Finds each id once, by its likeliest reading and then shortest name first, which puts an exact match on top. */
-export function indexNames<Entry extends Name & { id: string }>(entries: Entry[]): FindNames<Entry> {
-  // In place, so that indexing them again after a small change finds them nearly in order.
-  entries.sort((a, b) => a.jamo.length - b.jamo.length || (a.id < b.id ? -1 : 1));
+/** All names, shortest first, in blocks. It is never changed, and it starts as `[]`. */
+export type NameIndex<Entry> = readonly Block<Entry>[];
+
+/** A total order, so that every process pages through results alike, whatever changes it has seen. */
+const compare = (a: IndexedName, b: IndexedName): number =>
+  a.jamo.length - b.jamo.length || ((a.id === b.id ? a.text < b.text : a.id < b.id) ? -1 : 1);
+
+/** The index without the names of `ids`, and with `added`. It shares the blocks that did not change. */
+export function replaceNames<Entry extends IndexedName>(
+  index: NameIndex<Entry>,
+  ids: string[],
+  added: Entry[],
+): NameIndex<Entry> {
+  const waiting = [...added].sort(compare);
+  if (index.length === 0) return toBlocks(waiting);
+
+  return index.flatMap((block, position) => {
+    const next = index[position + 1]?.entries[0];
+    const later = waiting.findIndex((entry) => next && compare(next, entry) < 0);
+    const arriving = waiting.splice(0, later < 0 ? Infinity : later);
+    const leaving = new Set(ids.filter((id) => block.ids.has(id)));
+    if (arriving.length + leaving.size === 0) return block;
+    return toBlocks([...block.entries.filter(({ id }) => !leaving.has(id)), ...arriving].sort(compare));
+  });
+}
+
+function toBlocks<Entry extends IndexedName>(entries: Entry[]): Block<Entry>[] {
+  if (entries.length === 0) return [];
+  if (entries.length > BLOCK_SIZE) {
+    const half = entries.length >> 1;
+    return [entries.slice(0, half), entries.slice(half)].flatMap(toBlocks);
+  }
   const sieves = {
     jamo: createSieve(entries.map(({ jamo }) => jamo)),
     initials: createSieve(entries.map(({ initials }) => initials)),
   };
-
-  return (typed, limit, accepts = () => true) => {
-    const found = new Map<string, { entry: Entry; span: Span }>();
-
-    function collect(reading: Reading): void {
-      for (const index of sieves[reading.spelling](reading.clues)) {
-        const entry = entries[index];
-        if (!entry || found.size >= limit) return;
-        const span = reading.find(entry);
-        if (span && accepts(entry) && !found.has(entry.id)) found.set(entry.id, { entry, span });
-      }
-    }
-
-    plainReadings(typed).forEach(collect);
-    if (found.size < ENOUGH) slipReadings(typed).forEach(collect);
-    return [...found.values()].map(({ entry, span }) => ({ entry, match: locate(entry.text, span) }));
-  };
+  return [{ entries, ids: new Set(entries.map(({ id }) => id)), sieves }];
 }

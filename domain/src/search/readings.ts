@@ -1,4 +1,5 @@
 import { convertQwertyToAlphabet } from 'es-hangul';
+import { START } from './sieve';
 import { spell, type Span, type Spelling } from './spelling';
 
 export interface Name extends Spelling {
@@ -39,27 +40,26 @@ const asKoreanKeys = (typed: string): Spelling[] =>
   [...new Set([typed, typed.toLowerCase()].map((keys) => convertQwertyToAlphabet(keys)))].map(spell);
 
 function atPlace(query: Spelling, place: 'start' | 'anywhere'): Reading[] {
-  const position = (text: string, part: string): number =>
-    place === 'start' ? text.lastIndexOf(part, 0) : text.indexOf(part);
-  const by = (spelling: keyof Spelling) => (name: Name) =>
-    spanAt(spelling, position(name[spelling], query[spelling]), query[spelling].length);
-
-  const readings: Reading[] = [{ spelling: 'jamo', clues: [query.jamo], find: by('letters') }];
-  // 겨울 ㄷㄷ mixes whole syllables with initials.
-  const syllables = query.letters.replace(/[ㄱ-ㅎ]/g, '.');
-  const allInitials = /^\.+$/.test(syllables);
-  if (query.jamo !== query.letters || /[ㅏ-ㅣ]/.test(query.jamo))
-    readings.push({ spelling: 'jamo', clues: [query.jamo], find: by('jamo') });
-  if (syllables !== query.letters) {
-    const [findInitials, whole] = [by('initials'), new RegExp(`^${syllables}`)];
-    readings.push({
-      spelling: 'initials',
-      clues: [query.initials],
+  function by(spelling: keyof Spelling, fits?: (name: Name, start: number) => boolean): Reading {
+    const part = query[spelling];
+    const sifted = spelling === 'initials' ? 'initials' : 'jamo';
+    return {
+      spelling: sifted,
+      clues: [(place === 'start' ? START : '') + query[sifted]],
       find(name) {
-        const span = findInitials(name);
-        return span && (allInitials || whole.test(name.letters.slice(span.start))) ? span : undefined;
+        let start = name[spelling].indexOf(part);
+        while (start >= 0 && fits && !fits(name, start)) start = name[spelling].indexOf(part, start + 1);
+        return place === 'start' && start > 0 ? undefined : spanAt(spelling, start, part.length);
       },
-    });
+    };
+  }
+
+  const readings = [by('letters')];
+  if (query.jamo !== query.letters || /[ㅏ-ㅣ]/.test(query.jamo)) readings.push(by('jamo'));
+  if (/[ㄱ-ㅎ]/.test(query.letters)) {
+    // 겨울 ㄷㄷ mixes whole syllables with initials.
+    const syllables = new RegExp(`^${query.letters.replace(/[ㄱ-ㅎ]/g, '.')}`);
+    readings.push(by('initials', ({ letters }, start) => syllables.test(letters.slice(start))));
   }
   return readings;
 }

@@ -1,6 +1,6 @@
 import type { Result } from '@movietv/domain/endpoint';
 import type { searchApi } from '@movietv/domain/search/api';
-import type { Found } from '@movietv/domain/search/name-index';
+import type { Found } from '@movietv/domain/search/find-names';
 import { sql } from 'kysely';
 import type { Core } from '../../infra/core';
 import type { Viewer } from '../../infra/http/viewer';

@@ -1,4 +1,5 @@
 import { searchApi } from '@movietv/domain/search/api';
+import { findNames } from '@movietv/domain/search/find-names';
 import { PAGE_SIZE } from '@movietv/domain/values';
 import { z } from 'zod';
 import { serve } from '../../infra/http/serve';
@@ -14,11 +15,12 @@ const offset = z.int().min(0);
 export const search: Feature = {
   routes(http, services) {
     const index = currentIndex(services);
+    http.addHook('onListen', async () => void (await index()));
 
     serve(http, searchApi.search, async ({ viewer, query: { q, kind, cursor } }) => {
       const skipped = readCursor(cursor, offset) ?? 0;
-      const find = await index();
-      const found = find(
+      const found = findNames(
+        await index(),
         q,
         Math.min(skipped + PAGE_LIMIT, MAX_RESULTS),
         (entry) => !kind || entry.kind === kind,
