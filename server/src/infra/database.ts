@@ -1,6 +1,7 @@
 import { CamelCasePlugin, Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 import type { Log } from './log';
+import { withPreparedStatements } from './prepared-statements';
 
 /** Each feature adds its own tables, in its `tables.ts`. */
 export interface Tables {
@@ -27,7 +28,7 @@ export function createPool(connectionString: string, log: Log): pg.Pool {
 
 export function createDatabase(pool: pg.Pool): Database {
   return new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({ pool: withPreparedStatements(pool) }),
     plugins: [new CamelCasePlugin()],
   });
 }

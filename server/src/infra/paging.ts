@@ -45,7 +45,8 @@ export async function readPage<Db, From extends keyof Db, Row>(
   const rest = after ? query.where(sql`(${keys})`, beyond, sql`(${sql.join(after)})`) : query;
   const rows = await inOrder(rest, order)
     .select(sql`json_build_array(${keys})`.as('pagePosition'))
-    .limit(PAGE_LIMIT)
+    // As a parameter, a limit would keep PostgreSQL from reusing the plan.
+    .limit(sql.lit(PAGE_LIMIT))
     .execute();
   return toPage(rows as (Row & { pagePosition: unknown })[], (row) => row.pagePosition);
 }

@@ -19,7 +19,7 @@ export async function listContinueWatching(db: Database, viewer: Viewer, now: Da
     .where(upNext, 'is not', null)
     .select(['titles.visible', holdsPass(viewer.id, now).as('hasPass'), upNext.$notNull().as('upNext')])
     .orderBy('watchProgress.updatedAt', 'desc')
-    .limit(MAX_CARDS)
+    .limit(sql.lit(MAX_CARDS))
     .execute();
   return rows.map((row) => ({
     ...toTitleCard(row, viewer),

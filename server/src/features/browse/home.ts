@@ -2,12 +2,11 @@ import type { browseApi } from '@movietv/domain/browse/api';
 import { pickFeatured } from '@movietv/domain/browse/featured';
 import { titleKind } from '@movietv/domain/catalog/kinds';
 import type { Result } from '@movietv/domain/endpoint';
-import type { TitleCard } from '@movietv/domain/library/title-card';
 import type { Database } from '../../infra/database';
 import type { Viewer } from '../../infra/http/viewer';
 import { listChannelCards } from '../live/channel-cards';
 import { listContinueWatching } from './continue-watching';
-import { listNewest } from './title-lists';
+import { listNewestOfEachKind } from './title-lists';
 import { findTitleSummary } from './title-summary';
 
 const ROW_LENGTH = 15;
@@ -18,7 +17,7 @@ export async function readHome(
   now: Date,
 ): Promise<Result<typeof browseApi.home>> {
   const [newest, continueWatching, channels] = await Promise.all([
-    listNewestOfEachKind(db, viewer),
+    listNewestOfEachKind(db, viewer, ROW_LENGTH),
     listContinueWatching(db, viewer, now),
     listChannelCards(db, now),
   ]);
@@ -31,9 +30,4 @@ export async function readHome(
       .map((kind) => ({ kind, titles: newest.filter((title) => title.kind === kind) }))
       .filter(({ titles }) => titles.length > 0),
   };
-}
-
-async function listNewestOfEachKind(db: Database, viewer: Viewer): Promise<TitleCard[]> {
-  const shelves = titleKind.options.map((kind) => listNewest(db, viewer, kind, ROW_LENGTH));
-  return (await Promise.all(shelves)).flat();
 }

@@ -4,7 +4,7 @@ import type { Database } from '../../infra/database';
 import type { Viewer } from '../../infra/http/viewer';
 import { selectTitleCards, toTitleCard } from '../library/title-cards';
 
-const MAX_SIMILAR = 12;
+const MAX_SIMILAR = sql.lit(12);
 
 /** Titles with the same artists first, then those of the same kind from the nearest years. */
 export async function listSimilar(db: Database, viewer: Viewer, title: TitleCard): Promise<TitleCard[]> {

@@ -1,14 +1,14 @@
 import type { browseApi, TitleOrder } from '@movietv/domain/browse/api';
-import type { TitleKind } from '@movietv/domain/catalog/kinds';
+import { titleKind } from '@movietv/domain/catalog/kinds';
 import type { ValidInput } from '@movietv/domain/endpoint';
 import type { TitleCard } from '@movietv/domain/library/title-card';
 import { id, type Page } from '@movietv/domain/values';
-import { sql, type SelectQueryBuilder } from 'kysely';
+import { sql } from 'kysely';
 import { z } from 'zod';
-import type { Database, Tables } from '../../infra/database';
+import type { Database } from '../../infra/database';
 import type { Viewer } from '../../infra/http/viewer';
 import { inOrder, jsonTime, mapPage, readPage, type ListOrder } from '../../infra/paging';
-import { selectTitleCards, toTitleCard, type TitleCardRow } from '../library/title-cards';
+import { selectTitleCards, toTitleCard } from '../library/title-cards';
 
 /** The keys are written exactly as each order's index has them. */
 const ORDERS: Record<TitleOrder, ListOrder> = {
@@ -30,22 +30,19 @@ const ORDERS: Record<TitleOrder, ListOrder> = {
   },
 };
 
-const selectShelf = (
+export async function listNewestOfEachKind(
   db: Database,
   viewer: Viewer,
-  kind: TitleKind,
-): SelectQueryBuilder<Tables, 'titles', TitleCardRow> =>
-  selectTitleCards(db, viewer).where(sql.ref<boolean>('titles.visible')).where('titles.kind', '=', kind);
-
-export async function listNewest(
-  db: Database,
-  viewer: Viewer,
-  kind: TitleKind,
   limit: number,
 ): Promise<TitleCard[]> {
-  const rows = await inOrder(selectShelf(db, viewer, kind), ORDERS.newest)
-    .limit(limit)
-    .execute();
+  const ofKind = db
+    .selectFrom('titles')
+    .where(sql<boolean>`visible and kind = shelf`)
+    .select('id');
+  const newest = inOrder(ofKind, ORDERS.newest).limit(sql.lit(limit));
+  const ids = sql`array(select id from unnest(array[${sql.join(titleKind.options)}]) shelf, lateral ${newest} newest)`;
+  const cards = selectTitleCards(db, viewer).where(sql<boolean>`titles.id = any(${ids})`);
+  const rows = await inOrder(cards, ORDERS.newest).execute();
   return rows.map((row) => toTitleCard(row, viewer));
 }
 
@@ -54,7 +51,9 @@ export async function listTitles(
   viewer: Viewer,
   { kind, order, only, cursor }: ValidInput<typeof browseApi.titles>['query'],
 ): Promise<Page<TitleCard>> {
-  const shelf = selectShelf(db, viewer, kind);
+  const shelf = selectTitleCards(db, viewer)
+    .where(sql.ref<boolean>('titles.visible'))
+    .where('titles.kind', '=', kind);
   const titles = only === 'pass' ? shelf.where('titles.isNewRelease', '=', false) : shelf;
   return mapPage(await readPage(titles, ORDERS[order], cursor), (row) => toTitleCard(row, viewer));
 }

@@ -12,7 +12,7 @@ const firstEpisode = (db: Database, viewerId: string, that = sql<boolean>`true`)
       .where(sql<boolean>`episodes.title_id = titles.id`)
       .where(that)
       .orderBy('episodes.number')
-      .limit(1),
+      .limit(sql.lit(1)),
   );
 
 /** SQL, for a row of `titles`: the episode last watched or, once that is completed, the next that is not. */
