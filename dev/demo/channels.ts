@@ -1,7 +1,8 @@
 import { existsSync } from 'node:fs';
 import { mkdir, rename } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import { createChannel, setChannelPicture } from '@movietv/server/features/live/channels';
+import { draftPoster } from '@movietv/server/features/catalog/titles/posters';
+import { createChannel } from '@movietv/server/features/live/channels';
 import { importGuide } from '@movietv/server/features/live/guide/guides';
 import type { Core } from '@movietv/server/infra/core';
 import { startOfDay } from 'date-fns/startOfDay';
@@ -34,8 +35,8 @@ export async function startDemoChannels(core: Core, signal: AbortSignal): Promis
 async function tuneIn(core: Core, { id, name, art }: DemoChannel, { streamUrl }: Broadcaster): Promise<void> {
   const retuning = core.db.updateTable('channels').set({ streamUrl }).where('id', '=', id).returning('id');
   if (await retuning.executeTakeFirst()) return;
-  await createChannel(core, { name, streamUrl, chatRoom: '', isLive: true }, id);
-  await setChannelPicture(core, id, await drawStill(art));
+  const { posterKey: imageKey } = await draftPoster(core, await drawStill(art));
+  await createChannel(core, { name, streamUrl, chatRoom: '', isLive: true, imageKey }, id);
 }
 
 /** The footage with a second, smaller rung. It takes its name only once it is whole. */

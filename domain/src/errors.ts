@@ -13,6 +13,7 @@ export const commonErrors = {
   sign_in_required: 401,
   forbidden: 403,
   not_found: 404,
+  edit_conflict: 409,
   too_large: 413,
   too_many_requests: 429,
   server_error: 500,

@@ -18,6 +18,11 @@ export const pageOf = <Item extends z.ZodType>(
 ): z.ZodObject<{ items: z.ZodArray<Item>; next: z.ZodNullable<z.ZodString> }> =>
   z.object({ items: z.array(item), next: z.string().nullable() });
 
+export interface ListQuery {
+  q: string;
+  cursor?: string;
+}
+
 export interface Page<Item> {
   items: Item[];
   next: string | null;

@@ -17,8 +17,6 @@ create table titles (
   withdrawn boolean not null default false,
   ready_episodes int not null default 0,
   visible boolean not null generated always as (published and not withdrawn and ready_episodes > 0) stored,
-  -- Counts the editors' saves, so that one made from an older copy can be refused.
-  version int not null default 1,
   created_at timestamptz not null,
   check (not is_new_release or (kind = 'movie' and price is not null))
 );
@@ -26,7 +24,7 @@ create index on titles (created_at, id);
 create index on titles (trailer_key) where trailer_key is not null;
 create index on titles (pending_trailer_key) where pending_trailer_key is not null;
 
--- Posters that were chosen in a form that has not been saved.
+-- Posters and channels' pictures that were chosen in a form that has not been saved.
 create table poster_drafts (
   key text primary key,
   created_at timestamptz not null

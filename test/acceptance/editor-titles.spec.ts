@@ -45,6 +45,12 @@ test('the lookup fills a form, which needs a price for a new release and asks be
   await page.getByRole('button', { name: 'A Field Guide to Leaving' }).click();
   await expect(field(page, 'Year')).toHaveValue('');
 
+  await button(page, 'Look up metadata').click();
+  await page.getByLabel('Title or IMDb id').fill('salt road');
+  await page.getByRole('button', { name: 'The Salt Road · 2019 · Series' }).click();
+  await expect(button(page, 'Kind: Series')).toBeVisible();
+  await expect(field(page, 'Price in won')).toBeHidden();
+
   await button(page, 'Delete title').click();
   await button(page, 'Delete').click();
   await expect(page.getByText('No titles yet')).toBeVisible();
@@ -63,10 +69,10 @@ test("two editors lose none of each other's changes, and a bought title is only 
   const other = await server.signIn({ role: 'editor' });
   await other.call(titlesApi.save, {
     params: { id: title.id },
-    body: { ...title, name: '항구의 불빛', year: 2022 },
+    body: { ...title, name: '항구의 불빛', year: 2022, was: title },
   });
   await button(page, 'Save').click();
-  await expect(page.getByText('another editor saved this title first')).toBeVisible();
+  await expect(page.getByText('another editor changed this first')).toBeVisible();
   await expect(field(page, 'Name')).toHaveValue('Harbour Lights');
   await expect(field(page, 'Year')).toHaveValue('2022');
   await button(page, 'Use theirs').click();

@@ -36,16 +36,23 @@ test('an editor creates a channel, gives it a picture and a guide, previews it a
   await expectFramesToAdvance(page);
 
   await page.getByLabel('Name').fill('Stage 25');
+  await server.db.updateTable('channels').set({ name: 'Stage One', isLive: false }).execute();
+  await button(page, 'Save').click();
+  await expect(page.getByText('Name, as the other editor saved it: Stage One')).toBeVisible();
+  await expect(page.getByRole('switch')).not.toBeChecked();
   await button(page, 'Save').click();
   await expect(page.getByRole('heading', { name: 'Stage 25' })).toBeVisible();
 
+  await page.getByLabel('Guide address').fill('https://');
   await page.getByRole('link', { name: 'Channels' }).click();
+  await button(page, 'Discard').click();
   await page.getByLabel('Search channels').fill('news');
-  await expect(page.getByText('No channel has that name')).toBeVisible();
+  await expect(page.getByText('Nothing matches “news”')).toBeVisible();
   await page.getByLabel('Search channels').fill('STAGE25');
   await page.getByRole('button', { name: 'Stage 25' }).click();
 
-  await page.getByLabel('Name').fill('Never saved');
+  await button(page, 'Remove the picture').click();
+  await expect(button(page, 'Choose a picture').locator('img')).toHaveCount(0);
   await button(page, 'Delete channel').click();
   await button(page, 'Delete').click();
   await expect(page.getByText('No channels yet')).toBeVisible();

@@ -109,6 +109,7 @@ export async function prepareSubjects(server) {
       });
       return message;
     },
+    plan: () => db.selectFrom('plan').select(['name', 'price']).executeTakeFirst(),
     word: () => insert('blockedWords', { word: 'word', key: randomUUID() }),
     async playbackWithAd({ caller, title, ad }) {
       const [{ id, call }, params] = await Promise.all([caller, title, ad]);

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { join } from 'node:path';
+import { ownRoom } from '@movietv/domain/live/rules';
 import { addHours } from 'date-fns/addHours';
 import { execa } from 'execa';
 import { BROADCASTER_HOST, startBroadcaster } from '../../dev/stand-ins/broadcaster';
@@ -10,10 +11,12 @@ export const LIVE_ENV = { PRIVATE_HOSTS: BROADCASTER_HOST };
 
 /** A live channel, as a row only: it has no feed. */
 export function insertChannel({ db, clock, origin }, fields = {}) {
+  const { id = randomUUID() } = fields;
   const defaults = {
+    id,
     name: 'Sports One',
     streamUrl: `${origin}/api/no-feed.m3u8`,
-    chatRoom: `channel:${randomUUID()}`,
+    chatRoom: ownRoom(id),
     isLive: true,
     createdAt: clock.now(),
   };

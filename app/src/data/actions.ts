@@ -1,5 +1,6 @@
 import type { Request } from '@movietv/domain/client';
 import type { Answer, Endpoint } from '@movietv/domain/endpoint';
+import { isApiError } from '@movietv/domain/errors';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { call } from './call';
 import { queryClient } from './query-client';
@@ -16,6 +17,9 @@ export function useAction<E extends Endpoint>(
     async onSuccess(answer) {
       await onDone?.(answer);
       void queryClient.invalidateQueries();
+    },
+    onError(error) {
+      if (isApiError(error, 'edit_conflict')) void queryClient.invalidateQueries();
     },
   });
 }

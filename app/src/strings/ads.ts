@@ -12,7 +12,6 @@ export const ads = {
     en: 'Add a video. Viewers without the pass see one ad before a trailer or a film they bought.',
     ko: '영상을 올려 보세요. 이용권이 없는 시청자에게 예고편과 구매한 영화 앞에 한 편씩 보여요.',
   },
-  noneFound: { en: 'No ad has that name', ko: '그런 이름의 광고가 없어요' },
   running: { en: 'Show {{name}} to viewers', ko: '{{name}} 노출' },
   plays_one: { en: '{{count}} play', ko: '{{count}}회 재생' },
   plays_other: { en: '{{count, number}} plays', ko: '{{count, number}}회 재생' },

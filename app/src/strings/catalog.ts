@@ -8,14 +8,10 @@ export const catalog = {
   allKinds: { en: 'All', ko: '전체' },
   noTitles: { en: 'No titles yet', ko: '아직 작품이 없어요' },
   noTitlesHint: {
-    en: 'Choose New title to add the first film or series.',
-    ko: '새 작품을 눌러 첫 영화나 시리즈를 등록해 보세요.',
+    en: 'Choose New title to add a film or a series.',
+    ko: '새 작품을 눌러 영화나 시리즈를 등록해 보세요.',
   },
-  noneFound: { en: 'No titles match', ko: '일치하는 작품이 없어요' },
-  noneFoundHint: {
-    en: 'Try fewer letters or another kind.',
-    ko: '검색어를 줄이거나 다른 종류를 골라 보세요.',
-  },
+  noneOfKind: { en: 'No titles of this kind', ko: '이 종류의 작품이 없어요' },
   episodeCount_one: { en: '{{count}} episode', ko: '{{count}}개 회차' },
   episodeCount_other: { en: '{{count}} episodes', ko: '{{count}}개 회차' },
 
@@ -67,13 +63,6 @@ export const catalog = {
     en: 'Save the title to add its videos, trailer and stills.',
     ko: '작품을 저장하면 영상, 예고편, 스틸컷을 추가할 수 있어요.',
   },
-  theySaved: {
-    en: '{{field}}, as the other editor saved it: {{value}}',
-    ko: '다른 편집자가 저장한 {{field}}: {{value}}',
-  },
-  useTheirs: { en: 'Use theirs', ko: '이 값 사용' },
-  nothing: { en: 'empty', ko: '비어 있음' },
-  anotherPicture: { en: 'a different picture', ko: '다른 이미지' },
 
   lookUp: { en: 'Look up metadata', ko: '작품 정보 찾기' },
   lookUpBy: { en: 'Title or IMDb id', ko: '제목 또는 IMDb ID' },
@@ -183,20 +172,20 @@ export const catalogRefusals: Phrases<keyof typeof catalogErrors> = {
   },
   range_past_end: { en: 'That is past the end of the video.', ko: '영상 길이를 벗어난 위치예요.' },
   poster_expired: {
-    en: 'The poster was left unsaved for too long. Choose it again.',
-    ko: '포스터를 저장하지 않은 채 시간이 너무 지났어요. 다시 선택해 주세요.',
+    en: 'The picture was left unsaved for too long. Choose it again.',
+    ko: '이미지를 저장하지 않은 채 시간이 너무 지났어요. 다시 선택해 주세요.',
   },
   poster_unavailable: {
     en: 'The record’s poster could not be fetched. The other fields are filled in.',
     ko: '포스터를 가져오지 못했어요. 나머지 정보는 채워 두었어요.',
   },
-  title_changed: {
-    en: 'Not saved yet: another editor saved this title first. The form now has their changes and yours. Check it and save again.',
-    ko: '다른 편집자가 먼저 저장해서 아직 저장되지 않았어요. 두 변경 사항을 합쳐 두었으니 확인하고 다시 저장해 주세요.',
-  },
   episode_bought: {
     en: 'Viewers have bought this title, so its video can be replaced but not deleted.',
     ko: '구매한 시청자가 있어서 삭제할 수 없어요. 영상을 교체할 수는 있어요.',
+  },
+  title_full: {
+    en: 'A title can have up to {{limit, number}} episodes.',
+    ko: '회차는 작품마다 {{limit, number}}개까지 만들 수 있어요.',
   },
   too_many_stills: {
     en: 'A title can have up to {{limit}} stills.',

@@ -4,7 +4,6 @@ export const channels = {
   new: { en: 'New channel', ko: '새 채널' },
   empty: { en: 'No channels yet', ko: '아직 채널이 없어요' },
   search: { en: 'Search channels', ko: '채널 검색' },
-  noneFound: { en: 'No channel has that name', ko: '그런 이름의 채널이 없어요' },
   emptyHint: {
     en: 'Add one with the address of a broadcaster’s feed.',
     ko: '방송 피드 주소로 채널을 추가해 보세요.',
@@ -24,7 +23,8 @@ export const channels = {
   },
   isLive: { en: 'Show to viewers', ko: '시청자에게 공개' },
   isLiveHint: { en: 'On Home and in the Live tab', ko: '홈과 라이브 탭에 표시돼요' },
-  picture: { en: 'Choose a picture', ko: '대표 이미지 선택' },
+  picture: { en: 'Picture', ko: '대표 이미지' },
+  choosePicture: { en: 'Choose a picture', ko: '대표 이미지 선택' },
   delete: { en: 'Delete channel', ko: '채널 삭제' },
   deleteWarning: {
     en: 'Its picture and guide go too, and it stops for anyone who is watching.',

@@ -71,5 +71,9 @@ export const commonRefusals: Phrases<keyof typeof commonErrors> = {
     en: 'MovieTV cannot be reached. Check your connection.',
     ko: 'MovieTV에 연결할 수 없어요. 네트워크를 확인해 주세요.',
   },
+  edit_conflict: {
+    en: 'Not saved: another editor changed this first. Check their change, then try again.',
+    ko: '다른 편집자가 먼저 바꿔서 저장하지 않았어요. 바뀐 내용을 확인하고 다시 시도해 주세요.',
+  },
   storage_full: { en: 'The server has run out of disk space.', ko: '서버의 저장 공간이 부족해요.' },
 };

@@ -11,5 +11,17 @@ export const editor = {
   moderation: { en: 'Moderation', ko: '채팅 관리' },
   deletions: { en: 'Deletions', ko: '삭제 요청' },
   preview: { en: 'Preview', ko: '미리 보기' },
-  noneFoundHint: { en: 'Try a part of the name.', ko: '이름의 일부로 검색해 보세요.' },
+  noneFound: { en: 'Nothing matches “{{q}}”', ko: '“{{q}}” 검색 결과가 없어요' },
+  noneFoundHint: {
+    en: 'Check the spelling, or try fewer letters.',
+    ko: '철자를 확인하거나 검색어를 줄여 보세요.',
+  },
+  removePicture: { en: 'Remove the picture', ko: '이미지 삭제' },
+  theySaved: {
+    en: '{{field}}, as the other editor saved it: {{value}}',
+    ko: '다른 편집자가 저장한 {{field}}: {{value}}',
+  },
+  useTheirs: { en: 'Use theirs', ko: '이 값 사용' },
+  nothing: { en: 'empty', ko: '비어 있음' },
+  anotherPicture: { en: 'a different picture', ko: '다른 이미지' },
 } as const satisfies Phrases;

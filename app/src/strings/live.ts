@@ -46,6 +46,10 @@ export const liveRefusals: Phrases<keyof typeof liveErrors> = {
   feed_stalled: { en: 'This feed has stopped sending video.', ko: '피드에서 새 영상이 들어오지 않아요.' },
   feed_restarting: { en: 'The encoder has just restarted.', ko: '인코더가 방금 다시 시작됐어요.' },
   room_name_reserved: { en: 'Leave out the colon (:)', ko: '콜론(:)은 쓸 수 없어요' },
+  too_many_channels: {
+    en: 'There can be up to {{limit}} channels.',
+    ko: '채널은 {{limit}}개까지 만들 수 있어요.',
+  },
   guide_not_xmltv: {
     en: 'That is not an XMLTV guide (.xml or .xml.gz).',
     ko: 'XMLTV 편성표(.xml, .xml.gz)가 아니에요.',

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { me } from '../auth/api';
+import { searchText } from '../characters';
 import { endpoint } from '../endpoint';
 import { cursor, id, pageOf, timestamp } from '../values';
 
@@ -36,7 +37,11 @@ export const deletionApi = {
     method: 'GET',
     path: '/api/editor/deletions',
     role: 'editor',
-    query: z.object({ status: deletionStatus.default('requested'), cursor }),
+    query: z.object({
+      status: deletionStatus.default('requested'),
+      q: searchText.describe('A nickname or a phone number'),
+      cursor,
+    }),
     output: pageOf(deletionRequest),
   }),
   complete: endpoint({

@@ -1,9 +1,10 @@
 import { z } from 'zod';
-import { characters } from '../characters';
+import { searchText } from '../characters';
+import { was } from '../edits';
 import { endpoint } from '../endpoint';
 import { uploadId, video } from '../media/video';
 import { cursor, id, pageOf } from '../values';
-import { AD_NAME_LENGTH, adName } from './rules';
+import { adName } from './rules';
 
 const ad = z.object({ id, name: z.string(), enabled: z.boolean(), plays: z.int(), video });
 export type Ad = z.input<typeof ad>;
@@ -16,7 +17,7 @@ export const adsApi = {
     method: 'GET',
     path: '/api/editor/ads',
     role: 'editor',
-    query: z.object({ q: characters(0, AD_NAME_LENGTH).default(''), cursor }),
+    query: z.object({ q: searchText, cursor }),
     output: pageOf(ad),
   }),
   create: endpoint({
@@ -34,8 +35,8 @@ export const adsApi = {
     path: '/api/editor/ads/:id',
     role: 'editor',
     params,
-    body: z.object({ name: adName, enabled: z.boolean() }).partial(),
-    errors: ['not_found'],
+    body: z.object({ name: adName, enabled: z.boolean() }).partial().extend({ was }),
+    errors: ['not_found', 'edit_conflict'],
   }),
   remove: endpoint({
     summary: 'Delete an ad and its video',

@@ -3,6 +3,6 @@ import { characters } from '../characters';
 export const MAX_AD_SEC = 30;
 
 /** An ad is first named after its file, so any file's name fits. */
-export const AD_NAME_LENGTH = 255;
+const AD_NAME_LENGTH = 255;
 
 export const adName = characters(1, AD_NAME_LENGTH);

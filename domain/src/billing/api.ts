@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { me } from '../auth/api';
 import { characters } from '../characters';
+import { was } from '../edits';
 import { endpoint } from '../endpoint';
 import { cursor, id, pageOf, timestamp } from '../values';
 import { membershipNo } from './membership';
@@ -166,6 +167,8 @@ export const billingApi = {
     method: 'PUT',
     path: '/api/editor/plan',
     role: 'editor',
-    body: plan,
+    body: plan.extend({ was }),
+    output: plan,
+    errors: ['edit_conflict'],
   }),
 };

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { characters } from '../characters';
+import { was } from '../edits';
 import { endpoint } from '../endpoint';
 import { uploadId, video } from '../media/video';
 import { id } from '../values';
@@ -16,6 +17,9 @@ export const videoSlot = z.object({
   pendingVideo: video.nullable().describe('Takes its place once it is ready'),
 });
 export type VideoSlot = z.output<typeof videoSlot>;
+
+/** `was.key` names the newest video that the editor saw in the slot. */
+export const nextVideo = z.object({ uploadId, was });
 
 export const editedEpisode = videoSlot.extend({
   id,
@@ -49,7 +53,7 @@ export const episodesApi = {
     params,
     body: z.object({ names: z.array(name).min(1).max(MAX_EPISODES_AT_ONCE) }),
     output: z.array(z.object({ id, number: z.int() })),
-    errors: ['not_found'],
+    errors: ['not_found', 'title_full'],
   }),
   get: endpoint({
     summary: 'An episode with its videos and everything that is marked on it',
@@ -66,8 +70,9 @@ export const episodesApi = {
     path: '/api/editor/episodes/:id',
     role: 'editor',
     params,
-    body: episodeFields.partial(),
-    errors: ['not_found'],
+    body: episodeFields.partial().extend({ was }),
+    output: editedEpisode.pick({ name: true, number: true }),
+    errors: ['not_found', 'edit_conflict'],
   }),
   mark: endpoint({
     summary: "Set or clear an episode's intro or credits. What is left out stays",
@@ -75,8 +80,8 @@ export const episodesApi = {
     path: '/api/editor/episodes/:id/marks',
     role: 'editor',
     params,
-    body: z.object({ intro: span.nullish(), creditsStartSec: second.nullish() }),
-    errors: ['not_found', 'range_past_end'],
+    body: z.object({ intro: span.nullish(), creditsStartSec: second.nullish(), was }),
+    errors: ['not_found', 'range_past_end', 'edit_conflict'],
   }),
   setVideo: endpoint({
     summary: 'Give an episode a finished upload. Its present video plays until the new one is ready',
@@ -84,15 +89,15 @@ export const episodesApi = {
     path: '/api/editor/episodes/:id/video',
     role: 'editor',
     params,
-    body: z.object({ uploadId }),
-    errors: ['not_found', 'upload_incomplete'],
+    body: nextVideo,
+    errors: ['not_found', 'upload_incomplete', 'edit_conflict'],
   }),
   dropPendingVideo: endpoint({
     summary: "Give up an episode's unfinished or failed video",
     method: 'DELETE',
-    path: '/api/editor/episodes/:id/pending-video',
+    path: '/api/editor/episodes/:id/pending-video/:key',
     role: 'editor',
-    params,
+    params: params.extend({ key: id }),
     errors: ['not_found'],
   }),
   remove: endpoint({

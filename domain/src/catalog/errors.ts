@@ -5,8 +5,8 @@ export const catalogErrors = {
   range_past_end: 422,
   poster_expired: 409,
   poster_unavailable: 422,
-  title_changed: 409,
   episode_bought: 409,
   too_many_stills: 409,
   too_many_episodes: 400,
+  title_full: 409,
 } as const;

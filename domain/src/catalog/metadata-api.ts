@@ -1,11 +1,13 @@
 import { z } from 'zod';
 import { characters } from '../characters';
 import { endpoint } from '../endpoint';
+import { titleKind } from './kinds';
 import { NAME_LENGTH } from './limits';
 
 const metadataMatch = z.object({
   externalId: z.string(),
   name: z.string(),
+  kind: titleKind.extract(['movie', 'series']).nullable(),
   year: z.int().nullable(),
   synopsis: z.string().nullable(),
   rating: z.number().nullable(),

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { characters } from '../characters';
+import { was } from '../edits';
 import { endpoint } from '../endpoint';
 import { id } from '../values';
 import { ARTIST_NAME_LENGTH } from './limits';
@@ -30,9 +31,9 @@ export const momentsApi = {
     path: '/api/editor/moments/:id',
     role: 'editor',
     params,
-    body: momentFields,
+    body: momentFields.safeExtend({ was }),
     output: moment,
-    errors: ['not_found', 'range_past_end'],
+    errors: ['not_found', 'range_past_end', 'edit_conflict'],
   }),
   remove: endpoint({
     summary: 'Delete an artist moment',

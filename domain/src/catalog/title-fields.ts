@@ -49,6 +49,3 @@ export const validTitleFields = z
   });
 
 export type TypedTitleFields = z.input<typeof validTitleFields>;
-
-export const changedFields = (before: TypedTitleFields, after: TypedTitleFields): TitleField[] =>
-  titleFields.keyof().options.filter((field) => before[field] !== after[field]);

@@ -1,13 +1,12 @@
 import { z } from 'zod';
-import { characters } from '../characters';
+import { searchText } from '../characters';
+import { was } from '../edits';
 import { endpoint } from '../endpoint';
 import { IMAGE_ERRORS } from '../media/errors';
 import { MAX_IMAGE_BYTES } from '../media/rules';
-import { uploadId } from '../media/video';
 import { cursor, id, pageOf } from '../values';
-import { editedEpisode, videoSlot } from './episodes-api';
+import { editedEpisode, nextVideo, videoSlot } from './episodes-api';
 import { titleKind } from './kinds';
-import { NAME_LENGTH } from './limits';
 import { standing } from './standing';
 import { titleFields, validTitleFields } from './title-fields';
 
@@ -18,7 +17,7 @@ const listedTitle = titleFields
   .extend({ id, posterUrl: z.string().nullable(), episodeCount: z.int(), standing });
 export type ListedTitle = z.output<typeof listedTitle>;
 
-const savedTitle = z.object({ id, version: z.int(), fields: titleFields });
+const savedTitle = z.object({ id, fields: titleFields });
 export type SavedTitle = z.output<typeof savedTitle>;
 
 const editedTitle = savedTitle.extend({
@@ -36,7 +35,7 @@ export const titlesApi = {
     method: 'GET',
     path: '/api/editor/titles',
     role: 'editor',
-    query: z.object({ q: characters(0, NAME_LENGTH).default(''), kind: titleKind.optional(), cursor }),
+    query: z.object({ q: searchText, kind: titleKind.optional(), cursor }),
     output: pageOf(listedTitle),
   }),
   create: endpoint({
@@ -58,14 +57,14 @@ export const titlesApi = {
     errors: ['not_found'],
   }),
   save: endpoint({
-    summary: 'Save a title, unless someone else has saved it since `version` was read',
+    summary: 'Save a title',
     method: 'PUT',
     path: '/api/editor/titles/:id',
     role: 'editor',
     params,
-    body: validTitleFields.safeExtend({ version: z.int() }),
-    output: savedTitle,
-    errors: ['not_found', 'title_changed', 'poster_expired'],
+    body: validTitleFields.safeExtend({ was }),
+    output: titleFields,
+    errors: ['not_found', 'edit_conflict', 'poster_expired'],
   }),
   remove: endpoint({
     summary: 'Delete a title and its files or, if someone has bought it, withdraw it from everyone else',
@@ -85,7 +84,7 @@ export const titlesApi = {
     errors: ['not_found'],
   }),
   draftPoster: endpoint({
-    summary: 'Store a poster. It is removed after a day unless a title is saved with its key',
+    summary: "Store a poster or a channel's picture. It is removed after a day unless its key is saved",
     method: 'POST',
     path: '/api/editor/posters',
     role: 'editor',
@@ -115,15 +114,15 @@ export const titlesApi = {
     path: '/api/editor/titles/:id/trailer',
     role: 'editor',
     params,
-    body: z.object({ uploadId }),
-    errors: ['not_found', 'upload_incomplete'],
+    body: nextVideo,
+    errors: ['not_found', 'upload_incomplete', 'edit_conflict'],
   }),
   removeTrailer: endpoint({
-    summary: "Delete a title's unfinished trailer or, if it has none, the one that viewers get",
+    summary: "Delete a title's trailer, or the unfinished one that was to replace it",
     method: 'DELETE',
-    path: '/api/editor/titles/:id/trailer',
+    path: '/api/editor/titles/:id/trailer/:key',
     role: 'editor',
-    params,
+    params: params.extend({ key: id }),
     errors: ['not_found'],
   }),
 };

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { characters } from '../characters';
+import { characters, searchText } from '../characters';
+import { was } from '../edits';
 import { endpoint } from '../endpoint';
 import { cursor, id, pageOf, timestamp } from '../values';
 import { chatMessage, messageId, reportReason } from './api';
@@ -37,7 +38,7 @@ export const moderationApi = {
     method: 'GET',
     path: '/api/editor/chat/reports',
     role: 'editor',
-    query: z.object({ cursor }),
+    query: z.object({ q: searchText, cursor }),
     output: pageOf(reportedMessage),
   }),
   judge: endpoint({
@@ -54,22 +55,24 @@ export const moderationApi = {
     method: 'GET',
     path: '/api/editor/chat/mutes',
     role: 'editor',
-    query: z.object({ cursor }),
+    query: z.object({ q: searchText, cursor }),
     output: pageOf(mute),
   }),
   liftMute: endpoint({
-    summary: 'Lift a time-out or a ban',
-    method: 'DELETE',
-    path: '/api/editor/chat/mutes/:userId',
+    summary: 'Lift the time-out or ban that ends at `was.until`',
+    method: 'POST',
+    path: '/api/editor/chat/mutes/:userId/lift',
     role: 'editor',
     params: z.object({ userId: id }),
+    body: z.object({ was }),
+    errors: ['edit_conflict'],
   }),
   words: endpoint({
     summary: 'The blocked words, latest first',
     method: 'GET',
     path: '/api/editor/chat/words',
     role: 'editor',
-    query: z.object({ cursor }),
+    query: z.object({ q: searchText, cursor }),
     output: pageOf(blockedWord),
   }),
   addWords: endpoint({

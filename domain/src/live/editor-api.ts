@@ -1,8 +1,7 @@
 import { z } from 'zod';
+import { was } from '../edits';
 import { endpoint } from '../endpoint';
 import { errorBody } from '../errors';
-import { IMAGE_ERRORS } from '../media/errors';
-import { MAX_IMAGE_BYTES } from '../media/rules';
 import { id } from '../values';
 import { channelCard } from './api';
 import { guide } from './guide-api';
@@ -19,15 +18,15 @@ const feedHealth = z.discriminatedUnion('state', [
 ]);
 export type FeedHealth = z.output<typeof feedHealth>;
 
-const editedChannel = z.object({
-  id,
+const savedFields = z.object({
   name: z.string(),
   streamUrl: z.string(),
   chatRoom: z.string().describe('Empty when it has a room of its own'),
   isLive: z.boolean(),
-  imageUrl: z.string().nullable(),
-  guide: guide.nullable(),
+  imageKey: z.string().nullable(),
 });
+
+const editedChannel = z.object({ id, fields: savedFields, guide: guide.nullable() });
 export type EditedChannel = z.input<typeof editedChannel>;
 
 export const channelEditorApi = {
@@ -45,7 +44,7 @@ export const channelEditorApi = {
     role: 'editor',
     body: channelFields,
     output: z.object({ id }),
-    errors: ['address_private'],
+    errors: ['address_private', 'too_many_channels', 'poster_expired'],
   }),
   get: endpoint({
     summary: 'A channel with its feed and guide',
@@ -62,8 +61,9 @@ export const channelEditorApi = {
     path: '/api/editor/channels/:id',
     role: 'editor',
     params,
-    body: channelFields,
-    errors: ['not_found', 'address_private'],
+    body: channelFields.extend({ was }),
+    output: savedFields,
+    errors: ['not_found', 'address_private', 'poster_expired', 'edit_conflict'],
   }),
   remove: endpoint({
     summary: 'Delete a channel, with its picture and guide',
@@ -71,15 +71,6 @@ export const channelEditorApi = {
     path: '/api/editor/channels/:id',
     role: 'editor',
     params,
-  }),
-  setPicture: endpoint({
-    summary: "Set a channel's picture",
-    method: 'PUT',
-    path: '/api/editor/channels/:id/picture',
-    role: 'editor',
-    params,
-    file: { maxBytes: MAX_IMAGE_BYTES },
-    errors: ['not_found', ...IMAGE_ERRORS],
   }),
   health: endpoint({
     summary: "Whether a channel's feed is sending video, and if not, why",

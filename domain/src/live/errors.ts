@@ -9,6 +9,7 @@ export const liveErrors = {
   feed_stalled: 422,
   feed_restarting: 422,
   room_name_reserved: 400,
+  too_many_channels: 409,
   guide_not_xmltv: 422,
   guide_cut_short: 422,
   guide_encoding: 422,

@@ -9,6 +9,7 @@ import { MAX_GUIDE_BYTES, webAddress } from './rules';
 
 const params = z.object({ id });
 const pick = z.string().max(1000).optional().describe('The id of one of the `choices` of an earlier answer');
+const replaces = z.string().optional().describe('The `source` of the guide that the editor saw, if any');
 
 const guideChannel = z.object({ id: z.string(), names: z.array(z.string()) });
 export type GuideChannel = z.output<typeof guideChannel>;
@@ -42,10 +43,10 @@ export const guideApi = {
     path: '/api/editor/channels/:id/guide/file',
     role: 'editor',
     params,
-    query: z.object({ fileName: characters(1, 255), pick }),
+    query: z.object({ fileName: characters(1, 255), pick, replaces }),
     file: { maxBytes: MAX_GUIDE_BYTES },
     output: outcome,
-    errors: ['not_found', 'too_large', ...GUIDE_ERRORS],
+    errors: ['not_found', 'edit_conflict', 'too_large', ...GUIDE_ERRORS],
   }),
   link: endpoint({
     summary: "Take a channel's guide from an XMLTV address, now and every hour",
@@ -53,9 +54,9 @@ export const guideApi = {
     path: '/api/editor/channels/:id/guide/link',
     role: 'editor',
     params,
-    body: guideLink.extend({ pick }),
+    body: guideLink.extend({ pick, replaces }),
     output: outcome,
-    errors: ['not_found', ...ADDRESS_ERRORS, ...GUIDE_ERRORS],
+    errors: ['not_found', 'edit_conflict', ...ADDRESS_ERRORS, ...GUIDE_ERRORS],
   }),
   remove: endpoint({
     summary: "Remove a channel's guide",

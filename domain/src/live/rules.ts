@@ -3,6 +3,7 @@ import { characters, cleanText } from '../characters';
 
 const MAX_ADDRESS_LENGTH = 4000;
 
+export const MAX_CHANNELS = 500;
 export const MAX_GUIDE_BYTES = 200 * 1024 ** 2;
 export const MAX_GUIDE_CHANNELS = 20_000;
 /** Of the one channel that is taken from a guide. */
@@ -30,5 +31,6 @@ export const channelFields = z.object({
   streamUrl: webAddress,
   chatRoom: sharedRoom.default('').describe('Channels that name the same room share it. Empty for its own'),
   isLive: z.boolean().describe('Whether viewers see it'),
+  imageKey: z.string().max(200).nullable().default(null).describe('Its present picture, or a new draft'),
 });
 export type ChannelFields = z.output<typeof channelFields>;

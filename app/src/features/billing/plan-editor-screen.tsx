@@ -2,29 +2,29 @@ import { billingApi, plan, type Plan } from '@movietv/domain/billing/api';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useAction } from '@/data/actions';
+import { call } from '@/data/call';
 import { useEndpoint } from '@/data/queries';
+import { Clashes } from '@/panels/editor/clashes';
+import { useEditForm } from '@/panels/editor/use-edit-form';
+import { formatWon } from '@/strings/format';
 import { Button } from '@/ui/button';
-import { FormField, useSchemaForm } from '@/ui/forms/form';
+import { FormField } from '@/ui/forms/form';
 import { NumberField } from '@/ui/forms/number-field';
 import { UnsavedGuard } from '@/ui/forms/unsaved-guard';
 import { Loaded } from '@/ui/loading/loaded';
 import { Failure } from '@/ui/notice';
 import { Header, Screen, ScrollBody } from '@/ui/screen';
 import { Text } from '@/ui/text';
-import { toast } from '@/ui/toast';
 import { CardSkeleton } from './card-skeleton';
 import { PlanCard } from './plan-card';
 
 export function PlanEditorScreen(): ReactNode {
   const { t } = useTranslation();
   const query = useEndpoint(billingApi.plan, {});
-  // A form filled from the cache would save an old price over a newer one.
-  const fresh = { ...query, data: query.isFetchedAfterMount ? query.data : undefined };
   return (
     <Screen>
       <Header back={false} title={t('editor.pass')} />
-      <Loaded query={fresh} skeleton={<CardSkeleton />}>
+      <Loaded query={query} skeleton={<CardSkeleton />}>
         {({ holders, ...saved }) => (
           <ScrollBody contentContainerStyle={{ alignSelf: 'flex-start' }}>
             <Text color="muted">{t('billing.holders', { holders: holders.toLocaleString('en') })}</Text>
@@ -38,28 +38,34 @@ export function PlanEditorScreen(): ReactNode {
 
 function PlanForm({ saved }: { saved: Plan }): ReactNode {
   const { t } = useTranslation();
-  const { control, handleSubmit, reset, formState } = useSchemaForm(plan, saved);
+  const editing = useEditForm(plan, saved, (body) => call(billingApi.savePlan, { body }));
+  const {
+    form: { control },
+    unsaved,
+    saving,
+    error,
+    save,
+  } = editing;
   const preview = plan.safeParse(useWatch({ control })).data ?? saved;
-  const saving = useAction(billingApi.savePlan, () => toast(t('common.saved')));
-  const save = (): void =>
-    void handleSubmit((body) => saving.mutate({ body }, { onSuccess: () => reset(body) }))();
+  const labels = { name: t('billing.planName'), price: t('billing.planPrice') };
   return (
     <>
-      <FormField control={control} name="name" label={t('billing.planName')} />
+      <FormField control={control} name="name" label={labels.name} onSubmitEditing={save} />
       <NumberField
         control={control}
         name="price"
-        label={t('billing.planPrice')}
+        label={labels.price}
         hint={t('billing.planPriceHint')}
         onSubmitEditing={save}
       />
-      <Failure error={saving.error} />
-      <Button look="primary" label={t('common.save')} busy={saving.isPending} onPress={save} />
+      <Failure error={error} />
+      <Clashes {...editing} labels={labels} inWords={{ price: formatWon }} />
+      <Button look="primary" label={t('common.save')} busy={saving} onPress={save} />
       <Text variant="caption" color="muted">
         {t('billing.preview')}
       </Text>
       <PlanCard {...preview} />
-      <UnsavedGuard unsaved={formState.isDirty} />
+      <UnsavedGuard unsaved={unsaved} />
     </>
   );
 }

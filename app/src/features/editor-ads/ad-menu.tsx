@@ -1,5 +1,6 @@
 import { adsApi, type Ad } from '@movietv/domain/ads/api';
 import { adName } from '@movietv/domain/ads/rules';
+import { theirsOf } from '@movietv/domain/edits';
 import Play from 'lucide-react-native/icons/play';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,14 +12,18 @@ import { ItemMenu } from '@/ui/sheets/item-menu';
 export function AdMenu({ ad, onClose }: { ad: Ad; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const renaming = useAction(adsApi.update, onClose);
+  const was = { name: ad.name, ...theirsOf(renaming.error) };
   const deleting = useAction(adsApi.remove, onClose);
   const [previewing, setPreviewing] = useState(false);
   return (
     <ItemMenu
-      item={ad}
+      item={{ id: ad.id, ...was }}
       nameSchema={adName}
       deleteMessage={t('ads.deleteMessage')}
-      renaming={renaming}
+      renaming={{
+        ...renaming,
+        mutate: ({ params, body }) => renaming.mutate({ params, body: { ...body, was } }),
+      }}
       deleting={deleting}
       onClose={onClose}
     >

@@ -34,7 +34,7 @@ export function AdRow({ ad, onMenu }: { ad: Ad; onMenu: () => void }): ReactNode
               <Switch
                 label={t('ads.running', { name })}
                 on={enabled}
-                onToggle={(on) => update.mutate({ params: { id }, body: { enabled: on } })}
+                onToggle={(on) => update.mutate({ params: { id }, body: { enabled: on, was: { enabled } } })}
               />
             )}
             {hasRoomForMenu && <ItemMenuButton name={name} onPress={onMenu} />}

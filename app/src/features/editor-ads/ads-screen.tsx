@@ -1,14 +1,11 @@
 import { adsApi, type Ad } from '@movietv/domain/ads/api';
 import Megaphone from 'lucide-react-native/icons/megaphone';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { usePages } from '@/data/queries';
-import { ListSearch } from '@/ui/forms/search-field';
-import { useSettled } from '@/ui/forms/use-settled';
+import { SearchedList, useSearch } from '@/panels/editor/searched-list';
 import { EmptyState } from '@/ui/loading/empty-state';
-import { PagedList } from '@/ui/loading/paged-list';
 import { MediaRowsSkeleton } from '@/ui/media-row';
 import { Header, Screen } from '@/ui/screen';
 import { AdMenu } from './ad-menu';
@@ -20,26 +17,25 @@ const REFRESH_MS = 2000;
 
 export function AdsScreen(): ReactNode {
   const { t } = useTranslation();
-  const [typed, setTyped] = useState('');
+  const search = useSearch(t('ads.search'));
   const [inMenu, setInMenu] = useState<Ad>();
-  const q = useSettled(typed);
-  const ads = usePages(adsApi.list, { query: { q } }, { refetchInterval: REFRESH_MS, keepPrevious: true });
+  const ads = usePages(
+    adsApi.list,
+    { query: { q: search.q } },
+    { refetchInterval: REFRESH_MS, keepPrevious: true },
+  );
   return (
     <Screen>
       <Header back={false} title={t('editor.ads')} />
-      <ListSearch label={t('ads.search')} value={typed} onChangeText={setTyped} />
-      <PagedList
+      <SearchedList
+        search={search}
         query={ads}
         skeleton={<MediaRowsSkeleton />}
         empty={
-          q ? (
-            <EmptyState icon={SearchX} title={t('ads.noneFound')} hint={t('editor.noneFoundHint')} />
-          ) : (
-            <ScrollView contentContainerStyle={styles.empty}>
-              <AdUploads />
-              <EmptyState icon={Megaphone} title={t('ads.none')} hint={t('ads.noneHint')} />
-            </ScrollView>
-          )
+          <ScrollView contentContainerStyle={styles.empty}>
+            <AdUploads />
+            <EmptyState icon={Megaphone} title={t('ads.none')} hint={t('ads.noneHint')} />
+          </ScrollView>
         }
         ListHeaderComponent={AdUploads}
         keyExtractor={({ id }) => id}

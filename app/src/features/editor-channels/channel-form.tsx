@@ -1,9 +1,9 @@
-import { channelFields, type ChannelFields } from '@movietv/domain/live/rules';
+import type { channelFields, ChannelFields } from '@movietv/domain/live/rules';
 import type { ReactNode } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
-import { FormField, useSchemaForm } from '@/ui/forms/form';
+import { FormField } from '@/ui/forms/form';
 import { SwitchRow } from '@/ui/list-row';
 
 type Form = UseFormReturn<z.input<typeof channelFields>, unknown, ChannelFields>;
@@ -14,9 +14,6 @@ export const ADDRESS_INPUT = {
   autoCorrect: false,
   placeholder: 'https://',
 } as const;
-
-export const useChannelForm = ({ name, streamUrl, chatRoom, isLive }: ChannelFields): Form =>
-  useSchemaForm(channelFields, { name, streamUrl, chatRoom, isLive });
 
 export function ChannelForm({ control }: Pick<Form, 'control'>): ReactNode {
   const { t } = useTranslation();

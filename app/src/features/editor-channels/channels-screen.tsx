@@ -4,12 +4,12 @@ import { channelEditorApi } from '@movietv/domain/live/editor-api';
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
-import SearchX from 'lucide-react-native/icons/search-x';
 import Tv from 'lucide-react-native/icons/tv';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpoint } from '@/data/queries';
 import { titleOf } from '@/panels/channels/programme-text';
+import { NoMatch } from '@/panels/editor/searched-list';
 import { Button } from '@/ui/button';
 import { ListSearch } from '@/ui/forms/search-field';
 import { EmptyState } from '@/ui/loading/empty-state';
@@ -42,9 +42,7 @@ export function ChannelsScreen(): ReactNode {
               data={channels.filter(({ name }) => looselyHolds(name, typed))}
               keyboardShouldPersistTaps="handled"
               maintainVisibleContentPosition={{ disabled: true }}
-              ListEmptyComponent={
-                <EmptyState icon={SearchX} title={t('channels.noneFound')} hint={t('editor.noneFoundHint')} />
-              }
+              ListEmptyComponent={<NoMatch q={typed} />}
               keyExtractor={({ id }) => id}
               renderItem={({ item }) => <ChannelRow {...item} />}
             />

@@ -1,11 +1,13 @@
 import { channelEditorApi } from '@movietv/domain/live/editor-api';
+import { channelFields } from '@movietv/domain/live/rules';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '@/data/actions';
 import { Button } from '@/ui/button';
+import { useSchemaForm } from '@/ui/forms/form';
 import { FormSheet } from '@/ui/forms/unsaved-guard';
 import { Failure } from '@/ui/notice';
-import { ChannelForm, useChannelForm } from './channel-form';
+import { ChannelForm } from './channel-form';
 
 interface Props {
   onCreated: (id: string) => void;
@@ -14,7 +16,7 @@ interface Props {
 
 export function NewChannelSheet({ onCreated, onClose }: Props): ReactNode {
   const { t } = useTranslation();
-  const form = useChannelForm({ name: '', streamUrl: '', chatRoom: '', isLive: true });
+  const form = useSchemaForm(channelFields, { name: '', streamUrl: '', chatRoom: '', isLive: true });
   const create = useAction(channelEditorApi.create, ({ id }) => {
     onClose();
     onCreated(id);

@@ -4,9 +4,9 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '@/data/actions';
 import { usePages } from '@/data/queries';
+import { SearchedList, useSearch } from '@/panels/editor/searched-list';
 import { Chips } from '@/ui/choices';
 import { EmptyState } from '@/ui/loading/empty-state';
-import { PagedList } from '@/ui/loading/paged-list';
 import { RowsSkeleton } from '@/ui/loading/skeleton';
 import { Header, Screen } from '@/ui/screen';
 import { ConfirmSheet } from '@/ui/sheets/confirm';
@@ -16,13 +16,15 @@ export function DeletionsScreen(): ReactNode {
   const { t } = useTranslation();
   const [status, setStatus] = useState<DeletionRequest['status']>('requested');
   const [chosen, setChosen] = useState<DeletionRequest>();
-  const requests = usePages(deletionApi.list, { query: { status } });
+  const search = useSearch(t('account.searchRequests'));
+  const requests = usePages(deletionApi.list, { query: { status, q: search.q } }, { keepPrevious: true });
   const options = (['requested', 'done'] as const).map((value) => ({ value, label: t(`account.${value}`) }));
   return (
     <Screen>
       <Header back={false} title={t('editor.deletions')} />
-      <Chips label={t('editor.deletions')} options={options} value={status} onChange={setStatus} />
-      <PagedList
+      <SearchedList
+        search={search}
+        filter={<Chips label={t('editor.deletions')} options={options} value={status} onChange={setStatus} />}
         query={requests}
         skeleton={<RowsSkeleton padded />}
         empty={<EmptyState icon={UserX} title={t('account.noRequests')} hint={t('account.noRequestsHint')} />}

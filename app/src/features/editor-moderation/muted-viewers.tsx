@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAction } from '@/data/actions';
 import { usePages } from '@/data/queries';
+import { SearchedList, useSearch } from '@/panels/editor/searched-list';
 import { describeError } from '@/strings/describe-error';
 import { formatDate, formatTime } from '@/strings/format';
 import { Avatar } from '@/ui/avatar';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/loading/empty-state';
-import { PagedList } from '@/ui/loading/paged-list';
 import { RowsSkeleton } from '@/ui/loading/skeleton';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
@@ -19,9 +19,11 @@ import { space } from '@/ui/tokens';
 
 export function MutedViewers(): ReactNode {
   const { t } = useTranslation();
+  const search = useSearch(t('moderation.searchMutes'));
   return (
-    <PagedList
-      query={usePages(moderationApi.mutes, { query: {} })}
+    <SearchedList
+      search={search}
+      query={usePages(moderationApi.mutes, { query: { q: search.q } }, { keepPrevious: true })}
       skeleton={<RowsSkeleton padded />}
       empty={
         <EmptyState
@@ -56,7 +58,10 @@ function MutedViewer({ userId, nickname, mutedAt, until }: Mute): ReactNode {
         aria-label={t('moderation.liftFor', named)}
         busy={lift.isPending}
         onPress={() =>
-          lift.mutate({ params: { userId } }, { onError: (error) => toast(describeError(error)) })
+          lift.mutate(
+            { params: { userId }, body: { was: { until } } },
+            { onError: (error) => toast(describeError(error)) },
+          )
         }
       />
     </Row>

@@ -3,8 +3,8 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePages } from '@/data/queries';
+import { SearchedList, useSearch } from '@/panels/editor/searched-list';
 import { EmptyState } from '@/ui/loading/empty-state';
-import { PagedList } from '@/ui/loading/paged-list';
 import { RowsSkeleton } from '@/ui/loading/skeleton';
 import { MuteSheet, type MuteQuestion } from './mute-sheet';
 import { ReportCard } from './report-card';
@@ -14,11 +14,17 @@ const CARD_HEIGHT = 240;
 
 export function ReportQueue(): ReactNode {
   const { t } = useTranslation();
-  const queue = usePages(moderationApi.queue, { query: {} }, { refetchInterval: REFRESH_MS });
+  const search = useSearch(t('moderation.searchReports'));
+  const queue = usePages(
+    moderationApi.queue,
+    { query: { q: search.q } },
+    { refetchInterval: REFRESH_MS, keepPrevious: true },
+  );
   const [question, setQuestion] = useState<MuteQuestion>();
   return (
     <>
-      <PagedList
+      <SearchedList
+        search={search}
         query={queue}
         skeleton={<RowsSkeleton padded height={CARD_HEIGHT} />}
         empty={

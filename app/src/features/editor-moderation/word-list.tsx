@@ -6,9 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAction } from '@/data/actions';
 import { usePages } from '@/data/queries';
+import { SearchedList, useSearch } from '@/panels/editor/searched-list';
 import { IconButton } from '@/ui/button';
 import { EmptyState } from '@/ui/loading/empty-state';
-import { PagedList } from '@/ui/loading/paged-list';
 import { RowsSkeleton } from '@/ui/loading/skeleton';
 import { ConfirmSheet } from '@/ui/sheets/confirm';
 import { Column, Row } from '@/ui/stack';
@@ -17,11 +17,13 @@ import { colors, space } from '@/ui/tokens';
 
 export function WordList(): ReactNode {
   const { t } = useTranslation();
+  const search = useSearch(t('moderation.searchWords'));
   const [removing, setRemoving] = useState<BlockedWord>();
   return (
     <>
-      <PagedList
-        query={usePages(moderationApi.words, { query: {} })}
+      <SearchedList
+        search={search}
+        query={usePages(moderationApi.words, { query: { q: search.q } }, { keepPrevious: true })}
         skeleton={<RowsSkeleton padded />}
         empty={<EmptyState icon={Ban} title={t('moderation.noWords')} hint={t('moderation.noWordsHint')} />}
         keyExtractor={(word) => word.id}

@@ -68,9 +68,9 @@ test('an ad comes before a trailer and a bought film, but not before a clip or f
   });
   const none = { trailer: false, film: false, clip: false };
 
-  await editor.call(adsApi.update, { params, body: { enabled: false } });
+  await editor.call(adsApi.update, { params, body: { enabled: false, was: { enabled: true } } });
   expect(await withAds()).toEqual(none);
-  await editor.call(adsApi.update, { params, body: { enabled: true } });
+  await editor.call(adsApi.update, { params, body: { enabled: true, was: { enabled: false } } });
   expect(await withAds()).toEqual({ trailer: true, film: true, clip: false });
   await insertPass(server, viewer);
   expect(await withAds()).toEqual(none);
@@ -108,7 +108,10 @@ test('an ad is renamed and found by name, and deleting it ends no playback', asy
   const [params, viewer] = [await insertAd(server), await server.signIn()];
   const playback = await playTrailer(viewer, await filmWithTrailer(server));
 
-  await editor.call(adsApi.update, { params, body: { name: ' Summer sale ' } });
+  await editor.call(adsApi.update, {
+    params,
+    body: { name: ' Summer sale ', was: (await listAds(editor))[0] },
+  });
   await editor.call(adsApi.update, { params, body: {} });
   expect(await listAds(editor, { q: 'SUMMER' })).toMatchObject([{ name: 'Summer sale', enabled: true }]);
   expect(await listAds(editor, { q: 'spring' })).toEqual([]);

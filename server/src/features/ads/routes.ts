@@ -1,5 +1,6 @@
 import { adsApi } from '@movietv/domain/ads/api';
 import { MAX_AD_SEC } from '@movietv/domain/ads/rules';
+import { mergeEdit } from '@movietv/domain/edits';
 import { notFound } from '@movietv/domain/errors';
 import { serve } from '../../infra/http/serve';
 import type { Feature } from '../../services';
@@ -22,14 +23,13 @@ export const ads: Feature = {
       }),
     );
 
-    serve(http, adsApi.update, async ({ params, body: { name, enabled } }) => {
-      await services.db
-        .updateTable('ads')
-        .set((eb) => ({ name: name ?? eb.ref('name'), enabled }))
-        .where('id', '=', params.id)
-        .returning('id')
-        .executeTakeFirstOrThrow(notFound);
-    });
+    serve(http, adsApi.update, ({ params: { id }, body }) =>
+      services.db.transaction().execute(async (db) => {
+        const ad = db.selectFrom('ads').select(['name', 'enabled']).where('id', '=', id);
+        const present = await ad.forNoKeyUpdate().executeTakeFirstOrThrow(notFound);
+        await db.updateTable('ads').set(mergeEdit(present, body)).where('id', '=', id).execute();
+      }),
+    );
 
     serve(http, adsApi.remove, ({ params }) =>
       services.db.transaction().execute(async (db) => {

@@ -55,10 +55,10 @@ test('replaced, unsaved and deleted things leave no files', { timeout: 120_000 }
   const params = await publishFilm(server, { seconds: 2, episodes: 2 });
   const read = () => call(titlesApi.get, { params });
   const file = await picture();
-  for (const version of [1, 2]) {
+  for (let round = 0; round < 2; round++) {
     await call(titlesApi.save, {
       params,
-      body: { ...params, version, ...(await call(titlesApi.draftPoster, { file })) },
+      body: { ...params, was: (await read()).fields, ...(await call(titlesApi.draftPoster, { file })) },
     });
     await call(titlesApi.addStill, { params, file });
   }

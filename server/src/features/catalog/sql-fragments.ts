@@ -10,8 +10,8 @@ export const episodeOfMoment = sql<string | null>`coalesce(artist_moments.episod
   select first.id from episodes first where first.title_id = artist_moments.title_id order by first.number limit 1))`;
 
 /** SQL: a name without its letter case, spaces and hyphens. */
-export const loosely = (name: Expression<string> | string): RawBuilder<string> =>
-  sql`translate(lower(${name}::text), ' -', '')`;
+export const loosely = (name: Expression<string | null> | string): RawBuilder<string> =>
+  sql`translate(lower(coalesce(${name}::text, '')), ' -', '')`;
 
-export const looselyHolds = (name: Expression<string>, typed: string): RawBuilder<boolean> =>
+export const looselyHolds = (name: Expression<string | null>, typed: string): RawBuilder<boolean> =>
   sql`strpos(${loosely(name)}, ${loosely(typed)}) > 0`;

@@ -25,7 +25,6 @@ declare module '../../infra/database' {
       withdrawn: Generated<boolean>;
       readyEpisodes: GeneratedAlways<number>;
       visible: GeneratedAlways<boolean>;
-      version: Generated<number>;
       createdAt: Date;
     };
     posterDrafts: {

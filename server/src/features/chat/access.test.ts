@@ -9,7 +9,6 @@ import { outcomeOf, test } from '../../../../test/support/api-test';
 import { checkout } from '../../../../test/support/billing';
 import { insertMessages, insertRoom, joinRoom, openSocket } from '../../../../test/support/chat';
 import { insertTitle, signInWithPass } from '../../../../test/support/rows';
-import { savePlan } from '../billing/pass/plan';
 import { addEmptyEpisodes } from '../catalog/episodes/episodes';
 
 /** The socket and the history endpoint must agree. */
@@ -81,7 +80,6 @@ test('signing out closes the sockets of that device alone, on any process', asyn
 });
 
 test('a refund of the pass closes its sockets', async ({ server }) => {
-  await savePlan(server.db, { name: 'Pass', price: 9900 });
   const viewer = await server.signIn();
   const { orderId } = await checkout(viewer);
   const client = await joinRoom(server, await insertRoom(server), viewer);

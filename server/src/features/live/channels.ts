@@ -1,30 +1,55 @@
 import { randomUUID } from 'node:crypto';
-import { notFound } from '@movietv/domain/errors';
-import { ownRoom, type ChannelFields } from '@movietv/domain/live/rules';
-import type { Selectable } from 'kysely';
+import { mergeEdit, type Was } from '@movietv/domain/edits';
+import { ApiError, notFound } from '@movietv/domain/errors';
+import { MAX_CHANNELS, ownRoom, type ChannelFields } from '@movietv/domain/live/rules';
 import type { Core } from '../../infra/core';
-import type { Database, Tables } from '../../infra/database';
-import { attachImage, releaseImages } from '../media/images';
+import { takeTurn, type Database } from '../../infra/database';
+import { swapPoster } from '../catalog/titles/posters';
+import { releaseImages } from '../media/images';
 
-export const findChannel = (db: Database, id: string): Promise<Selectable<Tables['channels']>> =>
-  db.selectFrom('channels').selectAll().where('id', '=', id).executeTakeFirstOrThrow(notFound);
+export async function findChannel(db: Database, id: string): Promise<ChannelFields> {
+  const fields = await db
+    .selectFrom('channels')
+    .select(['name', 'streamUrl', 'chatRoom', 'isLive', 'imageKey'])
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(notFound);
+  return { ...fields, chatRoom: fields.chatRoom === ownRoom(id) ? '' : fields.chatRoom };
+}
 
-export async function createChannel(
+export function createChannel(
   { db, clock }: Core,
   fields: ChannelFields,
   id: string = randomUUID(),
 ): Promise<{ id: string }> {
-  const row = { ...fields, id, chatRoom: fields.chatRoom || ownRoom(id), createdAt: clock.now() };
-  await db.insertInto('channels').values(row).execute();
-  return { id };
+  return db.transaction().execute(async (transaction) => {
+    await takeTurn(transaction, 'channels');
+    const others = await transaction.selectFrom('channels').select('id').execute();
+    if (others.length >= MAX_CHANNELS) throw new ApiError('too_many_channels', { limit: MAX_CHANNELS });
+    await swapPoster(transaction, null, fields.imageKey);
+    const row = { ...fields, id, chatRoom: fields.chatRoom || ownRoom(id), createdAt: clock.now() };
+    await transaction.insertInto('channels').values(row).execute();
+    return { id };
+  });
 }
 
-export async function updateChannel(db: Database, id: string, fields: ChannelFields): Promise<void> {
-  await db
-    .updateTable('channels')
-    .set({ ...fields, chatRoom: fields.chatRoom || ownRoom(id) })
-    .where('id', '=', id)
-    .execute();
+export function updateChannel(
+  db: Database,
+  id: string,
+  edit: ChannelFields & { was: Was },
+): Promise<ChannelFields> {
+  return db.transaction().execute(async (transaction) => {
+    await takeTurn(transaction, 'channels');
+    const present = await findChannel(transaction, id);
+    const fields = mergeEdit(present, edit);
+    await swapPoster(transaction, present.imageKey, fields.imageKey);
+    await transaction
+      .updateTable('channels')
+      .set({ ...fields, chatRoom: fields.chatRoom || ownRoom(id) })
+      .where('id', '=', id)
+      .returning('id')
+      .executeTakeFirstOrThrow(notFound);
+    return fields;
+  });
 }
 
 export function deleteChannel(db: Database, id: string): Promise<void> {
@@ -35,18 +60,5 @@ export function deleteChannel(db: Database, id: string): Promise<void> {
       .returning('imageKey')
       .executeTakeFirst();
     if (deleted) await releaseImages(transaction, [deleted.imageKey]);
-  });
-}
-
-export function setChannelPicture(core: Core, id: string, bytes: Buffer): Promise<void> {
-  return attachImage(core, bytes, async (transaction, imageKey) => {
-    const before = await transaction
-      .selectFrom('channels')
-      .select('imageKey')
-      .where('id', '=', id)
-      .forNoKeyUpdate()
-      .executeTakeFirstOrThrow(notFound);
-    await transaction.updateTable('channels').set({ imageKey }).where('id', '=', id).execute();
-    await releaseImages(transaction, [before.imageKey]);
   });
 }

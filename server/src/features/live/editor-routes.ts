@@ -1,12 +1,10 @@
 import { ApiError } from '@movietv/domain/errors';
 import { channelEditorApi } from '@movietv/domain/live/editor-api';
-import { ownRoom } from '@movietv/domain/live/rules';
-import { imageUrl } from '@movietv/domain/media/image-address';
 import type { Http } from '../../infra/http/http';
 import { serve } from '../../infra/http/serve';
 import type { Services } from '../../services';
 import { listAllChannelCards } from './channel-cards';
-import { createChannel, deleteChannel, findChannel, setChannelPicture, updateChannel } from './channels';
+import { createChannel, deleteChannel, findChannel, updateChannel } from './channels';
 import { findGuide } from './guide/guides';
 
 export function serveChannelEditor(http: Http, services: Services): void {
@@ -28,21 +26,16 @@ export function serveChannelEditor(http: Http, services: Services): void {
   });
 
   serve(http, channelEditorApi.get, async ({ params: { id } }) => {
-    const [channel, guide] = await Promise.all([findChannel(db, id), findGuide(services, id)]);
-    const chatRoom = channel.chatRoom === ownRoom(id) ? '' : channel.chatRoom;
-    return { ...channel, chatRoom, imageUrl: imageUrl(channel.imageKey), guide };
+    const [fields, guide] = await Promise.all([findChannel(db, id), findGuide(services, id)]);
+    return { id, fields, guide };
   });
 
   serve(http, channelEditorApi.update, async ({ params: { id }, body }) => {
     if (body.streamUrl !== (await findChannel(db, id)).streamUrl) await refusePrivate(body.streamUrl);
-    await updateChannel(db, id, body);
+    return updateChannel(db, id, body);
   });
 
   serve(http, channelEditorApi.remove, ({ params }) => deleteChannel(db, params.id));
-
-  serve(http, channelEditorApi.setPicture, ({ params, file }) =>
-    setChannelPicture(services, params.id, file),
-  );
 
   serve(http, channelEditorApi.health, async ({ params }) =>
     http.relay.health((await findChannel(db, params.id)).streamUrl),

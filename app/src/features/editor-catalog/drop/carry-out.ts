@@ -13,9 +13,9 @@ export async function carryOut(titleId: string, { additions }: DropPlan): Promis
   const names = additions.filter(({ episodeId }) => !episodeId).map(({ name }) => name);
   const created =
     names.length > 0 ? await call(episodesApi.add, { params: { id: titleId }, body: { names } }) : [];
-  for (const { episodeId, video, subtitles } of additions) {
+  for (const { episodeId, slot, video, subtitles } of additions) {
     const id = episodeId ?? created.shift()?.id;
-    if (id && video) sendVideo(id, video, usableFiles(subtitles));
+    if (id && video) sendVideo(id, slot, video, usableFiles(subtitles));
   }
   await queryClient.invalidateQueries();
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { joinFacts } from '@/strings/format';
 import { Button } from '@/ui/button';
 import { Failure, Notice } from '@/ui/notice';
 import { Sheet } from '@/ui/sheets/sheet';
@@ -42,9 +43,9 @@ export function DropReview({
         <Notice color="accent" text={t('catalog.leftovers', { names: leftovers.join(', ') })} />
       )}
       {repeats.length > 0 && <Notice text={t('catalog.repeats', { names: repeats.join(', ') })} />}
-      {additions.map(({ name, video, subtitles }, index) => (
+      {additions.map(({ number, name, video, subtitles }, index) => (
         <Column key={index} gap="xs">
-          <Text variant="strong">{name}</Text>
+          <Text variant="strong">{joinFacts(number, name)}</Text>
           {video && (
             <Text variant="caption" color="muted">
               {video.name}

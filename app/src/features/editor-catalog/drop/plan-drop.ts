@@ -1,4 +1,4 @@
-import type { EditedEpisode } from '@movietv/domain/catalog/episodes-api';
+import type { EditedEpisode, VideoSlot } from '@movietv/domain/catalog/episodes-api';
 import { MAX_EPISODES_AT_ONCE } from '@movietv/domain/catalog/limits';
 import { matchDrop, type Drop, type HeldEpisode } from '@movietv/domain/catalog/match-drop';
 import type { EditedTitle } from '@movietv/domain/catalog/titles-api';
@@ -8,7 +8,12 @@ import type { PickedFile } from '@/platform/picked-file';
 import { readSubtitles, type ReadSubtitles } from '../videos/read-subtitles';
 import { hasWaitingSubtitles } from '../videos/send-episode-files';
 
-export type DropPlan = Drop<PickedFile, ReadSubtitles>;
+type Matched = Drop<PickedFile, ReadSubtitles>;
+
+export interface DropPlan extends Matched {
+  /** `slot` is that of an episode that the title has already. */
+  additions: (Matched['additions'][number] & { number: number; slot?: VideoSlot })[];
+}
 
 /** What the files would become, with their subtitles read by the server. Nothing is saved yet. */
 export async function planDrop({ fields, episodes }: EditedTitle, files: PickedFile[]): Promise<DropPlan> {
@@ -16,8 +21,12 @@ export async function planDrop({ fields, episodes }: EditedTitle, files: PickedF
   if (drop.additions.length > MAX_EPISODES_AT_ONCE)
     throw new ApiError('too_many_episodes', { limit: MAX_EPISODES_AT_ONCE });
   const additions: DropPlan['additions'] = [];
-  for (const addition of drop.additions)
-    additions.push({ ...addition, subtitles: await readSubtitles(addition.subtitles) });
+  let last = episodes.at(-1)?.number ?? 0;
+  for (const addition of drop.additions) {
+    const slot = episodes.find(({ id }) => id === addition.episodeId);
+    const subtitles = await readSubtitles(addition.subtitles);
+    additions.push({ ...addition, number: slot?.number ?? ++last, slot, subtitles });
+  }
   return { ...drop, additions };
 }
 

@@ -1,52 +1,37 @@
 import { episodeFields, episodesApi, type MarkedEpisode } from '@movietv/domain/catalog/episodes-api';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAction } from '@/data/actions';
+import { call } from '@/data/call';
+import { Clashes } from '@/panels/editor/clashes';
+import { useEditForm } from '@/panels/editor/use-edit-form';
 import { Button } from '@/ui/button';
-import { FormField, useSchemaForm } from '@/ui/forms/form';
+import { FormField } from '@/ui/forms/form';
 import { NumberField } from '@/ui/forms/number-field';
 import { FormSheet } from '@/ui/forms/unsaved-guard';
 import { Failure } from '@/ui/notice';
 
-export function EpisodeSheet({
-  episode,
-  onClose,
-}: {
+interface Props {
   episode: MarkedEpisode;
   onClose: () => void;
-}): ReactNode {
+}
+
+export function EpisodeSheet({ episode: { id, name, number }, onClose }: Props): ReactNode {
   const { t } = useTranslation();
-  const { control, handleSubmit, formState } = useSchemaForm(episodeFields, {
-    name: episode.name,
-    number: episode.number,
+  const editing = useEditForm(episodeFields, { name, number }, async (body) => {
+    const saved = await call(episodesApi.update, { params: { id }, body });
+    onClose();
+    return saved;
   });
-  const { isDirty, dirtyFields } = formState;
-  const change = useAction(episodesApi.update, onClose);
-  const save = handleSubmit(({ name, number }) => {
-    // Only what was changed, so that another editor's change to the other field stands.
-    const body = {
-      name: dirtyFields.name ? name : undefined,
-      number: dirtyFields.number ? number : undefined,
-    };
-    change.mutate({ params: { id: episode.id }, body });
-  });
+  const { form, unsaved, saving, error, save } = editing;
+  const labels = { name: t('catalog.name'), number: t('catalog.number') };
+  const field = { control: form.control, onSubmitEditing: save };
   return (
-    <FormSheet title={t('catalog.editEpisode')} unsaved={isDirty} onClose={onClose}>
-      <FormField
-        autoFocus
-        control={control}
-        name="name"
-        label={t('catalog.name')}
-        onSubmitEditing={() => void save()}
-      />
-      <NumberField
-        control={control}
-        name="number"
-        label={t('catalog.number')}
-        hint={t('catalog.numberHint')}
-      />
-      <Failure error={change.error} />
-      <Button look="primary" label={t('common.save')} busy={change.isPending} onPress={() => void save()} />
+    <FormSheet title={t('catalog.editEpisode')} unsaved={unsaved} onClose={onClose}>
+      <FormField autoFocus name="name" label={labels.name} {...field} />
+      <NumberField name="number" label={labels.number} hint={t('catalog.numberHint')} {...field} />
+      <Failure error={error} />
+      <Clashes {...editing} labels={labels} />
+      <Button look="primary" label={t('common.save')} busy={saving} onPress={save} />
     </FormSheet>
   );
 }

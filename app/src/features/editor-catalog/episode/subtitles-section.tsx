@@ -37,7 +37,14 @@ export function SubtitlesSection({ episode }: { episode: MarkedEpisode }): React
         label={t('catalog.chooseSubtitles')}
         dropLabel={t('catalog.dropSubtitles')}
         plan={async (files) => ({
-          additions: [{ name: episode.name, episodeId: episode.id, subtitles: await readSubtitles(files) }],
+          additions: [
+            {
+              number: episode.number,
+              name: episode.name,
+              episodeId: episode.id,
+              subtitles: await readSubtitles(files),
+            },
+          ],
           repeats: [],
           leftovers: [],
         })}

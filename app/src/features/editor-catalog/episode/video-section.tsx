@@ -16,13 +16,13 @@ export function VideoSection({ episode }: { episode: MarkedEpisode }): ReactNode
         replaceable
         title={video?.fileName ?? name}
         slot={episode}
-        onFile={(file) => sendVideo(id, file)}
+        onFile={(file) => sendVideo(id, episode, file)}
       >
         {video && pendingVideo && (
           <DeleteButton
             label={t('catalog.dropReplacement')}
             warning={t('catalog.dropReplacementWarning', { name: pendingVideo.fileName })}
-            onDelete={() => call(episodesApi.dropPendingVideo, { params: { id } })}
+            onDelete={() => call(episodesApi.dropPendingVideo, { params: { id, key: pendingVideo.key } })}
           />
         )}
       </VideoRow>

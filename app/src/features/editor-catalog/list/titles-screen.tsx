@@ -3,16 +3,13 @@ import { titlesApi } from '@movietv/domain/catalog/titles-api';
 import { router } from 'expo-router';
 import Film from 'lucide-react-native/icons/film';
 import Plus from 'lucide-react-native/icons/plus';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePages } from '@/data/queries';
+import { SearchedList, useSearch } from '@/panels/editor/searched-list';
 import { Button } from '@/ui/button';
 import { Chips } from '@/ui/choices';
-import { ListSearch } from '@/ui/forms/search-field';
-import { useSettled } from '@/ui/forms/use-settled';
 import { EmptyState } from '@/ui/loading/empty-state';
-import { PagedList } from '@/ui/loading/paged-list';
 import { Header, Screen } from '@/ui/screen';
 import { TitleRow, TitleRowsSkeleton } from './title-row';
 
@@ -20,12 +17,11 @@ const REFRESH_MS = 10_000;
 
 export function TitlesScreen(): ReactNode {
   const { t } = useTranslation();
-  const [typed, setTyped] = useState('');
+  const search = useSearch(t('catalog.searchTitles'));
   const [kind, setKind] = useState<TitleKind>();
-  const q = useSettled(typed);
   const titles = usePages(
     titlesApi.list,
-    { query: { q, kind } },
+    { query: { q: search.q, kind } },
     { refetchInterval: REFRESH_MS, keepPrevious: true },
   );
   const kinds = titleKind.options.map((value) => ({ value, label: t(`kind.${value}`) }));
@@ -39,22 +35,24 @@ export function TitlesScreen(): ReactNode {
           onPress={() => router.navigate('/editor/titles/new')}
         />
       </Header>
-      <ListSearch label={t('catalog.searchTitles')} value={typed} onChangeText={setTyped} />
-      <Chips
-        label={t('catalog.filter')}
-        options={[{ value: undefined, label: t('catalog.allKinds') }, ...kinds]}
-        value={kind}
-        onChange={setKind}
-      />
-      <PagedList
+      <SearchedList
+        search={search}
         query={titles}
         skeleton={<TitleRowsSkeleton />}
+        filter={
+          <Chips
+            label={t('catalog.filter')}
+            options={[{ value: undefined, label: t('catalog.allKinds') }, ...kinds]}
+            value={kind}
+            onChange={setKind}
+          />
+        }
         empty={
-          q || kind ? (
-            <EmptyState icon={SearchX} title={t('catalog.noneFound')} hint={t('catalog.noneFoundHint')} />
-          ) : (
-            <EmptyState icon={Film} title={t('catalog.noTitles')} hint={t('catalog.noTitlesHint')} />
-          )
+          <EmptyState
+            icon={Film}
+            title={t(kind ? 'catalog.noneOfKind' : 'catalog.noTitles')}
+            hint={t('catalog.noTitlesHint')}
+          />
         }
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <TitleRow title={item} />}

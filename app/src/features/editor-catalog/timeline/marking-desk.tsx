@@ -58,7 +58,7 @@ export function MarkingDesk({ episode, video }: { episode: MarkedEpisode; video:
       />
       {!sideBySide && panel}
       <MarksList episode={episode} onSeek={player.seek} onEdit={marking.edit} />
-      <UnsavedGuard unsaved={idle && marking.draft.startSec !== undefined} />
+      <UnsavedGuard unsaved={idle && (marking.draft.startSec !== undefined || marking.name.typed !== '')} />
     </>
   );
 }

@@ -12,7 +12,7 @@ import { useShortcuts } from './use-shortcuts';
 
 export function MarkingPanel({ titleId, marking }: { titleId: string; marking: Marking }): ReactNode {
   const { t } = useTranslation();
-  const { id, startSec, endSec } = marking.draft;
+  const { was, startSec, endSec } = marking.draft;
   useShortcuts({ Escape: marking.clear });
   return (
     <Column gap="sm">
@@ -39,7 +39,7 @@ export function MarkingPanel({ titleId, marking }: { titleId: string; marking: M
       <Row gap="sm">
         <Button
           look="primary"
-          label={t(id ? 'timeline.saveMoment' : 'timeline.addMoment')}
+          label={t(was ? 'timeline.saveMoment' : 'timeline.addMoment')}
           busy={marking.saving}
           style={styles.grow}
           onPress={() => marking.saveMoment(marking.name.typed)}

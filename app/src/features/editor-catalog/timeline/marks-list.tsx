@@ -37,7 +37,7 @@ export function MarksList({
             label={t('timeline.intro')}
             time={formatSpan(intro)}
             onPress={() => onSeek(intro.startSec)}
-            onDelete={() => call(episodesApi.mark, { params, body: { intro: null } })}
+            onDelete={() => call(episodesApi.mark, { params, body: { intro: null, was: { intro } } })}
           />
         )}
         {moments.map((moment) => {
@@ -62,7 +62,9 @@ export function MarksList({
             label={t('timeline.credits')}
             time={t('timeline.from', { time: formatClock(creditsStartSec) })}
             onPress={() => onSeek(creditsStartSec)}
-            onDelete={() => call(episodesApi.mark, { params, body: { creditsStartSec: null } })}
+            onDelete={() =>
+              call(episodesApi.mark, { params, body: { creditsStartSec: null, was: { creditsStartSec } } })
+            }
           />
         )}
       </Column>

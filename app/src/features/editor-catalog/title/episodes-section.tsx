@@ -38,7 +38,7 @@ export function EpisodesSection({ title }: { title: EditedTitle }): ReactNode {
             slot={episode}
             fact={episode.momentCount > 0 && t('catalog.momentCount', { count: episode.momentCount })}
             onPress={() => router.navigate(`/editor/titles/${title.id}/episodes/${episode.id}`)}
-            onFile={(file) => sendVideo(episode.id, file)}
+            onFile={(file) => sendVideo(episode.id, episode, file)}
           />
         ))}
       </Column>

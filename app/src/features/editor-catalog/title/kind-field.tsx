@@ -14,17 +14,16 @@ import { Touchable } from '@/ui/touchable';
 import { setNewRelease } from './offer-fields';
 import type { TitleForm } from './use-title-form';
 
+export function setKind(form: TitleForm, kind: TitleKind): void {
+  form.setValue('kind', kind, { shouldDirty: true });
+  if (kind !== 'movie') setNewRelease(form, false);
+}
+
 export function KindField({ form, style }: { form: TitleForm } & Pick<ViewProps, 'style'>): ReactNode {
   const { t } = useTranslation();
-  const { value, onChange } = useController({ control: form.control, name: 'kind' }).field;
+  const { value } = useController({ control: form.control, name: 'kind' }).field;
   const [open, setOpen] = useState(false);
   const [label, chosen] = [t('catalog.kind'), t(`kind.${value}`)];
-
-  function choose(kind: TitleKind): void {
-    onChange(kind);
-    if (kind !== 'movie') setNewRelease(form, false);
-    setOpen(false);
-  }
 
   return (
     <Column gap="xs" style={style}>
@@ -41,7 +40,8 @@ export function KindField({ form, style }: { form: TitleForm } & Pick<ViewProps,
             label={label}
             options={titleKind.options.map((kind) => ({ value: kind, label: t(`kind.${kind}`) }))}
             value={value}
-            onChoose={choose}
+            onChoose={(kind) => setKind(form, kind)}
+            onDone={() => setOpen(false)}
           />
         </Sheet>
       )}

@@ -10,6 +10,7 @@ import { Loaded } from '@/ui/loading/loaded';
 import { Spinner } from '@/ui/loading/spinner';
 import { Notice } from '@/ui/notice';
 import { Sheet } from '@/ui/sheets/sheet';
+import { setKind } from './kind-field';
 import type { TitleForm } from './use-title-form';
 
 interface Props {
@@ -41,7 +42,12 @@ export function LookupSheet({ form, onPoster, onClose }: Props): ReactNode {
             found.map((match) => (
               <LinkRow
                 key={match.externalId}
-                label={joinFacts(match.name, match.year, match.rating && `★ ${match.rating}`)}
+                label={joinFacts(
+                  match.name,
+                  match.year,
+                  match.kind && t(`kind.${match.kind}`),
+                  match.rating && `★ ${match.rating}`,
+                )}
                 detail={match.synopsis ?? undefined}
                 onPress={() => choose(match)}
               />
@@ -54,10 +60,12 @@ export function LookupSheet({ form, onPoster, onClose }: Props): ReactNode {
 }
 
 /** What a record does not know stays as it was typed, unless it came from another record. */
-function fill(form: TitleForm, { externalId, name, year, synopsis, rating }: MetadataMatch): void {
+function fill(form: TitleForm, { externalId, name, kind, year, synopsis, rating }: MetadataMatch): void {
   const typed = form.getValues();
   const fromAnother = typed.externalId && typed.externalId !== externalId;
   const kept = fromAnother ? { year: null, synopsis: '', rating: null, posterKey: null } : typed;
+  // Records call a show or a league a series too, so those kinds stay.
+  const sameKind = !kind || (kind === 'movie') === (typed.kind === 'movie');
   form.reset(
     {
       ...typed,
@@ -70,4 +78,5 @@ function fill(form: TitleForm, { externalId, name, year, synopsis, rating }: Met
     },
     { keepDefaultValues: true },
   );
+  if (!sameKind) setKind(form, kind);
 }

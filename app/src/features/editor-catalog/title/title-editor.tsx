@@ -1,8 +1,12 @@
 import type { EditedTitle } from '@movietv/domain/catalog/titles-api';
 import { useState, type ReactNode } from 'react';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { ImageSlot } from '@/panels/uploads/image-slot';
+import { Clashes } from '@/panels/editor/clashes';
+import { PictureField, usePicture } from '@/panels/editor/picture-field';
+import { SaveFailure } from '@/panels/editor/save-failure';
+import { formatWon } from '@/strings/format';
 import { POSTER } from '@/ui/artwork';
 import { Button } from '@/ui/button';
 import { UnsavedGuard } from '@/ui/forms/unsaved-guard';
@@ -12,13 +16,13 @@ import { Column, Row } from '@/ui/stack';
 import { Status } from '@/ui/status';
 import { space } from '@/ui/tokens';
 import { useWide } from '@/ui/use-wide';
-import { Clashes } from './clashes';
 import { DetailFields } from './detail-fields';
 import { LookupSheet } from './lookup-sheet';
 import { OfferFields } from './offer-fields';
 import { StandingStatus, WhyHidden } from './standing';
-import { usePoster } from './use-poster';
 import { useTitleForm } from './use-title-form';
+
+const TYPED_FIELDS = ['name', 'kind', 'year', 'rating', 'synopsis', 'posterKey', 'price'] as const;
 
 interface Props {
   /** Left out for a new title. */
@@ -30,8 +34,8 @@ interface Props {
 export function TitleEditor({ title, children }: Props): ReactNode {
   const { t } = useTranslation();
   const wide = useWide();
-  const { form, unsaved, saving, error, conflict, save } = useTitleForm(title);
-  const poster = usePoster(form);
+  const { form, unsaved, saving, error, clashes, save } = useTitleForm(title);
+  const poster = usePicture(useController({ control: form.control, name: 'posterKey' }).field);
   const [lookingUp, setLookingUp] = useState(false);
   const standingAndLookup = (
     <Row wrap gap="md" style={wide ? styles.beforeSave : styles.apart}>
@@ -49,13 +53,18 @@ export function TitleEditor({ title, children }: Props): ReactNode {
         {wide && standingAndLookup}
         <Button look="primary" label={t('common.save')} busy={saving} disabled={poster.busy} onPress={save} />
       </Header>
-      {!!error && (
-        <Column style={styles.underHeader}>
-          <Failure error={error} />
-        </Column>
-      )}
+      <SaveFailure error={error} />
       <ScrollBody wide contentContainerStyle={styles.body}>
-        {conflict && <Clashes form={form} {...conflict} />}
+        <Clashes
+          form={form}
+          clashes={clashes}
+          labels={Object.fromEntries(TYPED_FIELDS.map((field) => [field, t(`catalog.${field}`)]))}
+          inWords={{
+            kind: (kind) => t(`kind.${kind}`),
+            price: formatWon,
+            posterKey: () => t('editor.anotherPicture'),
+          }}
+        />
         {!wide && standingAndLookup}
         {title && <WhyHidden title={title} />}
         <Failure error={poster.error} />
@@ -63,13 +72,11 @@ export function TitleEditor({ title, children }: Props): ReactNode {
           <DetailFields
             form={form}
             poster={
-              <ImageSlot
+              <PictureField
+                picture={poster}
                 label={t('catalog.choosePoster')}
-                url={poster.url}
                 width={wide ? 112 : 100}
                 ratio={POSTER}
-                busy={poster.busy}
-                onFiles={([file]) => poster.takeFrom({ file })}
               />
             }
           />
@@ -88,6 +95,5 @@ export function TitleEditor({ title, children }: Props): ReactNode {
 const styles = StyleSheet.create({
   beforeSave: { marginRight: space.sm },
   apart: { justifyContent: 'space-between' },
-  underHeader: { paddingHorizontal: space.lg, paddingVertical: space.xs },
   body: { paddingTop: space.sm },
 });

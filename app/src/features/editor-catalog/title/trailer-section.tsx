@@ -8,14 +8,18 @@ import { DropZone } from '@/panels/uploads/drop-zone';
 import { startUpload, useUpload } from '@/panels/uploads/upload-queue';
 import type { PickedFile } from '@/platform/picked-file';
 import { Section } from '@/ui/section';
+import { replacing } from '../videos/replacing';
 import { VideoRow } from '../videos/video-row';
 
 export function TrailerSection({ title: { id, trailer } }: { title: EditedTitle }): ReactNode {
   const { t } = useTranslation();
-  const params = { id };
   const upload = useUpload(id);
   const send = (file: PickedFile): void =>
-    startUpload(id, file, (uploadId) => call(titlesApi.setTrailer, { params, body: { uploadId } }));
+    startUpload(
+      id,
+      file,
+      replacing(trailer, (body) => call(titlesApi.setTrailer, { params: { id }, body })),
+    );
   const newest = trailer.pendingVideo ?? trailer.video;
   const [previewing, setPreviewing] = useState(false);
   return (
@@ -28,11 +32,13 @@ export function TrailerSection({ title: { id, trailer } }: { title: EditedTitle 
           onPress={trailer.video ? () => setPreviewing(true) : undefined}
           onFile={send}
         >
-          <DeleteButton
-            iconOnly
-            label={t('catalog.deleteNamed', { name: newest?.fileName ?? '' })}
-            onDelete={() => call(titlesApi.removeTrailer, { params })}
-          />
+          {newest && (
+            <DeleteButton
+              iconOnly
+              label={t('catalog.deleteNamed', { name: newest.fileName })}
+              onDelete={() => call(titlesApi.removeTrailer, { params: { id, key: newest.key } })}
+            />
+          )}
         </VideoRow>
       ) : (
         <DropZone

@@ -1,9 +1,10 @@
-import { episodesApi } from '@movietv/domain/catalog/episodes-api';
+import { episodesApi, type VideoSlot } from '@movietv/domain/catalog/episodes-api';
 import { subtitlesApi } from '@movietv/domain/catalog/subtitles-api';
 import { call } from '@/data/call';
 import { callWithFile } from '@/panels/uploads/file-action';
 import { findUpload, startUpload } from '@/panels/uploads/upload-queue';
 import type { PickedFile } from '@/platform/picked-file';
+import { replacing } from './replacing';
 
 /** Subtitles are stored with a video, so they wait here for as long as theirs is uploading. */
 const followers = new WeakMap<PickedFile, PickedFile[]>();
@@ -11,11 +12,16 @@ const followers = new WeakMap<PickedFile, PickedFile[]>();
 /** So that trying again after a failure adds nothing twice. */
 const saved = new WeakSet<PickedFile>();
 
-export function sendVideo(episodeId: string, video: PickedFile, subtitles: PickedFile[] = []): void {
+export function sendVideo(
+  episodeId: string,
+  slot: VideoSlot | undefined,
+  video: PickedFile,
+  subtitles: PickedFile[] = [],
+): void {
   followers.set(video, subtitles);
+  const attach = replacing(slot, (body) => call(episodesApi.setVideo, { params: { id: episodeId }, body }));
   startUpload(episodeId, video, async (uploadId) => {
-    if (!saved.has(video))
-      await call(episodesApi.setVideo, { params: { id: episodeId }, body: { uploadId } });
+    if (!saved.has(video)) await attach(uploadId);
     saved.add(video);
     await saveSubtitles(episodeId, subtitles);
   });

@@ -1,28 +1,25 @@
 import type { EditedChannel } from '@movietv/domain/live/editor-api';
-import { guideLink } from '@movietv/domain/live/guide-api';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DropZone } from '@/panels/uploads/drop-zone';
 import { Button } from '@/ui/button';
-import { FormField, useSchemaForm } from '@/ui/forms/form';
+import { FormField } from '@/ui/forms/form';
 import { Failure } from '@/ui/notice';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
-import { toast } from '@/ui/toast';
 import { ADDRESS_INPUT } from '../channel-form';
 import { GuideSummary } from './guide-summary';
 import { PickSheet } from './pick-sheet';
-import { useGuideImport } from './use-guide-import';
+import type { GuideImport } from './use-guide-import';
 
-export function GuideSection({ channel: { id, name, guide } }: { channel: EditedChannel }): ReactNode {
+interface Props {
+  channel: EditedChannel;
+  importing: GuideImport;
+}
+
+export function GuideSection({ channel: { id, fields, guide }, importing }: Props): ReactNode {
   const { t } = useTranslation();
-  const form = useSchemaForm(guideLink, { url: '' });
-  const { start, busyWith, error, question } = useGuideImport(id, () => {
-    form.reset();
-    toast(t('channels.guideSaved'));
-  });
-  const link = (): void => void form.handleSubmit(({ url }) => start({ kind: 'link', url }))();
-
+  const { control, link, upload, busyWith, error, question } = importing;
   return (
     <Section title={t('channels.guide')}>
       {guide ? (
@@ -31,7 +28,7 @@ export function GuideSection({ channel: { id, name, guide } }: { channel: Edited
         <Text color="muted">{t('channels.guideHint')}</Text>
       )}
       <FormField
-        control={form.control}
+        control={control}
         name="url"
         label={t('channels.guideUrl')}
         hint={t('channels.guideUrlHint')}
@@ -44,9 +41,9 @@ export function GuideSection({ channel: { id, name, guide } }: { channel: Edited
         label={t('channels.chooseGuide')}
         dropLabel={t('channels.dropGuide')}
         busy={busyWith === 'file'}
-        onFiles={([file]) => start({ kind: 'file', file })}
+        onFiles={([file]) => upload(file)}
       />
-      {question && <PickSheet likely={guide?.pickName ?? name} {...question} />}
+      {question && <PickSheet likely={guide?.pickName ?? fields.name} {...question} />}
     </Section>
   );
 }

@@ -167,7 +167,8 @@ test('the history pages through every order once', async ({ server }) => {
 test('a new subscriber pays for the plan as the editor last set it', async () => {
   const server = await ownServer();
   const [editor, viewer] = [await server.signIn({ role: 'editor' }), await server.signIn()];
-  await editor.call(billingApi.savePlan, { body: { name: ' 프리미엄 ', price: 12_900 } });
+  const was = await editor.call(billingApi.plan);
+  await editor.call(billingApi.savePlan, { body: { name: ' 프리미엄 ', price: 12_900, was } });
 
   expect(await outcomeOf(checkout(viewer, undefined, { shownPrice: 9900 }))).toBe('price_changed');
   await checkout(viewer, undefined, { shownPrice: 12_900 });

@@ -6,7 +6,6 @@ import { checkout, holdsPass, ordersOf } from '../../../../../test/support/billi
 import { sweepOrders } from '../settlement/sweep';
 import { giveUpBillingKeys } from './billing-keys';
 import { expirePasses } from './expire';
-import { savePlan } from './plan';
 import { renewPasses } from './renew';
 
 /** A pass begun at 08:00 on 31 January in Seoul, when it was still the 30th in UTC. */
@@ -161,7 +160,7 @@ test('a renewal that lands after cancelling is refunded, and undoing the cancell
 test('a renewal follows the price of the plan down, and never above what was agreed', async () => {
   const pass = await subscribe();
   for (const price of [7900, 14_900]) {
-    await savePlan(pass.server.db, { name: 'Pass', price });
+    await pass.server.db.updateTable('plan').set({ price }).execute();
     await pass.renewAt(-1);
   }
   expect(pass.charges.mock.calls.map(([{ amount }]) => amount)).toEqual([7900, 9900]);

@@ -29,6 +29,7 @@ test('the old video plays until a shorter one is ready, and then marks, moments 
 
   const newKey = await replaceEpisodeVideo(services, id, {
     source: { path: await sampleVideo({ seconds: 6 }) },
+    was: { key: oldKey },
   });
   await addSubtitleTracks(services, newKey, [subtitles('en', 'New English')]);
   await server.runJob(swapEpisodeVideo, { episodeId: id });
@@ -62,6 +63,6 @@ test('episodes added at once get a number each, and a second replacement retires
   const episodes = await db.selectFrom('episodes').select('number').orderBy('number').execute();
   expect(episodes.map(({ number }) => number)).toEqual([1, 2, 3, 4]);
 
-  await replaceEpisodeVideo(services, added.episodeId, { source });
+  await replaceEpisodeVideo(services, added.episodeId, { source, was: { key: added.videoKey } });
   expect((await requireVideo(db, added.videoKey)).retiredAt).not.toBeNull();
 });

@@ -1,3 +1,4 @@
+import { requireUnchanged, type Was } from '@movietv/domain/edits';
 import type { Core } from '../../../infra/core';
 import { inTransaction, type Database } from '../../../infra/database';
 import type { Job } from '../../../infra/jobs';
@@ -29,11 +30,16 @@ export function addEpisode(
 }
 
 /** Queues an episode's next video, and gives its key. The present one plays until that is ready. */
-export function replaceEpisodeVideo(core: Core, episodeId: string, order: Order): Promise<string> {
+export function replaceEpisodeVideo(
+  core: Core,
+  episodeId: string,
+  { was = {}, ...order }: Order & { was?: Was },
+): Promise<string> {
   return inTransaction(core.db, async (db) => {
     const episode = await requireEpisode(db, episodeId);
     const whenReady = { job: swapEpisodeVideo, payload: { episodeId } };
     const key = await queueVideo({ ...core, db }, { ...order, whenReady });
+    requireUnchanged({ key: episode.pendingVideoKey ?? episode.videoKey }, was);
     await db.updateTable('episodes').set({ pendingVideoKey: key }).where('id', '=', episodeId).execute();
     await succeed({ ...core, db }, episode.pendingVideoKey, key);
     return key;

@@ -28,7 +28,13 @@ test('an episode given a taken number moves the others over, and a free number m
 }) => {
   const { call, add, order } = await emptySeries(server);
   const [a, b, c, d] = await add('abcd');
-  const change = (params, body) => call(episodesApi.update, { params, body }).then(order);
+  async function change(params, fields) {
+    await call(episodesApi.update, {
+      params,
+      body: { ...fields, was: await call(episodesApi.get, { params }) },
+    });
+    return order();
+  }
 
   expect(await change(d, { number: 2 })).toBe('1a 2d 3b 4c');
   expect(await change(a, { number: 3 })).toBe('1d 2b 3a 4c');

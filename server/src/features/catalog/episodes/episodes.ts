@@ -1,3 +1,8 @@
+import type { episodesApi } from '@movietv/domain/catalog/episodes-api';
+import { MAX_EPISODES } from '@movietv/domain/catalog/limits';
+import { mergeEdit } from '@movietv/domain/edits';
+import type { Result, ValidInput } from '@movietv/domain/endpoint';
+import { ApiError } from '@movietv/domain/errors';
 import { sql } from 'kysely';
 import type { Core } from '../../../infra/core';
 import type { Database } from '../../../infra/database';
@@ -6,12 +11,13 @@ import { releaseVideos } from '../release-videos';
 import type { EpisodeRow } from '../tables';
 
 /** The number after a title's last episode. The transaction must hold the title. */
-export async function nextNumber(transaction: Database, titleId: string): Promise<number> {
-  const { last } = await transaction
+export async function nextNumber(transaction: Database, titleId: string, adding = 1): Promise<number> {
+  const { last, count } = await transaction
     .selectFrom('episodes')
-    .select((eb) => eb.fn.max<number | null>('number').as('last'))
+    .select((eb) => [eb.fn.max<number | null>('number').as('last'), eb.fn.countAll<number>().as('count')])
     .where('titleId', '=', titleId)
     .executeTakeFirstOrThrow();
+  if (count + adding > MAX_EPISODES) throw new ApiError('title_full', { limit: MAX_EPISODES });
   return (last ?? 0) + 1;
 }
 
@@ -19,7 +25,7 @@ export async function nextNumber(transaction: Database, titleId: string): Promis
 export function addEmptyEpisodes(db: Database, titleId: string, names: string[]): Promise<EpisodeRow[]> {
   return db.transaction().execute(async (transaction) => {
     await lockTitle(transaction, titleId);
-    const first = await nextNumber(transaction, titleId);
+    const first = await nextNumber(transaction, titleId, names.length);
     const rows = names.map((name, index) => ({ titleId, name, number: first + index }));
     return transaction.insertInto('episodes').values(rows).returningAll().execute();
   });
@@ -28,12 +34,14 @@ export function addEmptyEpisodes(db: Database, titleId: string, names: string[])
 export function updateEpisode(
   db: Database,
   id: string,
-  { name, number }: Partial<Pick<EpisodeRow, 'name' | 'number'>>,
-): Promise<void> {
+  edit: ValidInput<typeof episodesApi.update>['body'],
+): Promise<Result<typeof episodesApi.update>> {
   return db.transaction().execute(async (transaction) => {
     const episode = await requireEpisode(transaction, id);
-    if (name) await transaction.updateTable('episodes').set({ name }).where('id', '=', id).execute();
-    if (number) await renumber(transaction, episode, number);
+    const { name, number } = mergeEdit({ name: episode.name, number: episode.number }, edit);
+    await transaction.updateTable('episodes').set({ name }).where('id', '=', id).execute();
+    await renumber(transaction, episode, number);
+    return { name, number };
   });
 }
 
@@ -46,9 +54,10 @@ async function renumber(db: Database, { id, titleId, number: from }: EpisodeRow,
   `.execute(db);
 }
 
-export function dropPendingVideo(core: Core, id: string): Promise<void> {
+export function dropPendingVideo(core: Core, id: string, key: string): Promise<void> {
   return core.db.transaction().execute(async (db) => {
     const { pendingVideoKey } = await requireEpisode(db, id);
+    if (pendingVideoKey !== key) return;
     await db.updateTable('episodes').set({ pendingVideoKey: null }).where('id', '=', id).execute();
     await releaseVideos({ ...core, db }, [pendingVideoKey]);
   });

@@ -9,13 +9,14 @@ async function series(server) {
   const { call } = await server.signIn({ role: 'editor' });
   const title = await insertTitle(server, { kind: 'series', episodes: 2, durationSec: 100 });
   const [params] = title.episodes;
+  const read = () => call(episodesApi.get, { params });
   return {
     call,
     title,
     add: (artistName, startSec = 0, endSec = 10) =>
       call(momentsApi.add, { params, body: { artistName, startSec, endSec } }),
-    mark: (body) => call(episodesApi.mark, { params, body }),
-    read: () => call(episodesApi.get, { params }),
+    mark: async (marks) => call(episodesApi.mark, { params, body: { ...marks, was: await read() } }),
+    read,
   };
 }
 
@@ -32,7 +33,7 @@ test('a name typed another way is the same artist, and a lone spelling can be co
 }) => {
   const { call, add } = await series(server);
   const first = await add('han seo jin');
-  await call(momentsApi.update, { params: first, body: { ...first, artistName: 'Han Seo-jin' } });
+  await call(momentsApi.update, { params: first, body: { ...first, artistName: 'Han Seo-jin', was: first } });
   expect((await add(' HAN SEOJIN ')).artistName).toBe('Han Seo-jin');
 });
 

@@ -1,5 +1,7 @@
 import type { episodesApi } from '@movietv/domain/catalog/episodes-api';
-import type { Moment, MomentFields } from '@movietv/domain/catalog/moments-api';
+import { momentFields, type Moment, type MomentFields } from '@movietv/domain/catalog/moments-api';
+import type { Span } from '@movietv/domain/catalog/spans';
+import { mergeEdit, type Was } from '@movietv/domain/edits';
 import type { ValidInput } from '@movietv/domain/endpoint';
 import { ApiError, notFound } from '@movietv/domain/errors';
 import type { Database } from '../../../infra/database';
@@ -21,39 +23,42 @@ export function addMoment(db: Database, episodeId: string, fields: MomentFields)
   });
 }
 
-export function updateMoment(db: Database, id: string, fields: MomentFields): Promise<Moment> {
+export function updateMoment(db: Database, id: string, edit: MomentFields & { was: Was }): Promise<Moment> {
   return db.transaction().execute(async (transaction) => {
-    const moment = await transaction
-      .selectFrom('artistMoments')
+    const moment = transaction.selectFrom('artistMoments').where('id', '=', id);
+    const { episodeId } = await moment
       .select(episodeOfMoment.as('episodeId'))
-      .where('id', '=', id)
-      .executeTakeFirst();
-    if (!moment?.episodeId) throw notFound();
-    const { titleId } = await episodeReaching(transaction, moment.episodeId, fields.endSec);
-    const artistName = await usualSpelling(transaction, { ...fields, id, titleId });
-    return transaction
-      .updateTable('artistMoments')
-      .set({ ...fields, artistName })
-      .where('id', '=', id)
-      .returningAll()
       .executeTakeFirstOrThrow(notFound);
+    if (!episodeId) throw notFound();
+    const { titleId } = await episodeReaching(transaction, episodeId, edit.endSec);
+    const present = await moment
+      .select(['artistName', 'startSec', 'endSec'])
+      .executeTakeFirstOrThrow(notFound);
+    const merged = mergeEdit(present, edit, momentFields);
+    const fields = { ...merged, artistName: await usualSpelling(transaction, { ...merged, id, titleId }) };
+    await transaction.updateTable('artistMoments').set(fields).where('id', '=', id).execute();
+    return { id, ...fields };
   });
 }
+
+export const introOf = ({ introStartSec: startSec, introEndSec: endSec }: EpisodeRow): Span | null =>
+  startSec === null || endSec === null ? null : { startSec, endSec };
 
 export function markEpisode(
   db: Database,
   id: string,
-  { intro, creditsStartSec }: ValidInput<typeof episodesApi.mark>['body'],
+  edit: ValidInput<typeof episodesApi.mark>['body'],
 ): Promise<void> {
   return db.transaction().execute(async (transaction) => {
-    await episodeReaching(transaction, id, Math.max(intro?.endSec ?? 0, creditsStartSec ?? 0));
-    const episode = transaction.updateTable('episodes').where('id', '=', id);
-    if (creditsStartSec !== undefined) await episode.set({ creditsStartSec }).execute();
-    if (intro !== undefined) {
-      await episode
-        .set({ introStartSec: intro?.startSec ?? null, introEndSec: intro?.endSec ?? null })
-        .execute();
-    }
+    const reach = Math.max(edit.intro?.endSec ?? 0, edit.creditsStartSec ?? 0);
+    const episode = await episodeReaching(transaction, id, reach);
+    const present = { intro: introOf(episode), creditsStartSec: episode.creditsStartSec };
+    const { intro, creditsStartSec } = mergeEdit(present, edit);
+    await transaction
+      .updateTable('episodes')
+      .set({ introStartSec: intro?.startSec ?? null, introEndSec: intro?.endSec ?? null, creditsStartSec })
+      .where('id', '=', id)
+      .execute();
   });
 }
 

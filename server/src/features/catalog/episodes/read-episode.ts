@@ -3,6 +3,7 @@ import { notFound } from '@movietv/domain/errors';
 import type { Database } from '../../../infra/database';
 import { episodeOfMoment } from '../sql-fragments';
 import { loadSlots } from '../video-slots';
+import { introOf } from './marks';
 
 export async function readEpisode(db: Database, id: string): Promise<MarkedEpisode> {
   const episode = await db
@@ -35,7 +36,5 @@ export async function readEpisode(db: Database, id: string): Promise<MarkedEpiso
       .orderBy('position')
       .execute(),
   ]);
-  const { introStartSec: startSec, introEndSec: endSec } = episode;
-  const intro = startSec === null || endSec === null ? null : { startSec, endSec };
-  return { ...episode, ...slotOf(episode), intro, moments };
+  return { ...episode, ...slotOf(episode), intro: introOf(episode), moments };
 }

@@ -16,10 +16,10 @@ export function serveEpisodes(http: Http, core: Core): void {
   serve(http, episodesApi.get, ({ params }) => readEpisode(db, params.id));
   serve(http, episodesApi.update, ({ params, body }) => updateEpisode(db, params.id, body));
   serve(http, episodesApi.remove, ({ params }) => deleteEpisode(core, params.id));
-  serve(http, episodesApi.setVideo, async ({ params, body }) => {
-    await replaceEpisodeVideo(core, params.id, { source: body });
+  serve(http, episodesApi.setVideo, async ({ params, body: { was, ...source } }) => {
+    await replaceEpisodeVideo(core, params.id, { source, was });
   });
-  serve(http, episodesApi.dropPendingVideo, ({ params }) => dropPendingVideo(core, params.id));
+  serve(http, episodesApi.dropPendingVideo, ({ params }) => dropPendingVideo(core, params.id, params.key));
 
   serve(http, episodesApi.mark, ({ params, body }) => markEpisode(db, params.id, body));
   serve(http, momentsApi.add, ({ params, body }) => addMoment(db, params.id, body));

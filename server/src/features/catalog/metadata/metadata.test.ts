@@ -27,7 +27,10 @@ test.for(['Harbor Lights', ' harbor  LIGHTS ', 'TT0000001', 'title/tt0000001/?re
 
 test("the format's habits are understood", async ({ server }) => {
   const { find } = await lookupOn(server);
-  expect(await find('salt road')).toMatchObject([{ year: 2019 }]);
+  expect(await find('salt road')).toMatchObject([{ year: 2019, kind: 'series' }]);
+  expect(await find('paper moon')).toMatchObject([{ year: 2024, kind: 'series' }]);
+  expect(await find('low orbit')).toMatchObject([{ kind: 'movie' }]);
+  expect(await find('tt0000001')).toMatchObject([{ kind: null }]);
   expect(await find('field guide')).toMatchObject([{ year: null, rating: null, hasPoster: false }]);
   expect(await find('snowline')).toMatchObject([{ synopsis: null }]);
   expect(await find("cartographer's")).toHaveLength(1);

@@ -23,12 +23,14 @@ const maybe = known.nullable().catch(null);
 const entry = z.object({
   Title: known,
   imdbID: known,
+  Type: maybe,
   Year: maybe,
   Plot: maybe,
   Poster: maybe,
   imdbRating: maybe,
   Response: maybe.refine((response) => response?.toLowerCase() !== 'false'),
 });
+type Entry = z.output<typeof entry>;
 
 const comparable = (text: string): string => spell(text).jamo;
 
@@ -49,12 +51,20 @@ async function readEntries(file: string): Promise<unknown[]> {
   }
 }
 
-function toRecord({ Title, imdbID, Year, Plot, Poster, imdbRating }: z.output<typeof entry>): MetadataRecord {
+/** A series gives its run as its year, as in "2019–2023", which tells it where there is no `Type`. */
+function kindOf({ Type, Year }: Entry): MetadataMatch['kind'] {
+  const type = Type?.toLowerCase();
+  if (type === 'movie' || type === 'series') return type;
+  return /^\d{4}\s*[–—~-]/.test(Year ?? '') ? 'series' : null;
+}
+
+function toRecord(entry: Entry): MetadataRecord {
+  const { Title, imdbID, Year, Plot, Poster, imdbRating } = entry;
   return {
     externalId: imdbID,
     name: cleanText(Title),
     comparableName: comparable(Title),
-    // A series gives its run, as in "2019–2023".
+    kind: kindOf(entry),
     year: year.safeParse(parseInt(Year ?? '')).data ?? null,
     synopsis: Plot,
     rating: rating.safeParse(parseFloat(imdbRating?.replace(',', '.') ?? '')).data ?? null,

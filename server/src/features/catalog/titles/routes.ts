@@ -15,9 +15,7 @@ export function serveTitles(http: Http, core: Core): void {
   serve(http, titlesApi.list, ({ query }) => listTitles(db, query));
   serve(http, titlesApi.create, ({ body }) => createTitle(core, body));
   serve(http, titlesApi.get, ({ params }) => readTitle(db, params.id));
-  serve(http, titlesApi.save, ({ params: { id }, body: { version, ...fields } }) =>
-    saveTitle(db, { id, version, fields }),
-  );
+  serve(http, titlesApi.save, ({ params, body }) => saveTitle(db, params.id, body));
   serve(http, titlesApi.remove, ({ params }) => deleteTitle(core, params.id));
   serve(http, titlesApi.restore, ({ params }) => restoreTitle(db, params.id));
 
@@ -25,5 +23,5 @@ export function serveTitles(http: Http, core: Core): void {
   serve(http, titlesApi.addStill, ({ params, file }) => addStill(core, params.id, file));
   serve(http, titlesApi.removeStill, ({ params }) => removeStill(db, params.id));
   serve(http, titlesApi.setTrailer, ({ params, body }) => replaceTrailer(core, params.id, body));
-  serve(http, titlesApi.removeTrailer, ({ params }) => removeTrailer(core, params.id));
+  serve(http, titlesApi.removeTrailer, ({ params }) => removeTrailer(core, params.id, params.key));
 }

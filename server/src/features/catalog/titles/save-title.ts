@@ -1,6 +1,6 @@
-import type { TitleFields } from '@movietv/domain/catalog/title-fields';
+import { titleFields, validTitleFields, type TitleFields } from '@movietv/domain/catalog/title-fields';
 import type { SavedTitle } from '@movietv/domain/catalog/titles-api';
-import { ApiError } from '@movietv/domain/errors';
+import { mergeEdit, type Was } from '@movietv/domain/edits';
 import type { Core } from '../../../infra/core';
 import type { Database } from '../../../infra/database';
 import { lockTitle } from '../locks';
@@ -12,23 +12,18 @@ export function createTitle({ db, clock }: Core, fields: TitleFields): Promise<S
     const created = await transaction
       .insertInto('titles')
       .values({ ...fields, createdAt: clock.now() })
-      .returning(['id', 'version'])
+      .returning('id')
       .executeTakeFirstOrThrow();
     return { ...created, fields };
   });
 }
 
-export function saveTitle(db: Database, { id, version: read, fields }: SavedTitle): Promise<SavedTitle> {
+export function saveTitle(db: Database, id: string, edit: TitleFields & { was: Was }): Promise<TitleFields> {
   return db.transaction().execute(async (transaction) => {
-    const present = await lockTitle(transaction, id);
-    if (present.version !== read) throw new ApiError('title_changed');
+    const present = titleFields.parse(await lockTitle(transaction, id));
+    const fields = mergeEdit(present, edit, validTitleFields);
     await swapPoster(transaction, present.posterKey, fields.posterKey);
-    const version = read + 1;
-    await transaction
-      .updateTable('titles')
-      .set({ ...fields, version })
-      .where('id', '=', id)
-      .execute();
-    return { id, version, fields };
+    await transaction.updateTable('titles').set(fields).where('id', '=', id).execute();
+    return fields;
   });
 }

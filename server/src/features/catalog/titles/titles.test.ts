@@ -25,20 +25,18 @@ test.for([
   expect(Object.keys(refusal.details.fields)).toEqual([field]);
 });
 
-test('of editors who save the same version at once, one succeeds and the others are told', async ({
+test('of editors who change the same field at once, one succeeds and the others are told', async ({
   server,
 }) => {
   const { call } = await editorOf(server);
-  const { id, version } = await call(titlesApi.create, { body: film });
+  const { id, fields: was } = await call(titlesApi.create, { body: film });
   const names = ['A', 'B', 'C', 'D'];
 
   const outcomes = await Promise.all(
-    names.map((name) =>
-      outcomeOf(call(titlesApi.save, { params: { id }, body: { ...film, name, version } })),
-    ),
+    names.map((name) => outcomeOf(call(titlesApi.save, { params: { id }, body: { ...film, name, was } }))),
   );
 
-  expect(outcomes.toSorted()).toEqual(['ok', 'title_changed', 'title_changed', 'title_changed']);
+  expect(outcomes.toSorted()).toEqual(['edit_conflict', 'edit_conflict', 'edit_conflict', 'ok']);
   expect((await call(titlesApi.get, { params: { id } })).fields.name).toBe(names[outcomes.indexOf('ok')]);
 });
 
@@ -78,12 +76,12 @@ test('a published title says why it is not visible, until its video is ready', a
   expect((await read()).standing).toBe('failed');
   await call(videosApi.retry, { params: { key } });
   expect((await read()).standing).toBe('encoding');
-  await call(episodesApi.dropPendingVideo, { params: episode });
+  await call(episodesApi.dropPendingVideo, { params: { ...episode, key } });
   expect((await read()).standing).toBe('empty');
 
   await encodeNow(server.services, await upload(await sampleVideo({ seconds: 2 })));
   await server.runJob(swapEpisodeVideo, { episodeId: episode.id });
-  expect(await read()).toMatchObject({ standing: 'visible', version: 1 });
+  expect(await read()).toMatchObject({ standing: 'visible' });
 });
 
 test('a trailer stays until its replacement is ready, and a failed one can be given up', async ({
@@ -95,7 +93,7 @@ test('a trailer stays until its replacement is ready, and a failed one can be gi
   async function upload(path) {
     await editor.call(titlesApi.setTrailer, {
       params,
-      body: { uploadId: await uploadFile(server, editor, path) },
+      body: { uploadId: await uploadFile(server, editor, path), was: { ...(await trailer()).video } },
     });
     await encodeNow(server.services, (await trailer()).pendingVideo.key);
     await server.runJob(swapTrailer, { titleId: params.id });
@@ -105,8 +103,10 @@ test('a trailer stays until its replacement is ready, and a failed one can be gi
   await upload(import.meta.filename);
   expect(await trailer()).toMatchObject({ video: { status: 'ready' }, pendingVideo: { status: 'failed' } });
 
-  await editor.call(titlesApi.removeTrailer, { params });
-  expect(await trailer()).toMatchObject({ video: { status: 'ready' }, pendingVideo: null });
-  await editor.call(titlesApi.removeTrailer, { params });
+  const { video, pendingVideo } = await trailer();
+  const remove = ({ key }) => editor.call(titlesApi.removeTrailer, { params: { id: params.id, key } });
+  await Promise.all([remove(pendingVideo), remove(pendingVideo)]);
+  expect(await trailer()).toEqual({ video, pendingVideo: null });
+  await remove(video);
   expect(await trailer()).toEqual({ video: null, pendingVideo: null });
 });

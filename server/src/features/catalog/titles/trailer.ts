@@ -1,7 +1,8 @@
+import { requireUnchanged, type Was } from '@movietv/domain/edits';
 import type { Core } from '../../../infra/core';
 import type { Job } from '../../../infra/jobs';
 import { requireVideo } from '../../media/find-videos';
-import { queueVideo, type VideoOrder } from '../../media/videos';
+import { queueVideo } from '../../media/videos';
 import { lockTitle } from '../locks';
 import { releaseVideos } from '../release-videos';
 
@@ -9,14 +10,15 @@ import { releaseVideos } from '../release-videos';
 export function replaceTrailer(
   core: Core,
   titleId: string,
-  source: VideoOrder<unknown>['source'],
+  { was, ...source }: { uploadId: string; was: Was },
 ): Promise<void> {
   return core.db.transaction().execute(async (db) => {
-    const { pendingTrailerKey } = await lockTitle(db, titleId);
+    const { trailerKey, pendingTrailerKey } = await lockTitle(db, titleId);
     const key = await queueVideo(
       { ...core, db },
       { source, whenReady: { job: swapTrailer, payload: { titleId } } },
     );
+    requireUnchanged({ key: pendingTrailerKey ?? trailerKey }, was);
     await db.updateTable('titles').set({ pendingTrailerKey: key }).where('id', '=', titleId).execute();
     await releaseVideos({ ...core, db }, [pendingTrailerKey]);
   });
@@ -44,12 +46,12 @@ export const swapTrailer: Job<{ titleId: string }> = {
     }),
 };
 
-/** A replacement that is unfinished or has failed goes first. */
-export function removeTrailer(core: Core, titleId: string): Promise<void> {
+export function removeTrailer(core: Core, titleId: string, key: string): Promise<void> {
   return core.db.transaction().execute(async (db) => {
     const title = await lockTitle(db, titleId);
-    const newest = title.pendingTrailerKey ? 'pendingTrailerKey' : 'trailerKey';
-    await db.updateTable('titles').set(newest, null).where('id', '=', titleId).execute();
-    await releaseVideos({ ...core, db }, [title[newest]]);
+    const column = (['trailerKey', 'pendingTrailerKey'] as const).find((each) => title[each] === key);
+    if (!column) return;
+    await db.updateTable('titles').set(column, null).where('id', '=', titleId).execute();
+    await releaseVideos({ ...core, db }, [key]);
   });
 }

@@ -128,13 +128,18 @@ test('a ban replaces a time-out, is not shortened by another, and can be lifted'
 }) => {
   const messages = await sayInTurn(server, viewer, ...numbered(3));
   await judge(editor, messages[0], 'timeOut', { seconds: 600 });
+  const [timeOut] = await all(editor, moderationApi.mutes);
   await judge(editor, messages[1], 'ban');
   await judge(editor, messages[2], 'timeOut', { seconds: 600 });
   server.clock.advance(7 * DAY_SEC);
 
   expect((await viewer.say('Hello?')).code).toBe('chat_banned');
   expect(await all(editor, moderationApi.mutes)).toMatchObject([{ nickname: viewer.nickname, until: null }]);
-  await editor.call(moderationApi.liftMute, { params: { userId: viewer.id } });
+  const lift = (was) =>
+    outcomeOf(editor.call(moderationApi.liftMute, { params: { userId: viewer.id }, body: { was } }));
+  expect(await lift(timeOut)).toBe('edit_conflict');
+  expect((await viewer.say('Now?')).code).toBe('chat_banned');
+  await lift({ until: null });
   expect((await viewer.say('Thanks')).type).toBe('accepted');
 });
 

@@ -1,10 +1,13 @@
 import type { moderationApi } from '@movietv/domain/chat/moderation-api';
+import { requireUnchanged, type Was } from '@movietv/domain/edits';
 import type { Result } from '@movietv/domain/endpoint';
 import { ApiError } from '@movietv/domain/errors';
 import { secondsUntil } from '@movietv/domain/time';
+import type { ListQuery } from '@movietv/domain/values';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database, Tables } from '../../../infra/database';
 import { byTime, readPage } from '../../../infra/paging';
+import { looselyHolds } from '../../catalog/sql-fragments';
 
 /** SQL: this row of `chat_mutes` is a ban, or a time-out that has not run out. */
 export const inForce = (now: Date): RawBuilder<boolean> => sql`(until is null or until > ${now})`;
@@ -23,8 +26,16 @@ export async function muteViewer(db: Database, mute: Tables['chatMutes']): Promi
     .execute();
 }
 
-export async function liftMute(db: Database, userId: string): Promise<void> {
-  await db.deleteFrom('chatMutes').where('userId', '=', userId).execute();
+/** A time-out that another editor has meanwhile made longer, or a ban, stays. */
+export function liftMute(db: Database, userId: string, was: Was): Promise<void> {
+  return db.transaction().execute(async (transaction) => {
+    const lifted = await transaction
+      .deleteFrom('chatMutes')
+      .where('userId', '=', userId)
+      .returning('until')
+      .executeTakeFirst();
+    if (lifted) requireUnchanged({ until: lifted.until?.toISOString() ?? null }, was);
+  });
 }
 
 export async function requireUnmuted(db: Database, userId: string, now: Date): Promise<void> {
@@ -41,12 +52,13 @@ export async function requireUnmuted(db: Database, userId: string, now: Date): P
 export function listMutes(
   db: Database,
   now: Date,
-  cursor: string | undefined,
+  { q, cursor }: ListQuery,
 ): Promise<Result<typeof moderationApi.mutes>> {
   const mutes = db
     .selectFrom('chatMutes')
     .innerJoin('users', 'users.id', 'userId')
     .where(inForce(now))
+    .where((eb) => looselyHolds(eb.ref('nickname'), q))
     .select(['userId', 'nickname', 'mutedAt', 'until']);
   return readPage(mutes, byTime('desc', 'mutedAt', 'userId'), cursor);
 }

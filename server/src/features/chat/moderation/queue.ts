@@ -1,10 +1,11 @@
 import type { ChatMessage } from '@movietv/domain/chat/api';
 import type { ReportedMessage } from '@movietv/domain/chat/moderation-api';
-import type { Page } from '@movietv/domain/values';
+import type { ListQuery, Page } from '@movietv/domain/values';
 import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
 import type { Database } from '../../../infra/database';
 import { byTime, mapPage, readPage } from '../../../infra/paging';
+import { looselyHolds } from '../../catalog/sql-fragments';
 import { messageJson } from '../history';
 import { findSubject } from '../room-access';
 
@@ -26,7 +27,7 @@ const reasons = sql<ReportedMessage['reasons']>`(
   ) as tally)`;
 
 /** In the order of their first reports, so that a new report never moves what an editor is about to tap. */
-export async function loadQueue(db: Database, cursor: string | undefined): Promise<Page<ReportedMessage>> {
+export async function loadQueue(db: Database, { q, cursor }: ListQuery): Promise<Page<ReportedMessage>> {
   const waiting = db
     .selectFrom('reports')
     .where('status', '=', 'open')
@@ -35,6 +36,7 @@ export async function loadQueue(db: Database, cursor: string | undefined): Promi
   const queue = db
     .selectFrom(waiting.as('waiting'))
     .innerJoin('chatMessages as reported', 'reported.id', 'messageId')
+    .where((eb) => eb.or([looselyHolds(eb.ref('text'), q), looselyHolds(eb.ref('nickname'), q)]))
     .select(['room', messageJson.as('message'), reasons.as('reasons')])
     .select([neighbours('<').as('before'), neighbours('>').as('after')]);
   const page = await readPage(queue, byTime('asc', 'since', 'id', z.int()), cursor);

@@ -10,13 +10,13 @@ import { addWords, listWords, removeWord } from './word-list';
 export function serveModeration(http: Http, core: Core): void {
   const { db, clock } = core;
 
-  serve(http, moderationApi.queue, ({ query }) => loadQueue(db, query.cursor));
+  serve(http, moderationApi.queue, ({ query }) => loadQueue(db, query));
   serve(http, moderationApi.judge, ({ params, body }) => judgeMessage(core, Number(params.messageId), body));
 
-  serve(http, moderationApi.mutes, ({ query }) => listMutes(db, clock.now(), query.cursor));
-  serve(http, moderationApi.liftMute, ({ params }) => liftMute(db, params.userId));
+  serve(http, moderationApi.mutes, ({ query }) => listMutes(db, clock.now(), query));
+  serve(http, moderationApi.liftMute, ({ params, body }) => liftMute(db, params.userId, body.was));
 
-  serve(http, moderationApi.words, ({ query }) => listWords(db, query.cursor));
+  serve(http, moderationApi.words, ({ query }) => listWords(db, query));
   serve(http, moderationApi.addWords, ({ body }) => addWords(db, body.words));
   serve(http, moderationApi.removeWord, ({ params }) => removeWord(db, params.id));
 }

@@ -3,12 +3,13 @@ import { keyOfWord } from '@movietv/domain/chat/blocked-words';
 import type { BlockedWord } from '@movietv/domain/chat/moderation-api';
 import { MAX_BLOCKED_WORDS, MAX_WORD_CHARACTERS } from '@movietv/domain/chat/rules';
 import { ApiError } from '@movietv/domain/errors';
-import type { Page } from '@movietv/domain/values';
+import type { ListQuery, Page } from '@movietv/domain/values';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import { publish } from '../../../infra/bus';
 import { takeTurn, type Database } from '../../../infra/database';
 import { readPage, type ListOrder } from '../../../infra/paging';
+import { looselyHolds } from '../../catalog/sql-fragments';
 import { wordsChanged } from './word-filter';
 
 const LATEST_FIRST: ListOrder = {
@@ -17,8 +18,9 @@ const LATEST_FIRST: ListOrder = {
   position: z.tuple([z.int32()]),
 };
 
-export function listWords(db: Database, cursor: string | undefined): Promise<Page<BlockedWord>> {
-  return readPage(db.selectFrom('blockedWords').select(['id', 'word']), LATEST_FIRST, cursor);
+export function listWords(db: Database, { q, cursor }: ListQuery): Promise<Page<BlockedWord>> {
+  const words = db.selectFrom('blockedWords').where((eb) => looselyHolds(eb.ref('word'), q));
+  return readPage(words.select(['id', 'word']), LATEST_FIRST, cursor);
 }
 
 function readWords(list: string): { word: string; key: string }[] {

@@ -1,9 +1,10 @@
+import { requireUnchanged, type Was } from '@movietv/domain/edits';
 import { ApiError } from '@movietv/domain/errors';
 import type { guide, GuideChannel } from '@movietv/domain/live/guide-api';
 import { sql } from 'kysely';
 import type { z } from 'zod';
 import type { Core } from '../../../infra/core';
-import type { Database } from '../../../infra/database';
+import { takeTurn, type Database } from '../../../infra/database';
 import { readGuide, type Schedule } from './read-guide';
 
 const COMING_SHOWN = 6;
@@ -37,12 +38,22 @@ export async function importGuide(
   { db, clock }: Core,
   origin: GuideOrigin,
   file: Buffer,
-  pick?: string,
+  { pick, was }: { pick?: string; was?: Was } = {},
 ): Promise<{ choices: GuideChannel[] }> {
   const read = await readGuide(file, pick === undefined ? [] : [pick]);
   if (pick === undefined && read.channels.length > 1) return { choices: read.channels };
   const schedule = read.scheduleOf(pick ?? read.channels[0]?.id ?? '');
-  await db.transaction().execute((transaction) => saveSchedule(transaction, origin, schedule, clock.now()));
+  await db.transaction().execute(async (transaction) => {
+    await takeTurn(transaction, `guide of ${origin.channelId}`);
+    const other = await transaction
+      .selectFrom('guides')
+      .select('source')
+      .where('channelId', '=', origin.channelId)
+      .where('source', '!=', origin.source)
+      .executeTakeFirst();
+    if (other && was) requireUnchanged(other, was);
+    await saveSchedule(transaction, origin, schedule, clock.now());
+  });
   return { choices: [] };
 }
 
