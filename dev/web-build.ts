@@ -1,10 +1,10 @@
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { expo } from '../scripts/expo';
+import { exportWeb } from '../scripts/export-web';
 
 const ROOT = join(import.meta.dirname, '..');
-const FOLDERS = ['app/src', 'app/bundler', 'app/public', 'app/assets', 'domain/src'];
+const FOLDERS = ['app/src', 'app/bundler', 'app/public', 'app/assets', 'domain/src', 'scripts'];
 const FILES = ['app/app.json', 'app/app.config.js', 'app/metro.config.js', 'package-lock.json'];
 
 export const WEB_DIR = join(ROOT, '.data/web');
@@ -13,7 +13,7 @@ export const WEB_DIR = join(ROOT, '.data/web');
 export default async function buildWeb(): Promise<void> {
   const stamp = join(WEB_DIR, `.${sourcesHash()}`);
   if (existsSync(stamp)) return;
-  await expo(['export', '--platform', 'web', '--output-dir', WEB_DIR]);
+  await exportWeb(WEB_DIR);
   writeFileSync(stamp, '');
 }
 

@@ -2,7 +2,7 @@ import { join } from 'node:path';
 import server from '@movietv/server/package.json' with { type: 'json' };
 import { build } from 'esbuild';
 import { compressWeb } from './compress-web';
-import { expo } from './expo';
+import { exportWeb } from './export-web';
 
 const SERVER_DIR = join(import.meta.dirname, '../server');
 const WEB_DIR = join(SERVER_DIR, 'dist/web');
@@ -20,5 +20,5 @@ await build({
   external: Object.keys(server.dependencies).filter((name) => !name.startsWith('@movietv/')),
 });
 
-await expo(['export', '--platform', 'web', '--output-dir', WEB_DIR], { stdio: 'inherit' });
+await exportWeb(WEB_DIR, { stdio: 'inherit' });
 await compressWeb(WEB_DIR);

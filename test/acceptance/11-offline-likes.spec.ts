@@ -1,45 +1,54 @@
 import { storeImage } from '@movietv/server/features/media/images';
 import sharp from 'sharp';
 import { button, expect, openAs, signInByCode, test } from '../support/browser-test';
+import { appIsKept } from '../support/service-worker';
+import { goOffline } from '../support/outage';
 import { insertTitle } from '../support/rows';
 import { card, openTab } from '../support/tabs';
 
 const likesOn = (server) => server.db.selectFrom('likes').select(['userId', 'titleId']).execute();
 
-/** A phone restarts without the network because the app is on it. Here the page's own files stay reachable. */
+/** The page's own files stay reachable, as a phone's do. */
 const cutServer = (page) => page.route(/\/(api\/|health)/, (route) => route.abort());
 
-test('a like made offline is in Liked at once, and persists after reconnecting', async ({
-  page,
-  context,
-  server,
-}) => {
-  const picture = sharp({ create: { width: 200, height: 300, channels: 3, background: 'teal' } });
-  const film = await insertTitle(server, {
-    posterKey: await storeImage(server.services, await picture.png().toBuffer()),
+test.describe(() => {
+  test.use({ serviceWorkers: 'allow' });
+
+  test('a like made offline is in Liked at once, and persists after reconnecting', async ({
+    page,
+    context,
+    server,
+  }) => {
+    const picture = sharp({ create: { width: 200, height: 300, channels: 3, background: 'teal' } });
+    const film = await insertTitle(server, {
+      posterKey: await storeImage(server.services, await picture.png().toBuffer()),
+    });
+    const viewer = await server.signIn();
+    await openAs(page, viewer);
+    const poster = card(page, 'Harbor Lights').locator('img[src$=".webp"]');
+    await expect(poster).toHaveJSProperty('naturalWidth', 160);
+    await appIsKept(page);
+
+    const reconnect = await goOffline(context, server);
+    await expect(page.getByRole('alert')).toHaveText('You are offline');
+    await card(page, 'Harbor Lights').click();
+    await button(page, 'Like').click();
+    await button(page, 'Back').click();
+    await openTab(page, 'My');
+    await expect(page.getByRole('tab', { name: 'Liked' })).toBeVisible();
+    await expect(poster).toHaveJSProperty('naturalWidth', 160);
+
+    await page.goto('/');
+    await expect(page.getByRole('alert')).toHaveText('You are offline');
+    await expect(button(page, 'Liked')).toBeVisible();
+    await expect(poster).toHaveJSProperty('naturalWidth', 160);
+    expect(await likesOn(server)).toEqual([]);
+
+    await reconnect();
+    await expect.poll(() => likesOn(server)).toEqual([{ userId: viewer.id, titleId: film.id }]);
+    await page.reload();
+    await expect(card(page, 'Harbor Lights')).toBeVisible();
   });
-  const viewer = await server.signIn();
-  // A screen is several files. Profile's are asked for only once the browsing screens have all of theirs.
-  const preloaded = page.waitForRequest(/\/profile-\w+\.js/, { timeout: 0 });
-  await openAs(page, viewer);
-  const poster = card(page, 'Harbor Lights').locator('img[src$=".webp"]');
-  await expect(poster).toHaveJSProperty('naturalWidth', 160);
-  await preloaded;
-
-  await context.setOffline(true);
-  await expect(page.getByRole('alert')).toHaveText('You are offline');
-  await card(page, 'Harbor Lights').click();
-  await button(page, 'Like').click();
-  await button(page, 'Back').click();
-  await openTab(page, 'My');
-  await expect(page.getByRole('tab', { name: 'Liked' })).toBeVisible();
-  await expect(poster).toHaveJSProperty('naturalWidth', 160);
-  expect(await likesOn(server)).toEqual([]);
-
-  await context.setOffline(false);
-  await expect.poll(() => likesOn(server)).toEqual([{ userId: viewer.id, titleId: film.id }]);
-  await page.reload();
-  await expect(card(page, 'Harbor Lights')).toBeVisible();
 });
 
 test('like, unlike, like, restart and reconnect gives one like, behind one for a deleted title', async ({

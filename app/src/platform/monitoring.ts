@@ -1,11 +1,11 @@
 import { parseScrubbed } from '@movietv/domain/scrub';
 import Constants from 'expo-constants';
 
-let started: Promise<typeof import('@sentry/react-native') | undefined> | undefined;
+let started: Promise<typeof import('./sentry') | undefined> | undefined;
 
 /** Sentry is large, so it is loaded only by a service that uses it. */
 export function startMonitoring(dsn: string): void {
-  started ??= import('@sentry/react-native').then(
+  started ??= import('./sentry').then(
     (Sentry) => {
       Sentry.init({
         dsn,

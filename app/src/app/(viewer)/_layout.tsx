@@ -8,35 +8,12 @@ import { usePreloaded } from '@/platform/use-preloaded';
 /** A browser keeps its own history, and there the tabs would hide where Back should lead after a checkout. */
 export const unstable_settings = Platform.OS === 'web' ? {} : { anchor: '(tabs)' };
 
-const HOME = [() => import('./(tabs)/_layout'), () => import('./(tabs)/index')];
-
-const BROWSING_SCREENS = [
-  () => import('./(tabs)/live'),
-  () => import('./(tabs)/search'),
-  () => import('./(tabs)/my'),
-  () => import('./title/[titleId]'),
-  () => import('./browse/[kind]'),
-  () => import('./watch/[episodeId]'),
-];
-
-const OTHER_SCREENS = [
-  () => import('./trailer/[titleId]'),
-  () => import('./artist/[titleId]'),
-  () => import('./clip/[clipId]'),
-  () => import('./channel/[id]'),
-  () => import('./pass'),
-  () => import('./buy/[titleId]'),
-  () => import('./profile'),
-  () => import('./devices'),
-  () => import('./payments'),
-  () => import('./membership'),
-];
-
-const PRELOADED = [HOME, BROWSING_SCREENS, OTHER_SCREENS];
+/** The list is a script of its own, since it names every file of those screens. */
+const preload = async (): Promise<unknown> => (await import('@/first-screens')).loadFirstScreens();
 
 export default function ViewerGuard(): ReactNode {
   const user = useSession((session) => session?.user);
-  usePreloaded(PRELOADED);
+  usePreloaded(preload);
   const pathname = usePathname();
   // A link is followed after signing in. The screen from which someone signed out is not.
   const [link] = useState(() => ((user && isSettled(user)) || pathname === '/' ? {} : { next: pathname }));

@@ -7,6 +7,7 @@ import { queryClient } from '@/data/query-client';
 import { restoreService } from '@/data/service';
 import { restoreSession } from '@/data/session';
 import { watchNetwork } from '@/platform/network';
+import { useServiceWorker } from '@/platform/service-worker/use-service-worker';
 import { restoreLanguage } from '@/strings/language';
 import { ToastHost } from '@/ui/toast';
 import { colors } from '@/ui/tokens';
@@ -25,6 +26,7 @@ const theme = {
 /** Shows the app once the device has said who is signed in, and in which language. */
 export function AppRoot({ children }: { children: ReactNode }): ReactNode {
   const [restored, setRestored] = useState(false);
+  useServiceWorker();
   useEffect(() => watchNetwork(), []);
   useEffect(() => void sendLateSignOut(), []);
   useEffect(() => {

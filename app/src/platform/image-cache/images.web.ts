@@ -1,5 +1,8 @@
-// The browser's own cache keeps images, since their addresses never change content.
+// The service worker keeps images, behind their own addresses.
 
-export function clearImageCache(): void {}
+export function clearImageCache(): void {
+  if ('serviceWorker' in navigator)
+    void navigator.serviceWorker.ready.then(({ active }) => active?.postMessage('forget artwork'));
+}
 
 export const useCachedImage = (url: string): string => url;

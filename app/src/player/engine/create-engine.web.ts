@@ -1,9 +1,16 @@
+import { reloadUnasked } from '@/platform/reload.web';
 import { BUFFER_SEC, type Engine, type EngineEvents, type Stream } from '../core/engine';
 import type { HlsStream } from './hls-stream';
 import { preloadOpening } from './preload.web';
 
 /** hls.js is large, so it is downloaded only for the first video. */
 const loadHls = (): Promise<typeof import('./hls-stream')> => import('./hls-stream');
+
+/** If a deploy has taken its file away, no retry within this page can bring it. */
+function reloadAndRethrow(error: unknown): never {
+  void reloadUnasked();
+  throw error;
+}
 
 /** A video element fed by hls.js. It is made outside React, so that it can load before any screen shows it. */
 export function createEngine(events: EngineEvents): Engine {
@@ -40,7 +47,7 @@ export function createEngine(events: EngineEvents): Engine {
   async function load(stream: Stream): Promise<void> {
     unload(stream);
     preloadOpening(stream);
-    const { attachHls } = await loadHls();
+    const { attachHls } = await loadHls().catch(reloadAndRethrow);
     if (latest !== stream) return;
     hls = attachHls(video, stream, events);
     hls.bufferAhead(bufferSec);

@@ -9,6 +9,9 @@ import { endSessionByHash, endSessions } from './sessions';
 import { loadAccount } from './users';
 import { verifyCode } from './verify-code';
 
+/** A browser's own cache holds the profile photo, and only the server can have it emptied. */
+const CLEAR_CACHE = { 'clear-site-data': '"cache"' };
+
 export const auth: Feature = {
   jobs: [forgetOldCodes],
   routes(http, services) {
@@ -26,10 +29,14 @@ export const auth: Feature = {
 
     serve(http, authApi.me, ({ viewer }) => loadAccount(db, viewer.id));
 
-    serve(http, authApi.signOut, async ({ viewer }) => {
+    serve(http, authApi.signOut, async ({ viewer, reply }) => {
       await db.transaction().execute((transaction) => endSessions(transaction, viewer.id, viewer.sessionId));
+      reply.headers(CLEAR_CACHE);
     });
 
-    serve(http, authApi.signOutLate, ({ body }) => endSessionByHash(db, Buffer.from(body.tokenHash, 'hex')));
+    serve(http, authApi.signOutLate, async ({ body, reply }) => {
+      await endSessionByHash(db, Buffer.from(body.tokenHash, 'hex'));
+      reply.headers(CLEAR_CACHE);
+    });
   },
 };

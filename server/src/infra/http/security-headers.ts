@@ -9,7 +9,7 @@ export function sendSecurityHeaders(http: FastifyInstance, { PUBLIC_URL, APP_SEN
       directives: {
         imgSrc: own,
         mediaSrc: own,
-        workerSrc: ['blob:'],
+        workerSrc: ["'self'", 'blob:'],
         connectSrc: [
           ...own,
           PUBLIC_URL.replace(/^http/, 'ws'),

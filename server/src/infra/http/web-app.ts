@@ -1,12 +1,12 @@
 import { resolve } from 'node:path';
 import fastifyStatic from '@fastify/static';
 import { notFound } from '@movietv/domain/errors';
+import { isScreenPath } from '@movietv/domain/screen-paths';
 import type { FastifyInstance } from 'fastify';
 
-const NOT_A_SCREEN = /^\/(api|auth|play|images|metrics)\b|^[^?]*\./;
 const NAMED_BY_CONTENT = /[0-9a-f]{32}[^/]*$/;
 
-/** Serves the web build, if there is one. The app routes in the browser, so any screen is index.html. */
+/** Serves the web build, if there is one. */
 export async function serveWebApp(http: FastifyInstance, folder: string | undefined): Promise<void> {
   if (folder) {
     await http.register(fastifyStatic, {
@@ -24,7 +24,7 @@ export async function serveWebApp(http: FastifyInstance, folder: string | undefi
   }
   http.setNotFoundHandler((request, reply) => {
     const wantsPage = request.method === 'GET' && request.headers.accept?.includes('text/html');
-    if (!folder || !wantsPage || NOT_A_SCREEN.test(request.url)) throw notFound();
+    if (!folder || !wantsPage || !isScreenPath(request.url)) throw notFound();
     return reply.sendFile('index.html');
   });
 }

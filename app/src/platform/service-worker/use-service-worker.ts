@@ -1,0 +1,2 @@
+/** A phone opens without the network because the app is on it. */
+export function useServiceWorker(): void {}

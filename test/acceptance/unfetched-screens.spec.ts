@@ -1,0 +1,60 @@
+import { button, expect, openAs, test } from '../support/browser-test';
+import { publishFilm } from '../support/films';
+import { signInWithPass } from '../support/rows';
+import { expectFramesToAdvance } from '../support/video';
+
+const DEVICES_CODE = /\/devices-\w+\.js/;
+const heading = (page, name) => page.getByRole('heading', { name, exact: true });
+
+for (const [what, link, title] of [
+  ['screen', 'Signed-in devices', 'Signed-in devices'],
+  ['layout', 'Editor area', 'Titles'],
+]) {
+  test(`a ${what} whose code is out of reach says so, and opens by itself on reconnecting`, async ({
+    page,
+    context,
+    server,
+  }) => {
+    await openAs(page, await server.signIn({ role: 'editor' }), '/profile');
+    await button(page, link).waitFor();
+    await context.setOffline(true);
+    await button(page, link).click();
+    await expect(heading(page, 'No connection')).toBeVisible();
+    await button(page, 'Back').click();
+    await button(page, link).click();
+    await expect(heading(page, 'No connection')).toBeVisible();
+
+    await context.setOffline(false);
+    await expect(heading(page, title)).toBeVisible();
+  });
+}
+
+for (const [what, code] of [
+  ['screen', /\/\[episodeId\]-\w+\.js/],
+  ['engine', /\/hls-stream-\w+\.js/],
+]) {
+  test(`a film plays although a deploy took away the code of its ${what}`, async ({ page, server }) => {
+    const { episodes } = await publishFilm(server, { seconds: 60 });
+    const path = `/watch/${episodes[0].id}`;
+    let loads = 0;
+    page.on('request', (request) => request.url().endsWith(path) && loads++);
+    await page.route(code, (route) => (loads === 1 ? route.fulfill({ status: 404 }) : route.continue()));
+    await openAs(page, await signInWithPass(server), path);
+    await expectFramesToAdvance(page);
+    expect(loads).toBe(2);
+  });
+}
+
+test('code that is still missing after a reload ends in Retry, not in a loop', async ({ page, server }) => {
+  await page.route(DEVICES_CODE, (route) => route.fulfill({ status: 404 }));
+  await openAs(page, await server.signIn(), '/profile');
+  let reloads = 0;
+  page.on('request', (request) => request.isNavigationRequest() && reloads++);
+  await button(page, 'Signed-in devices').click();
+  await expect(heading(page, 'This could not be loaded')).toBeVisible();
+  expect(reloads).toBe(1);
+
+  await page.unrouteAll();
+  await button(page, 'Retry').click();
+  await expect(heading(page, 'Signed-in devices')).toBeVisible();
+});

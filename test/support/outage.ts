@@ -1,0 +1,13 @@
+/**
+ * Takes the browser offline, and gives the function that reconnects it. The server hangs up as well, because
+ * the first requests of a page that loads meanwhile slip past the browser's emulation.
+ */
+export async function goOffline(context, { http }) {
+  const hangUp = (socket) => socket.destroy();
+  await context.setOffline(true);
+  http.server.on('connection', hangUp).closeAllConnections();
+  return () => {
+    http.server.off('connection', hangUp);
+    return context.setOffline(false);
+  };
+}
