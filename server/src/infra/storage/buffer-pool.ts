@@ -1,5 +1,11 @@
 const SMALLEST_CAPACITY = 4096;
 
+/**
+ * A large allocation starts 16 bytes into a page. AMD's Zen 3 copies a file to such an address several times
+ * slower than to any that is 32 bytes or more into it, so a buffer starts on the next cache line.
+ */
+const OFFSET = 48;
+
 /** Reading into memory that was used before costs about half of reading into new memory. */
 export interface BufferPool {
   /** Undefined when that would put more than the pool's bytes in use. It holds what its last user left. */
@@ -23,9 +29,9 @@ export function createBufferPool(maxBytes: number): BufferPool {
 
   return {
     take(size) {
-      const capacity = capacityFor(size);
+      const capacity = capacityFor(OFFSET + size);
       const memory = sparesByCapacity.get(capacity)?.pop() ?? allocate(capacity);
-      return memory && Buffer.from(memory, 0, size);
+      return memory && Buffer.from(memory, OFFSET, size);
     },
     giveBack({ buffer: memory }) {
       const spares = sparesByCapacity.get(memory.byteLength) ?? [];

@@ -1,7 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import fs from 'node:fs';
 import { mkdir, open, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
+import { promisify } from 'node:util';
 import { checkedKey, type Storage } from './storage';
+
+const openDescriptor = promisify(fs.open);
+const readDescriptor = promisify(fs.read);
 
 export function diskStorage(root: string): Storage {
   const pathOf = (key: string): string => join(root, checkedKey(key));
@@ -21,18 +26,19 @@ export function diskStorage(root: string): Storage {
     },
     read: async (key) => readFile(pathOf(key)).catch(undefinedIfMissing),
     async readInto(key, allocate) {
-      const file = await open(pathOf(key)).catch(undefinedIfMissing);
-      if (!file) return undefined;
+      const file = await openDescriptor(pathOf(key), 'r').catch(undefinedIfMissing);
+      if (file === undefined) return undefined;
+      // Only opening and reading wait for the disk. A trip to the thread pool would cost the rest more than they do.
       try {
-        const stats = await file.stat();
+        const stats = fs.fstatSync(file);
         if (!stats.isFile()) return undefined;
         const buffer = allocate(stats.size);
-        if (buffer && (await file.read({ buffer })).bytesRead < stats.size) {
+        if (buffer && (await readDescriptor(file, buffer, 0, stats.size, 0)).bytesRead < stats.size) {
           throw new Error(`Only a part of ${key} could be read.`);
         }
         return stats.size;
       } finally {
-        await file.close();
+        fs.closeSync(file);
       }
     },
     stream: async (key, range) =>
