@@ -41,6 +41,21 @@ test('in any order of loans, lent bytes stay intact and within the limit', async
   );
 });
 
+test('a file is kept once two want it, and files that one wants do not push it out', async () => {
+  const storage = numberedFiles();
+  const cache = createFileCache(storage, MAX_BYTES);
+  const ask = (key) => cache.lend(key, async () => undefined);
+  const readsOf = (key) => storage.readInto.mock.calls.filter(([read]) => read === key).length;
+
+  await Promise.all([ask('1'), ask('1')]);
+  await ask('2');
+  await ask('2');
+  for (let file = 3; file <= 40; file++) await ask(String(file));
+  for (const key of ['1', '2', '3', '3', '3']) await ask(key);
+
+  expect(['1', '2', '3'].map(readsOf)).toEqual([1, 2, 3]);
+});
+
 test('memory that was given back serves files of other sizes', async () => {
   const cache = createFileCache(numberedFiles(), MAX_BYTES);
   for (let turn = 0; turn < 200; turn++) {

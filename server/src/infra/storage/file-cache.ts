@@ -28,10 +28,22 @@ interface Entry {
 export function createFileCache(storage: Storage, maxBytes: number): FileCache {
   const pool = createBufferPool(maxBytes);
   const loading = new Map<string, Entry>();
-  const kept = new LRUCache<string, Entry>({ maxSize: Math.ceil(maxBytes * KEPT_SHARE), dispose: release });
+  const maxSize = Math.ceil(maxBytes * KEPT_SHARE);
+  const kept = new LRUCache<string, Entry>({ maxSize, dispose: release });
+  const readOnce = new LRUCache<string, true>({ maxSize });
 
   function release(entry: Entry): void {
     if (--entry.holders === 0 && entry.bytes) pool.giveBack(entry.bytes);
+  }
+
+  /** Someone who watches a film alone must not push out what many watch, so a file is kept once two want it. */
+  function keepIfWantedAgain(key: string, entry: Entry, size: number): void {
+    if (readOnce.delete(key) || entry.holders > 1) {
+      entry.holders++;
+      kept.set(key, entry, { size });
+    } else {
+      readOnce.set(key, true, { size });
+    }
   }
 
   async function read(key: string, entry: Entry): Promise<number | undefined> {
@@ -41,10 +53,7 @@ export function createFileCache(storage: Storage, maxBytes: number): FileCache {
         if (wanted <= maxBytes * LARGEST_FILE_SHARE) entry.bytes = pool.take(wanted);
         return entry.bytes;
       });
-      if (entry.bytes) {
-        entry.holders++;
-        kept.set(key, entry, { size: entry.bytes.buffer.byteLength });
-      }
+      if (entry.bytes) keepIfWantedAgain(key, entry, entry.bytes.buffer.byteLength);
       return size;
     } finally {
       loading.delete(key);
