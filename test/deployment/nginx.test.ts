@@ -33,8 +33,15 @@ test("nginx sends a segment or a range of it with the server's headers, and the 
     'access-control-allow-origin': origin,
   });
   expect([part.status, await buffer(part.body)]).toEqual([206, bytes.subarray(10, 20)]);
-  expect(await statusOf(nginx, beside(path, 'master.m3u8'))).toBe(200);
   expect(readInto).not.toHaveBeenCalled();
+
+  const master = nginx.origin + beside(path, 'master.m3u8');
+  expect(await (await fetch(master, { headers: { range: 'bytes=0-6' } })).text()).toBe('#EXTM3U');
+  const preflight = await fetch(master, {
+    method: 'OPTIONS',
+    headers: { origin, 'access-control-request-method': 'GET', 'access-control-request-headers': 'range' },
+  });
+  expect(preflight.headers.get('access-control-allow-headers')).toBe('range');
 });
 
 test('altered, lapsed and revoked addresses are refused, and the files have no other', async ({ server }) => {
