@@ -1,5 +1,4 @@
 import { imagePlaceholder, sizedImageUrl } from '@movietv/domain/media/image-address';
-import { Image } from 'expo-image';
 import Film from 'lucide-react-native/icons/film';
 import { useState, type ReactNode } from 'react';
 import { PixelRatio, StyleSheet, View, type ViewProps } from 'react-native';
@@ -7,6 +6,7 @@ import { useCachedImage } from '@/platform/image-cache/images';
 import { useOnline } from '@/platform/network';
 import { serverUrl } from '@/platform/server-address';
 import { Icon } from './icon';
+import { Picture } from './picture';
 import { colors, radius } from './tokens';
 
 export const POSTER = 2 / 3;
@@ -24,7 +24,7 @@ export function Artwork({ url, width, ratio, style, children, ...props }: Props)
   return (
     <View style={[styles.frame, { width, height: width / ratio }, style]} {...props}>
       {url ? (
-        <Picture url={url} width={width} />
+        <FetchedPicture url={url} width={width} />
       ) : (
         <View style={[StyleSheet.absoluteFill, styles.blank]}>
           <Icon icon={Film} color="muted" />
@@ -35,20 +35,16 @@ export function Artwork({ url, width, ratio, style, children, ...props }: Props)
   );
 }
 
-function Picture({ url, width }: { url: string; width: number }): ReactNode {
+function FetchedPicture({ url, width }: { url: string; width: number }): ReactNode {
   const source = useCachedImage(serverUrl(sizedImageUrl(url, PixelRatio.getPixelSizeForLayoutSize(width))));
   const [failed, setFailed] = useState<string>();
   // One that fails offline goes back to its placeholder, and is asked for again on reconnecting.
   const waiting = useOnline((online) => !online && failed === url);
   return (
-    <Image
+    <Picture
+      id={url}
       source={waiting ? undefined : source}
-      placeholder={{ thumbhash: imagePlaceholder(url) }}
-      placeholderContentFit="cover"
-      cachePolicy="memory"
-      recyclingKey={url}
-      accessibilityLabel=""
-      style={StyleSheet.absoluteFill}
+      thumbhash={imagePlaceholder(url)}
       onError={() => setFailed(url)}
     />
   );
