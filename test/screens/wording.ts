@@ -1,13 +1,11 @@
 import { createRequire } from 'node:module';
 
 // To Node the app is CommonJS.
-const { dictionary } = createRequire(import.meta.url)('../../app/src/strings/dictionary');
+const load = (name) => createRequire(import.meta.url)(`../../app/src/strings/${name}`);
 
-const [english, korean] = ['en', 'ko'].map((language) => dictionary(language).translation);
-
-const PHRASES = Object.entries(english).flatMap(([subject, phrases]) =>
-  Object.entries(phrases).map(([key, en]) => ({ en, ko: korean[subject][key] })),
-);
+const DICTIONARIES = [load('dictionary').dictionary, load('editor-dictionary').editorDictionary];
+const SUBJECTS = DICTIONARIES.flatMap(Object.keys);
+const PHRASES = DICTIONARIES.flatMap(Object.values).flatMap(Object.values);
 
 const patternOf = (phrase) =>
   phrase
@@ -25,7 +23,7 @@ export function inKorean(words) {
   return new RegExp([words, ...phrases.map(({ ko }) => ko)].map(patternOf).join('|'));
 }
 
-const RAW = new RegExp(`\\b(${Object.keys(english).join('|')})\\.[a-z]\\w{3,}|\\{\\{|undefined|NaN`);
+const RAW = new RegExp(`\\b(${SUBJECTS.join('|')})\\.[a-z]\\w{3,}|\\{\\{|undefined|NaN`);
 
 export const isUntranslated = (text, language) =>
   RAW.test(text) ||

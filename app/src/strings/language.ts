@@ -6,13 +6,22 @@ import { z } from 'zod';
 import { create } from 'zustand';
 import { stored } from '@/platform/device-storage';
 import { dictionary } from './dictionary';
-import { LANGUAGES, type Language } from './phrases';
+import { inLanguage, LANGUAGES, type Dictionary, type Language } from './phrases';
 
 export type LanguageChoice = Language | 'device';
 
 const storedChoice = stored('language', z.enum([...LANGUAGES, 'device']));
 
 export const useLanguageChoice = create<LanguageChoice>(() => 'device');
+
+export function addPhrases(phrases: Dictionary): void {
+  for (const language of LANGUAGES)
+    i18next.addResourceBundle(language, 'translation', inLanguage(phrases, language), true);
+}
+
+// React never reads text as markup.
+void i18next.use(initReactI18next).init({ resources: {}, interpolation: { escapeValue: false } });
+addPhrases(dictionary);
 
 function languageFor(choice: LanguageChoice): Language {
   if (choice !== 'device') return choice;
@@ -30,11 +39,6 @@ async function apply(choice: LanguageChoice): Promise<void> {
 }
 
 export async function restoreLanguage(): Promise<void> {
-  await i18next.use(initReactI18next).init({
-    resources: { ko: dictionary('ko'), en: dictionary('en') },
-    // React never reads text as markup.
-    interpolation: { escapeValue: false },
-  });
   await apply((await storedChoice.load()) ?? 'device');
 }
 
