@@ -1,5 +1,5 @@
 import { test as base, expect } from '@playwright/test';
-import { authApi } from '@movietv/domain/auth/api';
+import { signedInStorage } from '../../dev/signed-in-storage';
 import { WEB_DIR } from '../../dev/web-build';
 import { startTestServer } from './test-server';
 
@@ -34,11 +34,9 @@ export const test = base.extend({
 
 /** Opens the app on a device where `account`, from `server.signIn()`, is already signed in. */
 export async function openAs(page, account, path = '/') {
-  const kept = { token: account.token, 'account/user': await account.call(authApi.me) };
   await page.goto('/health');
-  await page.evaluate((values) => {
-    for (const [key, value] of Object.entries(values)) localStorage.setItem(key, JSON.stringify(value));
-  }, kept);
+  const kept = await signedInStorage(new URL(page.url()).origin, account.token);
+  await page.evaluate((items) => items.forEach(({ name, value }) => localStorage.setItem(name, value)), kept);
   await page.goto(path);
 }
 
