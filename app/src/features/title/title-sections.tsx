@@ -1,5 +1,5 @@
 import type { TitleDetail } from '@movietv/domain/browse/api';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PosterShelf } from '@/panels/titles/poster-shelf';
 import { hasEpisodes } from '@/panels/titles/title-text';
@@ -7,7 +7,7 @@ import { ArtistShelf } from './artist-shelf';
 import { EpisodeList } from './episode-list';
 import { StillShelf } from './still-shelf';
 
-export function TitleSections({ title }: { title: TitleDetail }): ReactNode {
+export const TitleSections = memo(function TitleSections({ title }: { title: TitleDetail }): ReactNode {
   const { t } = useTranslation();
   return (
     <>
@@ -17,4 +17,4 @@ export function TitleSections({ title }: { title: TitleDetail }): ReactNode {
       <PosterShelf name={t('browse.similar')} titles={title.similar} />
     </>
   );
-}
+});

@@ -1,13 +1,12 @@
 import { useState, type ReactNode } from 'react';
-import { Animated, Platform, StyleSheet, View } from 'react-native';
+import { Animated, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PullToRefresh } from '@/ui/loading/pull-to-refresh';
 import { OfflineBanner } from '@/ui/notice';
 import { Row } from '@/ui/stack';
 import { colors, space } from '@/ui/tokens';
+import { fadeWithScroll } from './fade-with-scroll';
 import { BAR_HEIGHT, usePageLayout } from './use-page-layout';
-
-const FADE_DISTANCE = 160;
 
 interface Props {
   /** Lies on the hero, and gains a ground of its own as the page scrolls under it. */
@@ -20,12 +19,7 @@ interface Props {
 export function HeroPage({ bar, onRefresh, children }: Props): ReactNode {
   const insets = useSafeAreaInsets();
   const { gutter, barBottom } = usePageLayout();
-  const [y] = useState(() => new Animated.Value(0));
-  const opacity = y.interpolate({
-    inputRange: [0, FADE_DISTANCE],
-    outputRange: [0, 1],
-    extrapolate: 'clamp',
-  });
+  const [{ opacity, onScroll }] = useState(fadeWithScroll);
   return (
     <View style={styles.page}>
       <View style={[styles.top, { paddingTop: insets.top }]}>
@@ -36,9 +30,7 @@ export function HeroPage({ bar, onRefresh, children }: Props): ReactNode {
       <Animated.ScrollView
         refreshControl={<PullToRefresh offset={barBottom} onRefresh={onRefresh} />}
         scrollEventThrottle={16}
-        onScroll={Animated.event([{ nativeEvent: { contentOffset: { y } } }], {
-          useNativeDriver: Platform.OS !== 'web',
-        })}
+        onScroll={onScroll}
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + space.xl }]}
       >
         {children}

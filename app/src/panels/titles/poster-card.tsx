@@ -1,6 +1,6 @@
 import type { TitleCard } from '@movietv/domain/library/title-card';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { formatWon, joinFacts } from '@/strings/format';
@@ -19,7 +19,7 @@ interface Props {
 }
 
 /** The name stands under the poster, which may or may not have it drawn in. */
-export function PosterCard({ title, width, replace }: Props): ReactNode {
+export const PosterCard = memo(function PosterCard({ title, width, replace }: Props): ReactNode {
   const { t } = useTranslation();
   const tag = title.owned ? t('browse.owned') : title.price !== null && formatWon(title.price);
   return (
@@ -34,7 +34,7 @@ export function PosterCard({ title, width, replace }: Props): ReactNode {
       {!!tag && <Badge label={tag} tone={title.owned ? 'raised' : 'accent'} style={styles.tag} />}
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   name: { marginTop: 6 },

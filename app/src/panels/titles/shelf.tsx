@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { createStore } from 'zustand';
@@ -52,7 +52,7 @@ export function Shelf<Item>({ name, hint, items, cardWidth, onSeeAll, children }
         ref={list}
         horizontal
         data={items}
-        renderItem={({ item, index }) => <View style={{ width: step }}>{children(item, index)}</View>}
+        renderItem={({ item, index }) => <Slot item={item} index={index} width={step} card={children} />}
         getItemLayout={(_, index) => ({ index, length: step, offset: gutter + index * step })}
         initialNumToRender={inView + 2}
         windowSize={5}
@@ -65,6 +65,18 @@ export function Shelf<Item>({ name, hint, items, cardWidth, onSeeAll, children }
     </View>
   );
 }
+
+interface SlotProps<Item> {
+  item: Item;
+  index: number;
+  width: number;
+  card: Props<Item>['children'];
+}
+
+/** On the web, the list renders every cell again whenever its window moves. */
+const Slot = memo(function Slot({ item, index, width, card }: SlotProps<unknown>) {
+  return <View style={{ width }}>{card(item, index)}</View>;
+}) as <Item>(props: SlotProps<Item>) => ReactNode;
 
 const styles = StyleSheet.create({
   seeAll: { alignItems: 'flex-end', justifyContent: 'center', paddingLeft: space.sm },
