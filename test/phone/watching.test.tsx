@@ -1,8 +1,9 @@
 import { playbackApi } from '@movietv/domain/playback/api';
 import { screen } from '@testing-library/react-native';
+import { connect } from '@/data/chat/connection';
 import { videos } from './stand-ins/video';
 import { fill, openApp, openSheets, tap } from './support/phone';
-import { playingVideo } from './support/playing';
+import { playingVideo, whileLocked } from './support/playing';
 
 const { server, publishFilm, signInWithPass, joinRoom, eventually } = backend;
 
@@ -24,8 +25,7 @@ test('the sleep timer fades, pauses and saves while no timer runs, and the title
   const now = jest.spyOn(Date, 'now').mockReturnValue(setAt);
   await tap('15 min', 'radio');
 
-  appTimers.freeze();
-  try {
+  await whileLocked(async () => {
     now.mockReturnValue(setAt + 15 * 60_000 + 2500);
     await eventually(() => expect(video).toMatchObject({ volume: 0.5, playing: true }));
     now.mockReturnValue(setAt + 15 * 60_000 + 5000);
@@ -37,10 +37,7 @@ test('the sleep timer fades, pauses and saves while no timer runs, and the title
         .executeTakeFirstOrThrow();
       expect(Math.abs(positionSec - video.currentTime)).toBeLessThan(1.2);
     });
-  } finally {
-    now.mockRestore();
-    appTimers.thaw();
-  }
+  }).finally(() => now.mockRestore());
 
   await screen.findByText('The sleep timer stopped playback');
   await tap('Back');
@@ -82,7 +79,13 @@ test('a clip is saved and plays from My Clips, and its sheet asks about a typed 
   await tap('Discard');
 
   await tap(/^앵콜 무대/);
-  expect((await playingVideo()).currentTime).toBeGreaterThan(10);
+  const video = await playingVideo();
+  expect(video.currentTime).toBeGreaterThan(10);
+
+  // The lock screen's scrubber spans the whole episode.
+  video.pause();
+  video.currentTime = 0;
+  await eventually(() => expect(video.currentTime).toBeGreaterThanOrEqual(10));
 });
 
 test("chat goes both ways over the phone's socket", async () => {
@@ -97,4 +100,13 @@ test("chat goes both ways over the phone's socket", async () => {
   await fill('Message', '이겼다 👨‍👩‍👧‍👦');
   await tap('Send');
   await jun.heardText('이겼다 👨‍👩‍👧‍👦');
+});
+
+test("the server's reason for refusing a socket reaches the app", async () => {
+  const { chatRoom } = await backend.insertChannel(server);
+  const { token } = await server.signIn();
+  const refusal = await new Promise((onLost) =>
+    connect({ origin: server.origin, token }, chatRoom, { onLost }),
+  );
+  expect(refusal.code).toBe('pass_required');
 });

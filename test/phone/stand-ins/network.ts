@@ -77,7 +77,12 @@ NativeModules.Networking.sendRequest = Platform.select({
 const sockets = new Map();
 Object.assign(NativeModules.WebSocketModule, {
   connect(url, protocols, _options, id) {
-    const socket = new node.WebSocket(url, protocols, { perMessageDeflate: false });
+    const socket = new node.WebSocket(url, protocols, {
+      perMessageDeflate: false,
+      origin: backend.server.origin,
+    });
+    // Android knows of a socket only once it is open.
+    if (Platform.OS === 'ios') sockets.set(id, socket);
     socket.onopen = () => {
       sockets.set(id, socket);
       emit('websocketOpen', { id, protocol: socket.protocol });

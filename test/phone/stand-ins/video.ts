@@ -1,4 +1,5 @@
 import { Platform } from 'react-native';
+import { openStream } from './streams';
 
 const { node } = backend;
 const TICK_SEC = 0.1;
@@ -6,30 +7,19 @@ const TICK_SEC = 0.1;
 /** Every player that has not been released. */
 export const videos = [];
 
-async function download(url) {
-  const response = await node.fetch(url);
-  if (!response.ok) throw new Error('Source error');
-  return response.text();
-}
-
-const firstEntry = (playlist, url) => new URL(/^[^#\s].*/m.exec(playlist)[0], url).href;
-
-/** Follows a master playlist down to a segment, and gives the length of the video. */
-async function openStream(masterUrl) {
-  const url = firstEntry(await download(masterUrl), masterUrl);
-  const playlist = await download(url);
-  await download(firstEntry(playlist, url));
-  return [...playlist.matchAll(/#EXTINF:([\d.]+)/g)].reduce((sum, [, seconds]) => sum + Number(seconds), 0);
-}
-
-/** expo-video's VideoPlayer.swift and VideoPlayer.kt, for video on demand. It fetches, but decodes nothing. */
+/** expo-video's VideoPlayer.swift and VideoPlayer.kt. It fetches, but decodes nothing. */
 export class NativeVideoPlayer extends expo.EventEmitter {
   status = 'idle';
   playing = false;
   duration = 0;
+  isLive = false;
   bufferedPosition = 0;
   availableAudioTracks = [];
   availableSubtitleTracks = [];
+  /** For tests: each source that has advanced, and for how long. */
+  played = [];
+  /** For tests: a pause has ended Android's playback service, which a locked phone may not start again. */
+  hasLostService = false;
   #source;
   #position = 0;
   #rate = 1;
@@ -45,13 +35,19 @@ export class NativeVideoPlayer extends expo.EventEmitter {
   }
 
   async replaceAsync(source) {
-    this.#source = source;
+    const current = (this.#source = source && { uri: source.uri, seconds: 0 });
     this.#position = this.duration = 0;
+    if (!current) return this.#end();
     this.#setStatus('loading');
-    openStream(source.uri).then(
-      (duration) => source === this.#source && this.#loaded(duration),
-      ({ message }) => source === this.#source && this.#setStatus('error', { message }),
+    openStream(current.uri).then(
+      (stream) => current === this.#source && this.#loaded(stream),
+      () => current === this.#source && this.breakOff(),
     );
+  }
+
+  /** As when a playlist or a segment cannot be had. Neither player gives the reason. */
+  breakOff() {
+    this.#setStatus('error', { message: 'Source error' });
   }
 
   play() {
@@ -60,8 +56,13 @@ export class NativeVideoPlayer extends expo.EventEmitter {
   }
 
   pause() {
+    this.hasLostService ||= this.#playWhenReady && Platform.OS === 'android';
     this.#playWhenReady = false;
     this.#updatePlaying();
+  }
+
+  get playbackRate() {
+    return this.#rate;
   }
 
   set playbackRate(rate) {
@@ -80,27 +81,43 @@ export class NativeVideoPlayer extends expo.EventEmitter {
     if (Platform.OS === 'ios') this.#sendTime();
     else this.#setStatus('loading');
     this.#updatePlaying();
+    if (position > 0 && position === this.duration) this.#end();
   }
 
   release() {
     node.clearInterval(this.#clock);
     videos.splice(videos.indexOf(this), 1);
+    this.#source = null;
+    for (const method of ['play', 'pause', 'replaceAsync', 'release']) {
+      this[method] = () => {
+        throw new Error('Cannot use shared object that was already released');
+      };
+    }
   }
 
-  #loaded(duration) {
-    this.duration = this.bufferedPosition = duration;
+  #loaded({ duration, isLive }) {
+    // Of a live stream, ExoPlayer gives the length of its window, and AVPlayer none.
+    this.duration = isLive && Platform.OS === 'ios' ? 0 : duration;
+    this.bufferedPosition = duration;
+    this.isLive = isLive;
     this.#send('sourceLoad', { duration, availableAudioTracks: [], availableSubtitleTracks: [] });
     this.#setStatus('readyToPlay');
   }
 
   #tick() {
-    if (this.playing) this.#position = Math.min(this.duration, this.#position + TICK_SEC * this.#rate);
+    if (this.playing) this.#advance(TICK_SEC * this.#rate);
     if (this.playing || Platform.OS === 'android') this.#sendTime();
-    if (this.playing && this.#position === this.duration) this.#end();
+    if (this.playing && !this.isLive && this.#position === this.duration) this.#end();
     if (this.#seeking && this.duration > 0) {
       this.#seeking = false;
       this.#setStatus('readyToPlay');
     }
+  }
+
+  #advance(seconds) {
+    this.#position = Math.min(this.isLive ? Infinity : this.duration, this.#position + seconds);
+    this.#source.seconds += seconds;
+    if (this.played.at(-1) !== this.#source) this.played.push(this.#source);
   }
 
   #end() {

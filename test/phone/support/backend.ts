@@ -3,7 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import WebSocket from 'ws';
 import * as chat from '../../support/chat';
 import * as films from '../../support/films';
-import { insertChannel } from '../../support/live';
+import { insertChannel, LIVE_ENV, startLiveChannel } from '../../support/live';
 import * as rows from '../../support/rows';
 import { startTestServer } from '../../support/test-server';
 
@@ -25,8 +25,9 @@ export async function startBackend() {
     ...films,
     ...rows,
     insertChannel,
+    startLiveChannel,
     eventually,
     node: { fetch, readFile, setInterval, clearInterval, WebSocket },
-    server: await startTestServer({ env: { HELP_LINE: '02-0000-0000' } }),
+    server: await startTestServer({ env: { ...LIVE_ENV, HELP_LINE: '02-0000-0000' } }),
   };
 }

@@ -10,3 +10,13 @@ export async function playingVideo() {
   await backend.eventually(() => expect(video.currentTime).toBeGreaterThan(fromSec + 0.3));
   return video;
 }
+
+/** No JS timer runs meanwhile, so wait with `backend.eventually`. */
+export async function whileLocked(steps) {
+  appTimers.freeze();
+  try {
+    await steps();
+  } finally {
+    appTimers.thaw();
+  }
+}

@@ -18,8 +18,9 @@ export function driveEngine({ getState, subscribe }: PlayerStore): void {
   }
 
   follow(
-    (state) => isActive(state) && !state.paused,
-    (engine, playing) => engine.setPlaying(playing),
+    (state) => (state.paused ? 'paused' : isActive(state) ? 'playing' : 'waiting'),
+    (engine, mode) =>
+      mode === 'waiting' && engine.standBy ? engine.standBy() : engine.setPlaying(mode === 'playing'),
   );
   follow(
     ({ muted, volume, fade }) => (muted ? 0 : volume * fade),

@@ -13,6 +13,7 @@ export interface Tracks {
 export interface Stream extends Pick<Source, 'url' | 'openingUrls' | 'nowPlaying'> {
   /** Null joins a live stream at its edge. */
   startSec: number | null;
+  isAd?: boolean;
 }
 
 /** What a platform's video player does for ours. Play, pause, volume and speed hold across loads. */
@@ -21,6 +22,8 @@ export interface Engine {
   output: unknown;
   load: (stream: Stream) => void;
   setPlaying: (playing: boolean) => void;
+  /** Where an engine has it, it stands in for a pause that the viewer did not ask for. A `load` ends it. */
+  standBy?: () => void;
   seek: (positionSec: number) => void;
   setVolume: (volume: number) => void;
   setSpeed: (speed: number) => void;
@@ -37,7 +40,7 @@ export interface EngineEvents {
   /** Time has passed. It keeps coming on a locked Android phone, where JS timers stop. */
   onTick: () => void;
   onWaiting: () => void;
-  /** The system played or paused: the lock screen, a call, headphones pulled out. */
+  /** The system played or paused: the lock screen, a call, another app's sound. */
   onSystemPlaying: (playing: boolean) => void;
   onTracks: (tracks: Tracks) => void;
   onEnd: () => void;

@@ -7,6 +7,9 @@ const END_MARGIN_SEC = 0.1;
 /** A video that waits this near to its end is over. hls.js waits for ever on a last segment of one audio frame. */
 const LAST_SEC = 1;
 
+/** A frame this far before a range's start was reached with the lock screen's scrubber, which spans the source. */
+const ASTRAY_SEC = 2;
+
 export interface RangeList {
   /** Begins `programme`, or loads it again at the present position. An ad that is over is not repeated. */
   load: (programme: Programme) => void;
@@ -28,7 +31,7 @@ export function createRangeList({ getState, setState }: PlayerStore): RangeList 
     const startSec = isLive(range) ? null : positionSec;
     const rung = rungFor(source, quality);
     const { url, openingUrls } = rung ? { ...rung, openingUrls: [] } : source;
-    engine?.load({ url, openingUrls, nowPlaying: source.nowPlaying, startSec });
+    engine?.load({ url, openingUrls, nowPlaying: source.nowPlaying, startSec, isAd: range.isAd });
   }
 
   function moveTo(range: Range, positionSec = range.resumeSec ?? range.startSec): void {
@@ -73,6 +76,7 @@ export function createRangeList({ getState, setState }: PlayerStore): RangeList 
       if (!isActive(getState())) return;
       setState({ positionSec, bufferedSec, phase: 'ready', hasPicture: true });
       const { range, detour, paused, speed } = getState();
+      if (range?.startSec && !detour && positionSec < range.startSec - ASTRAY_SEC) return moveTo(range);
       const stopSec = detour?.stopSec ?? range?.endSec ?? Infinity;
       if (!paused && positionSec >= stopSec - END_MARGIN_SEC * speed) finishRange();
     },

@@ -23,6 +23,23 @@ test('a lost connection gets three tries with backoff, then fails, and Retry res
   expect(video.playing).toBe(true);
 });
 
+test('a channel that is off air is started afresh until it is back, and stays paused if it was', async () => {
+  const { player, video, server, run, fail } = await scriptedPlayer({
+    ranges: [{ source: source('live', null) }],
+  });
+  await run(1);
+  server.renew = refuse('channel_off_air');
+  await fail();
+  player.pause();
+  await run(2);
+  expect(player.getState()).toMatchObject({ phase: 'failed', error: { code: 'channel_off_air' } });
+
+  video.stalled = false;
+  await run(4);
+  expect(server.starts).toBe(2);
+  expect(player.getState()).toMatchObject({ phase: 'ready', paused: true, error: null });
+});
+
 test('a lapsed address is refreshed once for each failure', async () => {
   const { player, video, run, fail } = await scriptedPlayer();
   for (const startSec of [20, 40]) {

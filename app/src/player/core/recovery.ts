@@ -6,11 +6,16 @@ import type { Clock, PlayerStore } from './state';
 /** The wait before each of the three tries. */
 const BACKOFF_MS = [2000, 4000, 8000];
 
+/** The longest wait before an off-air channel is tried again. Each is random, so an audience returns gradually. */
+const OFF_AIR_MS = 5000;
+
 /** After this long without trouble, the next failure is a new one. */
 const HEALTHY_MS = 3000;
 
 export const isTransient = (error: unknown): boolean =>
   isApiError(error, 'unreachable', 'server_error', 'too_many_requests');
+
+export const isOffAir = (error: unknown): boolean => isApiError(error, 'channel_off_air');
 
 export interface Recovery {
   /** Loads a programme, or with null stops trying to. */
@@ -35,7 +40,9 @@ export function createRecovery({ getState, setState }: PlayerStore, now: Clock, 
 
   function attempt(onRefreshed = ranges.load): void {
     retryAt = Infinity;
-    const request = (pending = load && refresh(getState().programme, load));
+    const { programme: held, error: lastError } = getState();
+    // A feed may come back with other rungs.
+    const request = (pending = load && refresh(isOffAir(lastError) ? null : held, load));
     const settle = (act: () => void): void => {
       if (pending !== request) return;
       pending = null;
@@ -52,6 +59,10 @@ export function createRecovery({ getState, setState }: PlayerStore, now: Clock, 
     pending = null;
     reloaded = false;
     retryAt = now() + (waitMs ?? Infinity);
+    if (isOffAir(error)) {
+      tries = 0;
+      retryAt = now() + (OFF_AIR_MS * (1 + Math.random())) / 2;
+    }
     setState(waitMs ? { phase: 'retrying' } : { phase: 'failed', error });
   }
 

@@ -6,17 +6,14 @@ import {
   type VideoView,
 } from 'expo-video';
 import { createRef, type RefObject } from 'react';
+import { Platform } from 'react-native';
 import { BUFFER_SEC, type Engine, type EngineEvents, type Stream, type Track } from '../core/engine';
+import { ARRIVED_SEC, createPlayhead, TICK_SEC } from './playhead';
 
 export interface PhoneOutput {
   video: VideoPlayer;
   view: RefObject<VideoView | null>;
 }
-
-const TICK_SEC = 0.1;
-
-/** A position this near to where the video was sent shows that it has arrived. */
-const ARRIVED_SEC = 1;
 
 // Whatever its type says, Android gives null for a language that the stream does not name.
 const toTrack = ({ language, name, label }: AudioTrack): Track => ({
@@ -24,23 +21,26 @@ const toTrack = ({ language, name, label }: AudioTrack): Track => ({
   name: name ?? label,
 });
 
-/** expo-video: AVPlayer on iOS and ExoPlayer on Android. Its cache stays off, so no video reaches the disk. */
+/**
+ * expo-video: AVPlayer on iOS and ExoPlayer on Android. Its cache stays off, so no video reaches the disk.
+ * On Android a pause ends the playback service, which a locked phone may not start again. So there, a video that is
+ * only making way for the next is never paused.
+ */
 export function createEngine(events: EngineEvents): Engine {
   const video = createVideoPlayer(null);
   const output: PhoneOutput = { video, view: createRef() };
+  const playhead = createPlayhead(video);
   let wanted = false;
   let speed = 1;
   let replacing: Stream | null = null;
-  /** Positions from before a load or a seek keep arriving for a moment after it. */
-  let headingTo: { positionSec: number; since: number } | null = null;
 
   function bufferAhead(preferredForwardBufferDuration: number): void {
     video.bufferOptions = { preferredForwardBufferDuration, minBufferForPlayback: 1 };
   }
 
   function applyPlaying(): void {
-    if (!wanted || replacing) return video.pause();
-    if (!video.showNowPlayingNotification) {
+    if (!wanted || (replacing && Platform.OS === 'ios')) return video.pause();
+    if (!video.staysActiveInBackground) {
       video.staysActiveInBackground = true;
       video.showNowPlayingNotification = true;
       bufferAhead(BUFFER_SEC.playing);
@@ -50,26 +50,24 @@ export function createEngine(events: EngineEvents): Engine {
     video.play();
   }
 
-  function seek(positionSec: number): void {
-    headingTo = { positionSec, since: Date.now() };
-    video.currentTime = positionSec;
+  function report(positionSec: number, bufferedSec: number): void {
+    if (replacing || playhead.undoSkip(positionSec) || video.status !== 'readyToPlay') return;
+    if (playhead.accept(positionSec, wanted)) events.onFrame(positionSec, bufferedSec);
   }
 
-  function hasArrived(positionSec: number): boolean {
-    if (!headingTo) return true;
-    const pastSec = positionSec - headingTo.positionSec;
-    const playableSec = ((Date.now() - headingTo.since) / 1000) * speed;
-    return pastSec > -ARRIVED_SEC && pastSec < ARRIVED_SEC + playableSec;
+  function standBy(): void {
+    wanted = false;
+    replacing = null;
+    void video.replaceAsync(null);
   }
 
   async function replace(stream: Stream): Promise<void> {
     replacing = stream;
-    headingTo = null;
     applyPlaying();
     await video.replaceAsync({ uri: stream.url, contentType: 'hls', metadata: stream.nowPlaying });
     if (replacing !== stream) return;
     replacing = null;
-    if (stream.startSec !== null) seek(stream.startSec);
+    playhead.begin(stream);
     applyPlaying();
   }
 
@@ -80,24 +78,20 @@ export function createEngine(events: EngineEvents): Engine {
 
   const listeners = [
     video.addListener('timeUpdate', ({ currentTime, bufferedPosition }) => {
-      if (!replacing && video.status === 'readyToPlay' && hasArrived(currentTime)) {
-        // iOS reports the jump first, and the wait that follows must not be taken for the viewer's pause.
-        if (headingTo && (!wanted || currentTime > headingTo.positionSec + TICK_SEC)) headingTo = null;
-        events.onFrame(currentTime, bufferedPosition);
-      }
-      events.onTick();
+      report(currentTime, bufferedPosition);
+      // A video that has never played must not start in the background, where Android refuses it a service.
+      if (video.staysActiveInBackground) events.onTick();
     }),
     video.addListener('statusChange', ({ status, error }) => {
       if (status === 'error') events.onFailure(new Error(error?.message));
       if (status === 'loading') events.onWaiting();
       // iOS sends no positions while it is paused.
-      if (status === 'readyToPlay' && !replacing && hasArrived(video.currentTime))
-        events.onFrame(video.currentTime, video.bufferedPosition);
+      if (status === 'readyToPlay') report(video.currentTime, video.bufferedPosition);
     }),
     video.addListener('playingChange', () => {
       if (replacing || video.playing === wanted) return;
       const atEnd = !video.isLive && video.duration - video.currentTime < ARRIVED_SEC;
-      const stoppedByItself = headingTo !== null || video.status !== 'readyToPlay' || atEnd;
+      const stoppedByItself = playhead.isSeeking() || video.status !== 'readyToPlay' || atEnd;
       if (video.playing || !stoppedByItself) events.onSystemPlaying(video.playing);
     }),
     video.addListener('sourceLoad', ({ availableAudioTracks, availableSubtitleTracks }) =>
@@ -106,18 +100,26 @@ export function createEngine(events: EngineEvents): Engine {
         subtitles: availableSubtitleTracks.map(toTrack),
       }),
     ),
-    // Android also reports the end of a player that holds nothing.
-    video.addListener('playToEnd', () => !replacing && video.duration > 0 && events.onEnd()),
+    video.addListener('playToEnd', () => {
+      // Android also reports the end of a player that holds nothing.
+      if (replacing || !(video.duration > 0)) return;
+      if (playhead.undoSkip(video.duration)) applyPlaying();
+      else events.onEnd();
+    }),
   ];
 
   return {
     output,
-    seek,
+    seek(positionSec) {
+      if (!wanted) video.pause();
+      playhead.seek(positionSec);
+    },
     load: (stream) => void replace(stream).catch((error) => replacing === stream && events.onFailure(error)),
     setPlaying(playing) {
       wanted = playing;
-      applyPlaying();
+      if (playing || video.status !== 'idle') applyPlaying();
     },
+    standBy: Platform.select({ android: standBy }),
     setSpeed(next) {
       speed = next;
       applyPlaying();

@@ -1,0 +1,59 @@
+import type { VideoPlayer } from 'expo-video';
+import type { Stream } from '../core/engine';
+
+/** How often expo-video reports the position. */
+export const TICK_SEC = 0.1;
+
+/** A position this near to where the video was sent shows that it has arrived. */
+export const ARRIVED_SEC = 1;
+
+/** Playing never moves this far between two reports. */
+const JUMP_SEC = 2;
+
+interface Playhead {
+  begin: (stream: Stream) => void;
+  seek: (positionSec: number) => void;
+  /** It has been sent somewhere, and has not yet played on from there. */
+  isSeeking: () => boolean;
+  /** Whether the frame at a reported position is on screen. Older positions keep arriving after a load or a seek. */
+  accept: (positionSec: number, playing: boolean) => boolean;
+  /** The lock screen's scrubber cannot be switched off, so a jump within an ad is taken back. True if this was one. */
+  undoSkip: (positionSec: number) => boolean;
+}
+
+export function createPlayhead(video: VideoPlayer): Playhead {
+  let headingTo: { positionSec: number; since: number } | null = null;
+  let shownSec = 0;
+  let inAd = false;
+
+  function seek(positionSec: number): void {
+    headingTo = { positionSec, since: Date.now() };
+    video.currentTime = shownSec = positionSec;
+  }
+
+  return {
+    seek,
+    isSeeking: () => headingTo !== null,
+    begin({ startSec, isAd = false }) {
+      inAd = isAd;
+      headingTo = null;
+      if (startSec !== null) seek(startSec);
+    },
+    accept(positionSec, playing) {
+      if (headingTo) {
+        const pastSec = positionSec - headingTo.positionSec;
+        const playableSec = ((Date.now() - headingTo.since) / 1000) * video.playbackRate;
+        if (!(pastSec > -ARRIVED_SEC && pastSec < ARRIVED_SEC + playableSec)) return false;
+        // iOS reports the jump first, and the wait that follows must not be taken for the viewer's pause.
+        if (!playing || pastSec > TICK_SEC) headingTo = null;
+      }
+      shownSec = positionSec;
+      return true;
+    },
+    undoSkip(positionSec) {
+      const skipped = inAd && positionSec > shownSec + JUMP_SEC;
+      if (skipped) seek(shownSec);
+      return skipped;
+    },
+  };
+}
