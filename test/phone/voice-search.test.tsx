@@ -1,5 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { ExpoSpeechRecognitionModule as speech } from 'expo-speech-recognition';
+import { Platform } from 'react-native';
+import { audioSession } from './stand-ins/speech';
 import { fill, openApp, tap } from './support/phone';
 
 const { server, insertTitle } = backend;
@@ -21,6 +23,23 @@ test('speech fills the field, in the language of the app', async () => {
   });
   expect(screen.getByRole('searchbox')).toHaveDisplayValue('noon');
   await screen.findByText('Noon Train');
+  if (Platform.OS === 'ios')
+    expect(audioSession).toEqual({ category: 'playback', mode: 'moviePlayback', active: false });
+});
+
+test.each([
+  ['nomatch', null],
+  ['error', { error: 'audio-capture' }],
+])('after the event %s, the viewer is asked to try again', async (event, details) => {
+  await openApp(await server.signIn(), '/search');
+  await tap('Search by voice');
+  await screen.findByText('Listening…');
+  await act(() => {
+    speech.emit(event, details);
+    speech.emit('end', null);
+  });
+  expect(screen.getByText(/try again/i)).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Search by voice' })).toBeVisible();
 });
 
 test('a permission that was given for one time can be given again', async () => {

@@ -5,7 +5,7 @@ import {
   type ExpoSpeechRecognitionErrorCode,
 } from 'expo-speech-recognition';
 import { useCallback, useState } from 'react';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { askForMicrophone, isMicrophoneDenied } from './microphone';
 
 type State = 'idle' | 'listening' | 'unheard' | 'denied' | 'unavailable';
@@ -17,11 +17,11 @@ export interface Dictation {
 }
 
 const AFTER_ERROR: Partial<Record<ExpoSpeechRecognitionErrorCode, State>> = {
-  aborted: 'idle',
   'not-allowed': 'denied',
   'service-not-allowed': 'unavailable',
   'language-not-supported': 'unavailable',
-  'audio-capture': 'unavailable',
+  // A phone also says this of passing faults, such as headphones being connected.
+  'audio-capture': Platform.OS === 'web' ? 'unavailable' : 'unheard',
 };
 
 async function restingState(): Promise<State> {
@@ -33,7 +33,11 @@ async function restingState(): Promise<State> {
 export function useDictation(locale: string, onText: (text: string) => void): Dictation {
   const [state, setState] = useState<State>();
   useSpeechRecognitionEvent('result', ({ results }) => results[0] && onText(results[0].transcript));
-  useSpeechRecognitionEvent('error', ({ error }) => setState(AFTER_ERROR[error] ?? 'unheard'));
+  useSpeechRecognitionEvent(
+    'error',
+    ({ error }) => error !== 'aborted' && setState(AFTER_ERROR[error] ?? 'unheard'),
+  );
+  useSpeechRecognitionEvent('nomatch', () => setState('unheard'));
   useSpeechRecognitionEvent('end', () => setState((now) => (now === 'listening' ? 'idle' : now)));
 
   useFocusEffect(
