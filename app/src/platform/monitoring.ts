@@ -9,11 +9,12 @@ export function startMonitoring(dsn: string): void {
     (Sentry) => {
       Sentry.init({
         dsn,
-        initialScope: { tags: { appVersion: Constants.expoConfig?.version } },
         // Breadcrumbs hold addresses and console lines, and a native crash sends them past `beforeSend`.
         maxBreadcrumbs: 0,
         beforeSend: (event) => parseScrubbed(JSON.stringify(event)),
       });
+      // Unlike `initialScope`, this also reaches the native side, and so its crashes.
+      Sentry.setTag('appVersion', Constants.expoConfig?.version);
       return Sentry;
     },
     // A browser that is offline cannot load it. The next call tries again.
