@@ -4,12 +4,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePageTitle } from '@/platform/use-page-title';
 import { Button } from '@/ui/button';
+import { goBack } from '@/ui/go-back';
 import { EmptyState } from '@/ui/loading/empty-state';
 import { Screen } from '@/ui/screen';
+import { useBackButton } from '@/ui/use-back-button';
 
 export function NotFoundScreen(): ReactNode {
   const { t } = useTranslation();
   usePageTitle(t('common.missing'));
+  useBackButton(goBack);
   return (
     <Screen>
       <EmptyState icon={SearchX} title={t('common.missing')} hint={t('error.not_found')}>
