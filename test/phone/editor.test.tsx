@@ -1,21 +1,39 @@
 import { act, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
+import { launchImageLibraryAsync } from 'expo-image-picker';
 import { router } from 'expo-router';
+import { ActionSheetIOS, Platform } from 'react-native';
 import { openApp, tap } from './support/phone';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-image-picker', () => ({
+  ...jest.requireActual('expo-image-picker'),
+  launchImageLibraryAsync: jest.fn(),
+}));
 
 const { server, node, sampleVideo, publishFilm, insertChannel, insertTitle, signInWithPass } = backend;
 
-test('an editor uploads a video from the phone, and it is encoded', async () => {
+test("an editor uploads a video from the phone's library, and it is encoded", async () => {
   const file = new File(Paths.cache, 'picked.mp4');
   await file.write(
     new Uint8Array(await node.readFile(await sampleVideo({ seconds: 5, rate: 2, sound: false }))),
   );
-  getDocumentAsync.mockResolvedValue({ assets: [{ uri: file.uri, name: '봄 세일.mp4', lastModified: 1 }] });
+  jest
+    .spyOn(ActionSheetIOS, 'showActionSheetWithOptions')
+    .mockImplementation(({ options }, choose) => choose(options.indexOf('Photo Library')));
+  // Android's file picker shows the library too.
+  const [picker, asset] = Platform.select({
+    ios: [launchImageLibraryAsync, { fileName: '봄 세일.mp4' }],
+    android: [getDocumentAsync, { name: '봄 세일.mp4', lastModified: 1 }],
+  });
+  picker
+    .mockRejectedValueOnce(new Error('No space left'))
+    .mockResolvedValue({ assets: [{ uri: file.uri, ...asset }] });
   await openApp(await server.signIn({ role: 'editor' }), '/editor/ads');
 
+  await tap('Choose videos of up to 30 s');
+  await screen.findByText(/could not be opened/);
   await tap('Choose videos of up to 30 s');
 
   await screen.findByText('0 plays');

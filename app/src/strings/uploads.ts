@@ -1,6 +1,12 @@
 import type { Phrases } from './phrases';
 
 export const uploads = {
+  fromLibrary: { en: 'Photo Library', ko: '사진 보관함' },
+  fromFiles: { en: 'Files', ko: '파일' },
+  notOpened: {
+    en: 'The file could not be opened. Check that the device has room for it.',
+    ko: '파일을 열지 못했어요. 기기의 저장 공간을 확인해 주세요.',
+  },
   waiting: { en: 'Waiting to upload', ko: '업로드 대기 중' },
   sending: { en: 'Uploading {{percent}}%', ko: '업로드 중 {{percent}}%' },
   failed: { en: 'Upload stopped', ko: '업로드 중단됨' },

@@ -1,10 +1,11 @@
 import { useEffect, useEffectEvent, useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { acceptDrops } from '@/platform/file-drop';
-import { pickFiles, type FileChoice } from '@/platform/pick-files';
+import type { FileChoice } from '@/platform/pick-files';
 import type { PickedFile } from '@/platform/picked-file';
 import { colors } from '@/ui/tokens';
 import { Touchable, type TouchableProps } from '@/ui/touchable';
+import { chooseFiles } from './choose-files';
 
 export interface FileTargetProps extends FileChoice {
   /** Never called without a file. */
@@ -14,6 +15,7 @@ export interface FileTargetProps extends FileChoice {
 /** Opens the file picker when it is tapped, and takes files that are dropped on it. */
 export function FileTarget({
   images,
+  texts,
   multiple,
   onFiles,
   style,
@@ -28,7 +30,7 @@ export function FileTarget({
     <View ref={view}>
       <Touchable
         style={[style, hovering && styles.hovering]}
-        onPress={() => void pickFiles({ images, multiple }).then(take)}
+        onPress={() => void chooseFiles({ images, texts, multiple }).then(take)}
         {...props}
       />
     </View>

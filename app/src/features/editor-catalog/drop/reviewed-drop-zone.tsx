@@ -11,6 +11,7 @@ interface Props {
   titleId: string;
   label: string;
   dropLabel: string;
+  texts?: boolean;
   plan: (files: PickedFile[]) => Promise<DropPlan>;
 }
 

@@ -33,6 +33,7 @@ export function SubtitlesSection({ episode }: { episode: MarkedEpisode }): React
         </Row>
       ))}
       <ReviewedDropZone
+        texts
         titleId={episode.titleId}
         label={t('catalog.chooseSubtitles')}
         dropLabel={t('catalog.dropSubtitles')}

@@ -7,7 +7,7 @@ import { useAction } from '@/data/actions';
 import { describeVideo, EncodingStatus, isWorthRetrying } from '@/panels/uploads/encoding';
 import { useUpload } from '@/panels/uploads/upload-queue';
 import { describeUpload, UploadStatus } from '@/panels/uploads/upload-status';
-import { pickFiles } from '@/platform/pick-files';
+import { chooseFiles } from '@/panels/uploads/choose-files';
 import type { PickedFile } from '@/platform/picked-file';
 import { joinFacts } from '@/strings/format';
 import { Button } from '@/ui/button';
@@ -42,7 +42,7 @@ export function VideoRow({ title, slot, fact, replaceable, onPress, onFile, chil
   const newest = slot.pendingVideo ?? slot.video;
   const failure = newest?.failure;
   const leftOut = newest?.leftOutSubtitles.join(', ');
-  const choose = (): void => void pickFiles().then(([file]) => file && onFile(file));
+  const choose = (): void => void chooseFiles().then(([file]) => file && onFile(file));
 
   function describe(): string {
     if (upload) return describeUpload(upload);

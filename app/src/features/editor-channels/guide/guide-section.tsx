@@ -38,6 +38,7 @@ export function GuideSection({ channel: { id, fields, guide }, importing }: Prop
       />
       <Failure error={error} />
       <DropZone
+        texts
         label={t('channels.chooseGuide')}
         dropLabel={t('channels.dropGuide')}
         busy={busyWith === 'file'}
