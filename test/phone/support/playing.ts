@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { videos } from '../stand-ins/video';
 
 /** Waits for a video to advance from wherever it is, and gives it. */
@@ -11,9 +12,9 @@ export async function playingVideo() {
   return video;
 }
 
-/** No JS timer runs meanwhile, so wait with `backend.eventually`. */
+/** Android runs no JS timer meanwhile, so wait with `backend.eventually`. */
 export async function whileLocked(steps) {
-  appTimers.freeze();
+  if (Platform.OS === 'android') appTimers.freeze();
   try {
     await steps();
   } finally {

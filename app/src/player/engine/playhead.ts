@@ -13,7 +13,7 @@ const JUMP_SEC = 2;
 interface Playhead {
   begin: (stream: Stream) => void;
   seek: (positionSec: number) => void;
-  /** It has been sent somewhere, and has not yet played on from there. */
+  /** We or the lock screen sent it somewhere, and it has not played on yet. On iOS that wait looks like a pause. */
   isSeeking: () => boolean;
   /** Whether the frame at a reported position is on screen. Older positions keep arriving after a load or a seek. */
   accept: (positionSec: number, playing: boolean) => boolean;
@@ -24,6 +24,7 @@ interface Playhead {
 export function createPlayhead(video: VideoPlayer): Playhead {
   let headingTo: { positionSec: number; since: number } | null = null;
   let shownSec = 0;
+  let jumpedToSec: number | null = null;
   let inAd = false;
 
   function seek(positionSec: number): void {
@@ -33,10 +34,10 @@ export function createPlayhead(video: VideoPlayer): Playhead {
 
   return {
     seek,
-    isSeeking: () => headingTo !== null,
+    isSeeking: () => headingTo !== null || jumpedToSec !== null,
     begin({ startSec, isAd = false }) {
       inAd = isAd;
-      headingTo = null;
+      headingTo = jumpedToSec = null;
       if (startSec !== null) seek(startSec);
     },
     accept(positionSec, playing) {
@@ -44,9 +45,10 @@ export function createPlayhead(video: VideoPlayer): Playhead {
         const pastSec = positionSec - headingTo.positionSec;
         const playableSec = ((Date.now() - headingTo.since) / 1000) * video.playbackRate;
         if (!(pastSec > -ARRIVED_SEC && pastSec < ARRIVED_SEC + playableSec)) return false;
-        // iOS reports the jump first, and the wait that follows must not be taken for the viewer's pause.
         if (!playing || pastSec > TICK_SEC) headingTo = null;
       }
+      if (Math.abs(positionSec - shownSec) > JUMP_SEC) jumpedToSec = positionSec;
+      else if (Math.abs(positionSec - (jumpedToSec ?? 0)) > TICK_SEC) jumpedToSec = null;
       shownSec = positionSec;
       return true;
     },
