@@ -2,6 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { DarkTheme, SplashScreen, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactNode } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { sendLateSignOut } from '@/data/offline/late-sign-out';
 import { queryClient } from '@/data/query-client';
 import { restoreService } from '@/data/service';
@@ -40,8 +41,11 @@ export function AppRoot({ children }: { children: ReactNode }): ReactNode {
     <ThemeProvider value={theme}>
       <QueryClientProvider client={queryClient}>
         <StatusBar style="light" />
-        {restored && children}
-        <ToastHost />
+        {/* In a browser, the router's own provider knows of no notch. */}
+        <SafeAreaProvider>
+          {restored && children}
+          <ToastHost />
+        </SafeAreaProvider>
       </QueryClientProvider>
     </ThemeProvider>
   );
