@@ -1,12 +1,10 @@
 import Clock from 'lucide-react-native/icons/clock';
-import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Button, IconButton } from '@/ui/button';
 import { ListRow } from '@/ui/list-row';
-import { EmptyState } from '@/ui/loading/empty-state';
 import { Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
@@ -15,15 +13,15 @@ import type { RecentSearches } from './use-recent-searches';
 interface Props {
   recent: RecentSearches;
   onChoose: (text: string) => void;
+  /** Under the searches. */
+  children: ReactNode;
 }
 
-export function RecentList({ recent: { texts, remove }, onChoose }: Props): ReactNode {
+export function RecentList({ recent: { texts, remove }, onChoose, children }: Props): ReactNode {
   const { t } = useTranslation();
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.list}>
-      {texts.length === 0 ? (
-        <EmptyState icon={Search} title={t('search.start')} hint={t('search.startHint')} />
-      ) : (
+      {texts.length > 0 && (
         <Row>
           <Text variant="heading" style={styles.main}>
             {t('search.recent')}
@@ -43,11 +41,12 @@ export function RecentList({ recent: { texts, remove }, onChoose }: Props): Reac
           />
         </Row>
       ))}
+      {children}
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { flexGrow: 1 },
+  list: { flexGrow: 1, paddingBottom: space.lg },
   main: { flex: 1, paddingLeft: space.lg },
 });

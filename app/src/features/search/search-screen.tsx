@@ -5,6 +5,7 @@ import { useBackButton } from '@/ui/use-back-button';
 import { RecentList } from './recent-list';
 import { Results } from './results';
 import { SearchBar } from './search-bar';
+import { Suggestions } from './suggestions';
 import { useRecentSearches } from './use-recent-searches';
 
 export function SearchScreen(): ReactNode {
@@ -16,7 +17,13 @@ export function SearchScreen(): ReactNode {
   return (
     <ListScreen>
       <SearchBar text={typed} onChange={setTyped} onSubmit={remember} />
-      {text ? <Results text={text} onOpen={remember} /> : <RecentList recent={recent} onChoose={setTyped} />}
+      {text ? (
+        <Results text={text} onOpen={remember} />
+      ) : (
+        <RecentList recent={recent} onChoose={setTyped}>
+          {!cleanText(typed) && <Suggestions />}
+        </RecentList>
+      )}
     </ListScreen>
   );
 }
