@@ -13,7 +13,7 @@ interface Props extends Pick<ViewProps, 'style'> {
 export function Badge({ label, tone = 'accent', style }: Props): ReactNode {
   return (
     <View style={[styles.badge, { backgroundColor: colors[tone] }, style]}>
-      <Text variant="tag" color={INKS[tone]}>
+      <Text variant="tag" color={INKS[tone]} maxFontSizeMultiplier={1.6}>
         {label}
       </Text>
     </View>

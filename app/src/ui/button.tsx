@@ -10,7 +10,7 @@ const LOOKS = {
   primary: { fill: colors.accent, ink: 'onAccent' },
   secondary: { fill: colors.raised, ink: 'text' },
   danger: { fill: colors.raised, ink: 'danger' },
-  quiet: { fill: 'transparent', ink: 'muted' },
+  quiet: { fill: 'transparent', ink: 'text' },
 } as const;
 
 interface ButtonProps extends TouchableProps, Partial<Pick<IconProps, 'icon' | 'filled'>> {
@@ -36,12 +36,13 @@ export function Button(props: ButtonProps): ReactNode {
     children,
     ...rest
   } = props;
-  const { fill, ink } = LOOKS[look];
+  const { fill } = LOOKS[disabled && look === 'primary' ? 'secondary' : look];
+  const ink = disabled ? 'muted' : LOOKS[look].ink;
   return (
     <Touchable
       aria-busy={busy}
       disabled={disabled || busy}
-      style={[styles.button, { backgroundColor: fill }, style]}
+      style={[styles.button, { backgroundColor: fill }, !!children && styles.wrapping, style]}
       {...rest}
     >
       {busy ? (
@@ -83,11 +84,15 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: space.sm,
+    columnGap: space.sm,
+    maxWidth: '100%',
+    // Its colours say that it is disabled, so that a countdown on it can still be read.
+    opacity: 1,
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
     borderRadius: radius.lg,
   },
+  wrapping: { flexWrap: 'wrap' },
   label: { flexShrink: 1 },
   iconButton: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.round },
 });

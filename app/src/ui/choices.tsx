@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from './text';
 import { colors, radius, space } from './tokens';
 import { Touchable } from './touchable';
+import { useChosenInView } from './use-chosen-in-view';
 
 interface Props<Value> {
   options: readonly { value: Value; label: string }[];
@@ -17,12 +18,17 @@ export function Chips<Value>({
   onChange,
   label,
 }: Props<Value> & { label: string }): ReactNode {
+  const inView = useChosenInView(
+    options.findIndex((option) => option.value === value),
+    options.length,
+  );
   return (
     <ScrollView
       horizontal
       role="radiogroup"
       aria-label={label}
       {...strip}
+      {...inView}
       contentContainerStyle={styles.chips}
     >
       {options.map((option) => {
@@ -49,8 +55,12 @@ export function Chips<Value>({
 
 /** Underlined tabs inside a screen. */
 export function TabStrip<Value>({ options, value, onChange }: Props<Value>): ReactNode {
+  const inView = useChosenInView(
+    options.findIndex((option) => option.value === value),
+    options.length,
+  );
   return (
-    <ScrollView horizontal role="tablist" {...strip} contentContainerStyle={styles.tabs}>
+    <ScrollView horizontal role="tablist" {...strip} {...inView} contentContainerStyle={styles.tabs}>
       {options.map((option) => {
         const chosen = option.value === value;
         return (

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Artwork, WIDESCREEN } from './artwork';
 import { Bone, Skeleton } from './loading/skeleton';
 import { ProgressBar } from './progress-bar';
-import { Column, Row } from './stack';
+import { Column, Row, Words } from './stack';
 import { Text } from './text';
 import { space } from './tokens';
 import { Touchable } from './touchable';
@@ -38,7 +38,7 @@ export function MediaRow({
         <Artwork url={imageUrl} width={PICTURE_WIDTH} ratio={WIDESCREEN}>
           {progress && <ProgressBar onArtwork {...progress} />}
         </Artwork>
-        <Column fill>
+        <Words>
           <Text variant="strong" numberOfLines={2}>
             {title}
           </Text>
@@ -48,7 +48,7 @@ export function MediaRow({
             </Text>
           )}
           {children}
-        </Column>
+        </Words>
       </Touchable>
       {trailing}
     </Row>
@@ -73,5 +73,12 @@ export function MediaRowsSkeleton(): ReactNode {
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: space.lg, paddingVertical: 6 },
-  main: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },
+  main: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.md,
+    rowGap: space.xs,
+  },
 });

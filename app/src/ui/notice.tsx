@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useOnline } from '@/platform/network';
 import { describeError } from '@/strings/describe-error';
 import { Icon, type IconProps } from './icon';
-import { Row } from './stack';
+import { Row, Words } from './stack';
 import { Text } from './text';
 import { colors, radius, space } from './tokens';
 
@@ -18,11 +18,15 @@ interface Props extends Partial<Pick<IconProps, 'icon' | 'color'>> {
 /** A boxed sentence about the state of things. */
 export function Notice({ text, icon, color, children }: Props): ReactNode {
   return (
-    <Row gap="sm" style={styles.notice}>
-      {icon && <Icon icon={icon} size={18} color={color} />}
-      <Text role="alert" variant="caption" color={color} style={styles.text}>
-        {text}
-      </Text>
+    <Row wrap gap="sm" style={styles.notice}>
+      <Words least={140}>
+        <Row gap="sm">
+          {icon && <Icon icon={icon} size={18} color={color} />}
+          <Text role="alert" variant="caption" color={color} style={styles.text}>
+            {text}
+          </Text>
+        </Row>
+      </Words>
       {children}
     </Row>
   );
@@ -33,13 +37,15 @@ export function Failure({ error }: { error: unknown }): ReactNode {
   return error ? <Notice color="danger" text={describeError(error)} /> : null;
 }
 
+export const BANNER_HEIGHT = 34;
+
 export function OfflineBanner(): ReactNode {
   const { t } = useTranslation();
   if (useOnline()) return null;
   return (
     <Row gap="sm" style={styles.banner}>
       <Icon icon={WifiOff} size={16} color="accent" />
-      <Text role="alert" variant="label">
+      <Text role="alert" variant="label" maxFontSizeMultiplier={1.5}>
         {t('common.offline')}
       </Text>
     </Row>
@@ -55,5 +61,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   text: { flex: 1 },
-  banner: { justifyContent: 'center', padding: space.sm, backgroundColor: colors.raised },
+  banner: { justifyContent: 'center', height: BANNER_HEIGHT, backgroundColor: colors.raised },
 });

@@ -2,16 +2,11 @@ import { router, type Href } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  type ScrollViewProps,
-} from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
 import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePageTitle } from '@/platform/use-page-title';
 import { IconButton } from './button';
+import { useFontScale } from './font-scale';
 import { goBack } from './go-back';
 import { OfflineBanner } from './notice';
 import { Row } from './stack';
@@ -48,7 +43,7 @@ interface HeaderProps {
 
 export function Header({ title, back = true, parent, column, children }: HeaderProps): ReactNode {
   const { t } = useTranslation();
-  const minWidth = LEAST_TITLE_WIDTH * useWindowDimensions().fontScale;
+  const minWidth = LEAST_TITLE_WIDTH * useFontScale();
   usePageTitle(title);
   return (
     <Row wrap gap="xs" style={[styles.header, back && styles.headerWithBack, column && centredColumn]}>
@@ -60,7 +55,7 @@ export function Header({ title, back = true, parent, column, children }: HeaderP
           onPress={() => (parent ? router.dismissTo(parent) : goBack())}
         />
       )}
-      <Text variant={back ? 'heading' : 'title'} numberOfLines={1} style={[styles.title, { minWidth }]}>
+      <Text variant={back ? 'heading' : 'title'} numberOfLines={2} style={[styles.title, { minWidth }]}>
         {title}
       </Text>
       {children}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
+import { useFontScale } from './font-scale';
 import { space } from './tokens';
 
 interface Props extends ViewProps {
@@ -17,8 +18,14 @@ export function Row({ wrap, style, ...props }: Props & { wrap?: boolean }): Reac
   return <Column style={[styles.row, wrap && styles.wrap, style]} {...props} />;
 }
 
+/** Fills a `Row` that wraps. It moves to a line of its own before its words get less than `least` points, at their usual size. */
+export function Words({ least = 100, style, ...props }: Props & { least?: number }): ReactNode {
+  return <Column style={[styles.words, { flexBasis: least * useFontScale() }, style]} {...props} />;
+}
+
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  words: { flexGrow: 1, flexShrink: 1 },
   row: { flexDirection: 'row', alignItems: 'center' },
   wrap: { flexWrap: 'wrap' },
 });

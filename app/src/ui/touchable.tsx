@@ -29,9 +29,9 @@ export function Touchable({ style, ...props }: TouchableProps): ReactNode {
       onKeyDown={Platform.select({ web: pressOnSpace })}
       style={({ pressed }) => [
         styles.target,
+        props.disabled && styles.disabled,
         style,
         pressed && styles.pressed,
-        props.disabled && styles.disabled,
       ]}
       {...props}
     />

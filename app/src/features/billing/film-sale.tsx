@@ -11,7 +11,7 @@ import { Artwork, POSTER } from '@/ui/artwork';
 import { LinkRow } from '@/ui/list-row';
 import { Bone, Skeleton } from '@/ui/loading/skeleton';
 import { ScrollBody } from '@/ui/screen';
-import { Column, Row } from '@/ui/stack';
+import { Column, Row, Words } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { card, colors, space } from '@/ui/tokens';
 
@@ -34,12 +34,12 @@ export function FilmSale({
   return (
     <>
       <ScrollBody>
-        <Row gap="lg">
+        <Row wrap gap="lg">
           <Artwork url={posterUrl} width={POSTER_WIDTH} ratio={POSTER} />
-          <Column fill gap="xs">
+          <Words least={130} gap="xs">
             <Text variant="heading">{name}</Text>
             <Text color="muted">{joinFacts(year, t('kind.movie'))}</Text>
-          </Column>
+          </Words>
         </Row>
         <Column gap="md" style={styles.bill}>
           {saving > 0 && (
@@ -76,10 +76,10 @@ export function FilmSale({
 
 function Line({ label, children }: { label: string; children: ReactNode }): ReactNode {
   return (
-    <Row gap="md">
-      <Text color="muted" style={styles.label}>
-        {label}
-      </Text>
+    <Row wrap style={styles.line}>
+      <Words>
+        <Text color="muted">{label}</Text>
+      </Words>
       {children}
     </Row>
   );
@@ -102,5 +102,5 @@ export function FilmSaleSkeleton(): ReactNode {
 const styles = StyleSheet.create({
   bill: { padding: space.lg, ...card },
   rule: { height: 1, backgroundColor: colors.line },
-  label: { flex: 1 },
+  line: { justifyContent: 'flex-end', columnGap: space.md },
 });

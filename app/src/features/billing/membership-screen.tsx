@@ -9,6 +9,7 @@ import { updateSessionUser } from '@/data/session';
 import { describeError } from '@/strings/describe-error';
 import { Button } from '@/ui/button';
 import { FormField, useSchemaForm } from '@/ui/forms/form';
+import { UnsavedGuard } from '@/ui/forms/unsaved-guard';
 import { goBack } from '@/ui/go-back';
 import { Header, Screen, ScrollBody } from '@/ui/screen';
 import { ConfirmSheet } from '@/ui/sheets/confirm';
@@ -44,7 +45,7 @@ export function MembershipScreen(): ReactNode {
 
 function NumberForm(): ReactNode {
   const { t } = useTranslation();
-  const { control, handleSubmit, setError } = useSchemaForm(billingApi.saveMembership.body, {
+  const { control, handleSubmit, setError, formState } = useSchemaForm(billingApi.saveMembership.body, {
     membershipNo: '',
   });
   const saving = useAction(billingApi.saveMembership, (me) => {
@@ -67,6 +68,7 @@ function NumberForm(): ReactNode {
         onSubmitEditing={save}
       />
       <Button look="primary" label={t('common.save')} busy={saving.isPending} onPress={save} />
+      <UnsavedGuard unsaved={formState.isDirty && !saving.isPending} />
     </>
   );
 }

@@ -9,7 +9,7 @@ import { EmptyState } from '@/ui/loading/empty-state';
 import { PagedList } from '@/ui/loading/paged-list';
 import { RowsSkeleton } from '@/ui/loading/skeleton';
 import { Header, Screen, ScrollBody } from '@/ui/screen';
-import { Column, Row } from '@/ui/stack';
+import { Column, Row, Words } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { card, centredColumn, space, type Color } from '@/ui/tokens';
 
@@ -48,24 +48,28 @@ function PaymentRow({ name, kind, amount, status, createdAt }: Order): ReactNode
   const { t } = useTranslation();
   return (
     <Column style={styles.place}>
-      <Row accessible gap="lg" style={styles.card}>
-        <Column fill gap="xs">
-          <Text variant="strong" numberOfLines={2}>
-            {name}
-          </Text>
-          <Text variant="caption" color="muted">
-            {joinFacts(formatDate(createdAt), t(`billing.kind_${kind}`))}
-          </Text>
-        </Column>
-        <Column gap="xs" style={styles.sum}>
+      <Column accessible gap="xs" style={styles.card}>
+        <Row wrap style={styles.line}>
+          <Words>
+            <Text variant="strong" numberOfLines={2}>
+              {name}
+            </Text>
+          </Words>
           <Text variant="strong" color={status === 'paid' ? 'text' : 'muted'}>
             {formatWon(amount)}
           </Text>
+        </Row>
+        <Row wrap style={styles.line}>
+          <Words>
+            <Text variant="caption" color="muted">
+              {joinFacts(formatDate(createdAt), t(`billing.kind_${kind}`))}
+            </Text>
+          </Words>
           <Text variant="caption" color={STATUS_COLORS[status]}>
             {t(`billing.order_${status}`)}
           </Text>
-        </Column>
-      </Row>
+        </Row>
+      </Column>
     </Column>
   );
 }
@@ -73,5 +77,5 @@ function PaymentRow({ name, kind, amount, status, createdAt }: Order): ReactNode
 const styles = StyleSheet.create({
   place: { ...centredColumn, paddingHorizontal: space.lg, paddingTop: space.sm },
   card: { ...card, padding: space.lg },
-  sum: { alignItems: 'flex-end' },
+  line: { alignItems: 'flex-start', columnGap: space.lg },
 });

@@ -12,11 +12,13 @@ import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
+import { useShort } from '@/ui/use-wide';
 
 /** A tap anywhere but on its buttons opens Title detail. */
 export function FeaturedTitle({ title }: { title: TitleSummary }): ReactNode {
   const { t } = useTranslation();
   const { gutter, barBottom, heroHeight, sideways } = usePageLayout();
+  const short = useShort();
   return (
     <View style={[styles.hero, { minHeight: heroHeight, paddingTop: barBottom, paddingHorizontal: gutter }]}>
       <Touchable
@@ -30,7 +32,7 @@ export function FeaturedTitle({ title }: { title: TitleSummary }): ReactNode {
         <WordsShade />
         <Column gap="sm" style={[styles.column, styles.words]}>
           <TitleHeading title={title} durationSec={title.upNext?.durationSec} />
-          {sideways && !!title.synopsis && <Text numberOfLines={3}>{title.synopsis}</Text>}
+          {sideways && !short && !!title.synopsis && <Text numberOfLines={3}>{title.synopsis}</Text>}
         </Column>
         <Row gap="sm" wrap style={[styles.column, sideways && styles.lifted]}>
           <View style={styles.main}>
@@ -51,6 +53,6 @@ const styles = StyleSheet.create({
   column: { maxWidth: 460 },
   words: { pointerEvents: 'none' },
   lifted: { marginBottom: space.xl },
-  main: { flexGrow: 3 },
+  main: { flexGrow: 3, maxWidth: '100%' },
   second: { flexGrow: 1, flexBasis: 112 },
 });

@@ -10,21 +10,25 @@ import { IconButton } from '@/ui/button';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
+import { useShort } from '@/ui/use-wide';
 
 export function MyHeader(): ReactNode {
   const { t } = useTranslation();
   const { nickname, photoUrl } = useMe();
   const pass = usePassSummary();
+  const short = useShort();
   return (
-    <Row gap="md" style={styles.header}>
-      <Avatar name={nickname} photoUrl={photoUrl} size={56} />
+    <Row gap="md" style={[styles.header, !short && styles.roomy]}>
+      <Avatar name={nickname} photoUrl={photoUrl} size={short ? 36 : 56} />
       <Column fill>
         <Text variant="title" numberOfLines={1}>
           {nickname}
         </Text>
-        <Text variant="caption" color="muted">
-          {pass}
-        </Text>
+        {!short && (
+          <Text variant="caption" color="muted">
+            {pass}
+          </Text>
+        )}
       </Column>
       <IconButton icon={Settings} label={t('my.profile')} onPress={() => router.navigate('/profile')} />
     </Row>
@@ -32,5 +36,6 @@ export function MyHeader(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingTop: space.xl, paddingBottom: space.md, paddingLeft: space.lg, paddingRight: space.xs },
+  header: { paddingTop: space.xs, paddingLeft: space.lg, paddingRight: space.xs },
+  roomy: { paddingTop: space.xl, paddingBottom: space.md },
 });

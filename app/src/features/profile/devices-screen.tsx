@@ -11,7 +11,7 @@ import { Loaded } from '@/ui/loading/loaded';
 import { RowsSkeleton } from '@/ui/loading/skeleton';
 import { Failure } from '@/ui/notice';
 import { Header, Screen, ScrollBody } from '@/ui/screen';
-import { Column, Row } from '@/ui/stack';
+import { Row, Words } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { card, space } from '@/ui/tokens';
 import { useSignOut } from './use-sign-out';
@@ -38,14 +38,14 @@ function DeviceRow({ device: { id, name, current, lastSeenAt } }: { device: Devi
   const shownName = name ?? t('account.unknownDevice');
   return (
     <>
-      <Row gap="md" style={[card, { padding: space.md }]}>
+      <Row wrap gap="md" style={[card, { padding: space.md }]}>
         <Icon icon={Smartphone} color={current ? 'accent' : 'muted'} />
-        <Column fill>
+        <Words>
           <Text variant="strong">{shownName}</Text>
           <Text variant="caption" color="muted">
             {current ? t('account.thisDevice') : t('account.lastUsed', { date: formatDate(lastSeenAt) })}
           </Text>
-        </Column>
+        </Words>
         <Button
           label={t('account.signOut')}
           aria-label={t('account.signOutOf', { name: shownName })}

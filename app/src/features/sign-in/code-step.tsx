@@ -40,11 +40,14 @@ export function CodeStep({ signIn, phone }: { signIn: SignIn; phone: string }): 
   return (
     <>
       <Column gap="sm">
-        <Text variant="display">{t('auth.codeHeadline')}</Text>
+        <Text variant="display" maxFontSizeMultiplier={1.2}>
+          {t('auth.codeHeadline')}
+        </Text>
         <Text color="muted">{t('auth.codeHint', { phone: formatPhone(phone) })}</Text>
       </Column>
       <TextField
         label={t('auth.code')}
+        placeholder={'•'.repeat(CODE_LENGTH)}
         autoFocus
         inputMode="numeric"
         autoComplete="one-time-code"

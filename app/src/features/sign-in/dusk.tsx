@@ -16,8 +16,10 @@ export function Dusk(): ReactNode {
           </LinearGradient>
         </Defs>
         <Rect width="100%" height="95%" fill="url(#sky)" />
-        <Circle cx="68%" cy="60%" r={76} fill="#ffd98a" opacity={0.12} />
-        <Circle cx="68%" cy="60%" r={44} fill="#ffe2a8" />
+      </Svg>
+      <Svg width="64%" height="100%" viewBox="0 0 40 100" style={styles.sun}>
+        <Circle cx={20} cy={60} r={19} fill="#ffd98a" opacity={0.12} />
+        <Circle cx={20} cy={60} r={11} fill="#ffe2a8" />
       </Svg>
       <Svg
         width="100%"
@@ -33,3 +35,5 @@ export function Dusk(): ReactNode {
     </View>
   );
 }
+
+const styles = StyleSheet.create({ sun: { position: 'absolute', top: 0, right: 0 } });

@@ -32,7 +32,9 @@ export function PhoneStep({ signIn }: { signIn: SignIn }): ReactNode {
   return (
     <>
       <Column gap="sm">
-        <Text variant="display">{t('auth.headline')}</Text>
+        <Text variant="display" maxFontSizeMultiplier={1.2}>
+          {t('auth.headline')}
+        </Text>
         <Text color="muted">{t('auth.phoneHint')}</Text>
       </Column>
       <TextField

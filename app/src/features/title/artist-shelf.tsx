@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Shelf } from '@/panels/titles/shelf';
 import { playTitle } from '@/panels/titles/title-links';
 import { Avatar } from '@/ui/avatar';
+import { useFontScale } from '@/ui/font-scale';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
@@ -13,16 +14,17 @@ const CARD_WIDTH = 72;
 
 export function ArtistShelf({ title }: { title: TitleDetail }): ReactNode {
   const { t } = useTranslation();
+  const width = CARD_WIDTH * Math.max(1, 0.8 * Math.min(2, useFontScale()));
   return (
     <Shelf
       name={t('browse.artistPlay')}
       hint={t('browse.artistPlayHint')}
       items={title.artists}
-      cardWidth={CARD_WIDTH}
+      cardWidth={width}
     >
       {({ name, scenes }) => (
         <Touchable
-          style={styles.card}
+          style={[styles.card, { width }]}
           onPress={() => playTitle(title, `/artist/${title.id}?name=${encodeURIComponent(name)}`)}
         >
           <Avatar name={name} size={64} />
@@ -39,6 +41,6 @@ export function ArtistShelf({ title }: { title: TitleDetail }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { width: CARD_WIDTH, alignItems: 'center', paddingTop: space.md },
+  card: { alignItems: 'center', paddingTop: space.md },
   name: { marginTop: 6 },
 });

@@ -12,7 +12,7 @@ import { describeProgress, progressBarOf } from '@/panels/titles/title-text';
 import { joinFacts } from '@/strings/format';
 import { Button } from '@/ui/button';
 import { ProgressBar } from '@/ui/progress-bar';
-import { Column, Row } from '@/ui/stack';
+import { Column, Row, Words } from '@/ui/stack';
 import { Text } from '@/ui/text';
 
 export function TitleActions({ title }: { title: TitleSummary }): ReactNode {
@@ -36,19 +36,19 @@ export function TitleActions({ title }: { title: TitleSummary }): ReactNode {
           {termsOf(t, title)}
         </Text>
       )}
-      <Row gap="sm">
+      <Row wrap gap="sm">
         {title.hasTrailer && (
-          <Column fill>
+          <Words least={80}>
             <Button
               icon={Clapperboard}
               label={t('browse.trailer')}
               onPress={() => router.navigate(`/trailer/${title.id}`)}
             />
-          </Column>
+          </Words>
         )}
-        <Column fill>
+        <Words least={80}>
           <LikeButton title={title} />
-        </Column>
+        </Words>
       </Row>
     </Column>
   );

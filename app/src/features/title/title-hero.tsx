@@ -10,6 +10,7 @@ import { usePageLayout } from '@/panels/titles/use-page-layout';
 import { Bone, Skeleton } from '@/ui/loading/skeleton';
 import { Column, Row } from '@/ui/stack';
 import { COLUMN, TOUCH } from '@/ui/tokens';
+import { useNarrow } from '@/ui/use-wide';
 import { Synopsis } from './synopsis';
 import { TitleActions } from './title-actions';
 
@@ -23,7 +24,8 @@ interface Props {
 export function TitleHero({ card, title, loading }: Props): ReactNode {
   const { gutter, barBottom, heroHeight, posterWidth, sideways } = usePageLayout();
   const nameBottom = Math.round(heroHeight * (sideways ? 0.55 : 0.8));
-  const showsPoster = card.posterUrl !== null && card.posterUrl !== backdropOf(card, sideways);
+  const narrow = useNarrow();
+  const showsPoster = !narrow && card.posterUrl !== null && card.posterUrl !== backdropOf(card, sideways);
   return (
     <View style={{ paddingHorizontal: gutter, minHeight: sideways ? heroHeight : 0 }}>
       <Backdrop title={card} height={sideways ? heroHeight : nameBottom} />

@@ -33,10 +33,10 @@ export function ChannelCard({ channel, width, detailed }: Props): ReactNode {
         />
         {channel.now && <ProgrammeProgress programme={channel.now} />}
       </Artwork>
-      <Text variant={detailed ? 'strong' : 'label'} numberOfLines={1}>
+      <Text variant={detailed ? 'strong' : 'label'} numberOfLines={detailed ? 2 : 1}>
         {heading}
       </Text>
-      <Text variant="caption" color="muted" numberOfLines={1}>
+      <Text variant="caption" color="muted" numberOfLines={detailed ? 2 : 1}>
         {joinFacts(source, detailed && next)}
       </Text>
     </Touchable>

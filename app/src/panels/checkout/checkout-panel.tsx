@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/ui/button';
 import { Failure } from '@/ui/notice';
-import { Column } from '@/ui/stack';
 import { centredColumn, space } from '@/ui/tokens';
 import { OrderOutcome } from './order-outcome';
 import { useCheckout } from './use-checkout';
@@ -21,13 +20,18 @@ export function CheckoutPanel({ titleId, price, label }: Props): ReactNode {
   const marginBottom = useSafeAreaInsets().bottom;
   const payButton = <Button look="primary" label={label} busy={paying} onPress={pay} />;
   return (
-    <Column gap="sm" style={[styles.panel, { marginBottom }]}>
+    <ScrollView
+      alwaysBounceVertical={false}
+      style={[styles.foot, { marginBottom }]}
+      contentContainerStyle={styles.panel}
+    >
       <Failure error={error} />
       {orderId ? <OrderOutcome orderId={orderId} payButton={payButton} onReopen={pay} /> : payButton}
-    </Column>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { ...centredColumn, padding: space.lg, paddingTop: space.sm },
+  foot: { flexGrow: 0, flexShrink: 0, maxHeight: '75%' },
+  panel: { ...centredColumn, gap: space.sm, padding: space.lg, paddingTop: space.sm },
 });

@@ -28,7 +28,7 @@ export const PosterCard = memo(function PosterCard({ title, width, replace }: Pr
       <Text variant="label" numberOfLines={2} style={styles.name}>
         {title.name}
       </Text>
-      <Text variant="caption" color="muted" numberOfLines={1}>
+      <Text variant="caption" color="muted" numberOfLines={1} maxFontSizeMultiplier={1.6}>
         {joinFacts(title.year, formatRating(title.rating))}
       </Text>
       {!!tag && <Badge label={tag} tone={title.owned ? 'raised' : 'accent'} style={styles.tag} />}

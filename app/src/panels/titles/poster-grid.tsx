@@ -5,17 +5,17 @@ import { POSTER } from '@/ui/artwork';
 import { PagedList, type Pages } from '@/ui/loading/paged-list';
 import { Bone, Skeleton } from '@/ui/loading/skeleton';
 import { space } from '@/ui/tokens';
+import { useNarrow } from '@/ui/use-wide';
 import { PosterCard } from './poster-card';
 import { usePageLayout } from './use-page-layout';
 
-const MIN_COLUMNS = 3;
 const SKELETON_ROWS = 3;
 
 /** An endless grid, in a `ListScreen`, with as many columns as the window has room for. */
 export function PosterGrid({ query, empty }: { query: Pages<TitleCard>; empty: ReactElement }): ReactNode {
   const { gutter, gap, posterWidth } = usePageLayout();
   const room = useWindowDimensions().width - 2 * gutter + gap;
-  const columns = Math.max(MIN_COLUMNS, Math.round(room / (posterWidth + gap)));
+  const columns = Math.max(useNarrow() ? 2 : 3, Math.round(room / (posterWidth + gap)));
   const width = Math.floor(room / columns - gap);
   return (
     <PagedList

@@ -14,8 +14,16 @@ interface Props {
 export function SectionHeading({ name, hint, children }: Props): ReactNode {
   const { gutter } = usePageLayout();
   return (
-    <Row style={{ minHeight: TOUCH, paddingHorizontal: gutter }}>
-      <Column fill>
+    <Row
+      wrap
+      style={{
+        alignContent: 'center',
+        justifyContent: 'space-between',
+        minHeight: TOUCH,
+        paddingHorizontal: gutter,
+      }}
+    >
+      <Column style={{ flexShrink: 1 }}>
         <Text variant="heading">{name}</Text>
         {!!hint && (
           <Text variant="caption" color="muted">

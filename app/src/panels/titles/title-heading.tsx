@@ -24,7 +24,11 @@ export function TitleHeading({ title, durationSec }: { title: TitleCard; duratio
     <Column gap="xs" style={styles.heading}>
       {title.owned && <Badge tone="raised" label={t('browse.owned')} />}
       {!title.owned && title.price !== null && <Badge label={t('browse.newRelease')} />}
-      <Text variant={name.length > LONG_NAME ? smaller : usual} style={styles.name}>
+      <Text
+        variant={name.length > LONG_NAME ? smaller : usual}
+        maxFontSizeMultiplier={1.4}
+        style={styles.name}
+      >
         {name}
       </Text>
       <Text variant="caption" style={styles.facts}>

@@ -1,9 +1,15 @@
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useOnline } from '@/platform/network';
+import { useFontScale } from '@/ui/font-scale';
+import { BANNER_HEIGHT } from '@/ui/notice';
 import { space } from '@/ui/tokens';
 import { useWide } from '@/ui/use-wide';
 
 export const BAR_HEIGHT = 60;
+
+/** Cards widen by this share when text doubles, so that their names still say something. */
+const CARD_GROWTH = 0.35;
 
 interface PageLayout {
   /** From the edge of the window to the content, clear of a notch at the side. */
@@ -25,14 +31,19 @@ interface PageLayout {
 export function usePageLayout(): PageLayout {
   const { width, height } = useWindowDimensions();
   const { top, left, right } = useSafeAreaInsets();
+  const online = useOnline();
+  const fontScale = useFontScale();
+  const grown = (size: number): number => Math.round(size * (1 + (Math.min(2, fontScale) - 1) * CARD_GROWTH));
   const sizes = useWide()
     ? { gutter: 2 * space.xl, gap: space.lg, posterWidth: 168, stillWidth: 280 }
     : { gutter: space.lg, gap: space.sm, posterWidth: 108, stillWidth: 200 };
   return {
-    ...sizes,
+    gap: sizes.gap,
+    posterWidth: grown(sizes.posterWidth),
+    stillWidth: grown(sizes.stillWidth),
     gutter: sizes.gutter + Math.max(left, right),
-    rowColumns: Math.max(1, Math.floor(width / 380)),
-    barBottom: top + BAR_HEIGHT,
+    rowColumns: Math.max(1, Math.floor(width / grown(380))),
+    barBottom: top + BAR_HEIGHT + (online ? 0 : BANNER_HEIGHT),
     heroHeight: Math.round(
       width > height ? Math.max(height * 0.66, 300) : Math.min(width * 1.2, height * 0.56),
     ),

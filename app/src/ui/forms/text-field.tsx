@@ -86,6 +86,7 @@ const styles = StyleSheet.create({
     minWidth: 0,
     minHeight: TOUCH,
     paddingHorizontal: space.md,
+    paddingVertical: space.sm,
     color: colors.text,
     // Safari zooms in on a field whose text is any smaller.
     fontSize: 16,

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Icon, type IconProps } from '../icon';
 import { Text } from '../text';
 import { colors, radius, space } from '../tokens';
+import { useShort } from '../use-wide';
 
 interface Props extends Pick<IconProps, 'icon'> {
   title: string;
@@ -14,19 +15,22 @@ interface Props extends Pick<IconProps, 'icon'> {
 
 /** It scrolls where it does not fit, as on a phone on its side or with large text. */
 export function EmptyState({ icon, title, hint, children }: Props): ReactNode {
+  const short = useShort();
   return (
     <ScrollView
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.state}
     >
-      <View style={styles.disc}>
-        <Icon icon={icon} size={28} color="accent" />
-      </View>
+      {!short && (
+        <View style={styles.disc}>
+          <Icon icon={icon} size={28} color="accent" />
+        </View>
+      )}
       <Text variant="heading" centered>
         {title}
       </Text>
-      <Text color="muted" centered style={styles.hint}>
+      <Text color="muted" centered style={[styles.hint, !short && styles.measured]}>
         {hint}
       </Text>
       {children}
@@ -35,7 +39,8 @@ export function EmptyState({ icon, title, hint, children }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  state: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.sm, padding: space.xxl },
+  state: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.sm, padding: space.lg },
   disc: { marginBottom: space.sm, padding: 20, borderRadius: radius.round, backgroundColor: colors.raised },
-  hint: { maxWidth: 340, marginBottom: space.sm },
+  hint: { marginBottom: space.sm },
+  measured: { maxWidth: 360, paddingHorizontal: space.lg },
 });
