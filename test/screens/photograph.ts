@@ -21,17 +21,21 @@ async function fit(page, devtools, { width, height, insets = {}, text = 100 }) {
   await page.setViewportSize({ width, height });
   await page.evaluate((percent) => {
     document.documentElement.style.fontSize = `${percent}%`;
+    // The safe area is measured at the end of a transition.
+    for (const each of document.getAnimations()) if (each instanceof CSSTransition) each.finish();
     dispatchEvent(new Event('resize'));
   }, text);
   await page.evaluate(rest);
 }
 
-/** Shows what is on the page in each frame of a layout, and then leaves the window as it was. */
-export async function photograph({ page, devtools, language }, { frames }) {
+/** Shows the page in each frame of a layout, scrolled to `at` if that is given. Leaves the window as it was. */
+export async function photograph({ page, devtools, language }, { frames }, at) {
   const before = page.viewportSize();
   const shots = [];
   for (const frame of frames) {
     await fit(page, devtools, frame);
+    await at?.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+    if (at) await page.evaluate(rest);
     const image = await page.screenshot({ type: 'jpeg', quality: 92, animations: 'disabled' });
     const { faults, texts } = await page.evaluate(inspectPage);
     const untranslated = texts.filter((text) => isUntranslated(text, language));

@@ -16,7 +16,7 @@ async function walkLoaded(screen, guide) {
   const { page, control, loaded, open, snap } = guide;
   await open();
   await snap('loaded');
-  if (screen.long) await snap('whole', WHOLE_LENGTH);
+  if (screen.long) await snap('whole', { layout: WHOLE_LENGTH });
   for (const opener of screen.sheets) {
     await control(opener).dispatchEvent('click');
     await page.getByRole('dialog').waitFor();
@@ -43,8 +43,8 @@ async function draw({ newDevice, world }, area, screen, walk) {
       ...guide,
       visit: (changes) => guide.visit({ ...screen, ...changes }),
       open: (changes) => guide.open({ ...screen, ...changes }),
-      async snap(name, layout = EVERY_SIZE) {
-        (sheets[name] ??= { layout, shots: [] }).shots.push(...(await photograph(camera, layout)));
+      async snap(name, { layout = EVERY_SIZE, at } = {}) {
+        (sheets[name] ??= { layout, shots: [] }).shots.push(...(await photograph(camera, layout, at)));
       },
     });
     await page.unrouteAll({ behavior: 'ignoreErrors' });

@@ -1,9 +1,38 @@
-export const ACCOUNT = [
-  {
-    name: 'Profile',
-    path: () => '/profile',
-    sheets: ['Change photo', 'Change nickname', 'Language', 'Request data deletion'],
+import { PAYING } from './paying';
+import { disconnect, empty } from './states';
+
+const PROFILE = {
+  name: 'Profile',
+  path: () => '/profile',
+  sheets: ['Change photo', 'Change nickname', 'Language', 'Request data deletion'],
+  fetches: false,
+  long: true,
+  states: {
+    async discard({ open, control }) {
+      await open({ as: 'editor' });
+      await control('Change nickname').click();
+      await control('Nickname', 'textbox').fill('새 이름');
+      await control('Close').click();
+    },
+    async 'help line'({ open, control }) {
+      await open();
+      await control('Call help line').click();
+      await control('Copy number').waitFor();
+    },
+    async 'sign-out'({ page, open, control, shown }) {
+      await open({ path: () => '/' });
+      await disconnect(page);
+      await control('Liked').click();
+      await shown('You are offline');
+      await control('My', 'tab').click();
+      await control('Profile').click();
+      await control('Sign out').click();
+    },
   },
+};
+
+export const ACCOUNT = [
+  PROFILE,
   {
     name: 'Devices',
     path: () => '/devices',
@@ -15,9 +44,21 @@ export const ACCOUNT = [
       },
     },
   },
-  { name: 'Pass offer', as: 'newcomer', path: () => '/pass' },
-  { name: 'Pass', path: () => '/pass', sheets: ['Cancel pass'] },
-  { name: 'Purchase', path: ({ film }) => `/buy/${film.id}` },
-  { name: 'Membership', path: () => '/membership' },
-  { name: 'Payments', path: () => '/payments' },
+  ...PAYING,
+  {
+    name: 'Membership',
+    path: () => '/membership',
+    fetches: false,
+    states: {
+      remove: ({ open, control }) => open().then(() => control('Remove number').click()),
+      async refused({ open, control, shown, snap }) {
+        await open({ as: 'newcomer' });
+        await snap('empty');
+        await control('Membership number', 'textbox').fill('0000-0000');
+        await control('Save').click();
+        await shown('does not know this number');
+      },
+    },
+  },
+  { name: 'Payments', path: () => '/payments', states: { empty } },
 ];

@@ -17,7 +17,7 @@ export const rewrite = (page, url, change) =>
   });
 
 export const disconnect = (page) =>
-  page.route(/\/(api\/|health)/, (route) =>
+  page.route(/\/(api\/|auth\/|health)/, (route) =>
     route.request().isNavigationRequest() ? route.fallback() : route.abort(),
   );
 

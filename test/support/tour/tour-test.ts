@@ -10,7 +10,10 @@ export const test = base.extend({
   world: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
     async ({}, use) => {
-      const server = await startTestServer({ worker: true, env: { WEB_DIR, ...LIVE_ENV } });
+      const server = await startTestServer({
+        worker: true,
+        env: { WEB_DIR, ...LIVE_ENV, HELP_LINE: '02-0000-0000' },
+      });
       await use({ server, ...(await fillWorld(server)) });
       await server.close();
     },
