@@ -1,8 +1,15 @@
 import { me, type Me } from '@movietv/domain/auth/api';
 import type { z } from 'zod';
 import { create } from 'zustand';
-import { removeStored, stored, type Stored } from '@/platform/device-storage';
+import {
+  removeStored,
+  stored,
+  storedFolder,
+  type Stored,
+  type StoredFolder,
+} from '@/platform/device-storage';
 import { clearImageCache } from '@/platform/image-cache/images';
+import { watchOtherTabs } from '@/platform/other-tabs';
 import { tokenStore } from '@/platform/token-store';
 import { queryClient } from './query-client';
 
@@ -12,7 +19,8 @@ export interface Session {
 }
 
 const ACCOUNT_KEYS = 'account/';
-const storedUser = stored(`${ACCOUNT_KEYS}user`, me);
+const USER_KEY = `${ACCOUNT_KEYS}user`;
+const storedUser = stored(USER_KEY, me);
 
 export const useSession = create<Session | null>(() => null);
 
@@ -50,6 +58,18 @@ export async function forgetSession(): Promise<void> {
   clearImageCache();
 }
 
+// The tabs of a browser share one sign-in, whose user is saved and removed after its token.
+watchOtherTabs((key) => key === USER_KEY && void followOtherTab());
+
+async function followOtherTab(): Promise<void> {
+  const userId = useSession.getState()?.user.id;
+  await restoreSession();
+  if (useSession.getState()?.user.id === userId) return;
+  queryClient.clear();
+  // This tab may have saved something before it heard.
+  if (userId) await removeStored(ACCOUNT_KEYS + userId);
+}
+
 /** A value that goes when its account signs out. A save that comes later than that is dropped. */
 export function storedForAccount<Schema extends z.ZodType>(
   userId: string,
@@ -63,6 +83,16 @@ export function storedForAccount<Schema extends z.ZodType>(
       if (isSignedIn(userId)) await value.save(next);
     },
   };
+}
+
+export function folderForAccount<Schema extends z.ZodType>(
+  userId: string,
+  name: string,
+  schema: Schema,
+): StoredFolder<z.input<Schema>> {
+  return storedFolder(`${ACCOUNT_KEYS}${userId}/${name}/`, (item) =>
+    storedForAccount(userId, `${name}/${item}`, schema),
+  );
 }
 
 /** Set up, and not waiting to be deleted. */

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { z } from 'zod';
+import { watchOtherTabs } from './other-tabs';
 
 /** A value kept on the device. One that is damaged, or no longer fits its schema, loads as missing. */
 export interface Stored<Value> {
@@ -25,7 +26,33 @@ export function stored<Schema extends z.ZodType>(key: string, schema: Schema): S
   };
 }
 
+/** Values with a key each, so that two tabs of a browser never write over each other's. */
+export interface StoredFolder<Value> {
+  at(name: string): Stored<Value>;
+  loadAll(): Promise<Value[]>;
+  /** Tells of each one that another tab saves or removes. Gives the function that stops watching. */
+  watch(onStored: (name: string) => void): () => void;
+}
+
+const keysFrom = async (prefix: string): Promise<string[]> =>
+  (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
+
+export function storedFolder<Value>(
+  prefix: string,
+  at: (name: string) => Stored<Value>,
+): StoredFolder<Value> {
+  const nameOf = (key: string): string => key.slice(prefix.length);
+  return {
+    at,
+    async loadAll() {
+      const values = await Promise.all((await keysFrom(prefix)).map((key) => at(nameOf(key)).load()));
+      return values.filter((value) => value !== undefined);
+    },
+    watch: (onStored) => watchOtherTabs((key) => key.startsWith(prefix) && onStored(nameOf(key))),
+  };
+}
+
 export async function removeStored(prefix: string): Promise<void> {
-  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
+  const keys = await keysFrom(prefix);
   if (keys.length > 0) await AsyncStorage.multiRemove(keys);
 }

@@ -8,18 +8,28 @@ import { createOfflineQueue } from './offline-queue';
 beforeEach(() => void vi.useFakeTimers({ toFake: ['Date', 'setTimeout', 'setInterval'] }));
 afterEach(() => void vi.useRealTimers());
 
+/** Each `open` is one tab's view of it. */
 function deviceStore() {
-  const store = {
-    kept: undefined,
-    load: async () => structuredClone(store.kept),
-    save: async (changes) => void (store.kept = changes),
-  };
-  return store;
+  const [entries, watchers] = [new Map(), new Set()];
+  function open() {
+    let own;
+    const tellOthers = (name) => watchers.forEach((watcher) => watcher !== own && watcher(name));
+    return {
+      at: (name) => ({
+        load: async () => structuredClone(entries.get(name)),
+        save: async (entry) => entries.set(name, entry) && tellOthers(name),
+        remove: async () => entries.delete(name) && tellOthers(name),
+      }),
+      loadAll: async () => structuredClone([...entries.values()]),
+      watch: (watcher) => watchers.add((own = watcher)) && (() => watchers.delete(watcher)),
+    };
+  }
+  return { open, kept: () => [...entries.values()].map(({ change }) => change) };
 }
 
-async function openQueue(send, store = deviceStore()) {
-  const queue = createOfflineQueue({ subjectOf: ({ id }) => id, send });
-  await queue.open(store);
+async function openQueue(send, store = deviceStore(), onSentByOtherTab = () => {}) {
+  const queue = createOfflineQueue({ subjectOf: ({ id }) => id, send, onSentByOtherTab });
+  await queue.open(store.open());
   return queue;
 }
 
@@ -29,7 +39,7 @@ const never = () => new Promise(() => {});
 test('a change is both stored and sent before `add` returns', async () => {
   const [send, store] = [vi.fn(never), deviceStore()];
   (await openQueue(send, store)).add({ id: 'a' });
-  expect(store.kept).toEqual([{ id: 'a' }]);
+  expect(store.kept()).toEqual([{ id: 'a' }]);
   expect(send).toHaveBeenCalledOnce();
 });
 
@@ -43,7 +53,7 @@ test('only the last change about a subject is sent after a restart', async () =>
   await openQueue(send, store);
   await settle();
   expect(send.mock.calls).toEqual([[{ id: 'a', liked: true }]]);
-  expect(store.kept).toEqual([]);
+  expect(store.kept()).toEqual([]);
 });
 
 test('a change that can never be taken is dropped, and one that failed waits without blocking', async () => {
@@ -68,9 +78,32 @@ test("the next account gets none of the last one's changes, even those made as i
   queue.close();
   queue.add({ id: 'b' });
   const next = deviceStore();
-  await queue.open(next);
+  await queue.open(next.open());
   await settle();
-  expect([queue.waiting.getState(), next.kept]).toEqual([[], undefined]);
+  expect([queue.waiting.getState(), next.kept()]).toEqual([[], []]);
+});
+
+test("two tabs keep each other's changes, and neither sends one that the other has replaced", async () => {
+  const [store, send, onSentByOtherTab] = [deviceStore(), vi.fn(refuse('unreachable')), vi.fn()];
+  const [first, second] = [await openQueue(send, store, onSentByOtherTab), await openQueue(send, store)];
+  first.add({ id: 'a', liked: true });
+  first.add({ id: 'b', liked: true });
+  await settle();
+  second.add({ id: 'b', liked: false });
+  await settle();
+  const wanted = [
+    { id: 'a', liked: true },
+    { id: 'b', liked: false },
+  ];
+  expect(store.kept()).toEqual(wanted);
+
+  send.mockReset().mockResolvedValue();
+  for (const tab of [second, first]) {
+    tab.flush();
+    await settle();
+  }
+  expect(send.mock.calls.flat()).toEqual(wanted);
+  expect(onSentByOtherTab.mock.calls.flat()).toEqual(wanted);
 });
 
 test('the server ends with what was wanted last, however requests overtake each other or fail', async () => {

@@ -7,7 +7,7 @@ import { z } from 'zod';
 import { call } from '../call';
 import { keyOf } from '../queries';
 import { queryClient } from '../query-client';
-import { onAccountChange, storedForAccount } from '../session';
+import { folderForAccount, onAccountChange } from '../session';
 import { cacheLike } from './cached-likes';
 import { createOfflineQueue } from './offline-queue';
 
@@ -38,10 +38,11 @@ async function send(sent: Change): Promise<void> {
 export const outbox = createOfflineQueue<Change>({
   subjectOf: (queued) => (queued.type === 'like' ? queued.title.id : queued.episodeId),
   send,
+  onSentByOtherTab: (sent) => sent.type === 'like' && cacheLike(sent.title),
 });
 
 export const openOutbox = (userId: string): Promise<void> =>
-  outbox.open(storedForAccount(userId, 'outbox', z.array(change)));
+  outbox.open(folderForAccount(userId, 'outbox', z.object({ change, queuedAt: z.number() })));
 
 onAccountChange(() => outbox.close());
 onlineManager.subscribe((online) => online && outbox.flush());
