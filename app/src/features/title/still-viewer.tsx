@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBrowserBack } from '@/platform/use-browser-back';
 import { Artwork, WIDESCREEN } from '@/ui/artwork';
 import { IconButton } from '@/ui/button';
 import { Row } from '@/ui/stack';
@@ -23,6 +24,7 @@ export function StillViewer({ urls, index, onTurn, onClose }: Props): ReactNode 
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
   const { top, right, bottom } = useSafeAreaInsets();
+  useBrowserBack(onClose);
   const turn = (by: number): void => onTurn((index + by + urls.length) % urls.length);
   return (
     <Modal

@@ -3,6 +3,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBrowserBack } from '@/platform/use-browser-back';
 import { useFocusReturn } from '@/platform/use-focus-return';
 import { IconButton } from '../button';
 import { Row } from '../stack';
@@ -28,6 +29,7 @@ export function Sheet({ title, onClose, children, footer }: SheetProps): ReactNo
   const insets = useSafeAreaInsets();
   const aboveHomeBar = { paddingBottom: insets.bottom + space.lg };
   useFocusReturn();
+  useBrowserBack(onClose);
   const wide = useWide();
   const still = useReducedMotion() || wide;
   const [translateY] = useState(() => new Animated.Value(still ? 0 : 2 * space.xxl));

@@ -1,0 +1,2 @@
+/** Only a browser has one. */
+export const useBrowserBack: (onBack: (() => void) | null) => void = () => undefined;
