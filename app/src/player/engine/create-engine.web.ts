@@ -46,7 +46,7 @@ export function createEngine(events: EngineEvents): Engine {
 
   async function load(stream: Stream): Promise<void> {
     unload(stream);
-    preloadOpening(stream);
+    preloadOpening(stream, released.signal);
     const { attachHls } = await loadHls().catch(reloadAndRethrow);
     if (latest !== stream) return;
     hls = attachHls(video, stream, events);

@@ -9,7 +9,7 @@ export const preloadTimeMs = (url: string): number | undefined => downloadMs.get
  * Has the browser fetch at once what hls.js will ask for one after another, and only once it has itself arrived.
  * A reload preloads nothing again: it may well fail, and hls.js would later be handed that failure.
  */
-export function preloadOpening({ openingUrls, startSec }: Stream): void {
+export function preloadOpening({ openingUrls, startSec }: Stream, released: AbortSignal): void {
   for (const url of openingUrls) {
     const { href } = new URL(url, location.href);
     if (downloadMs.has(href) || (startSec !== 0 && href.endsWith('.m4s'))) continue;
@@ -19,5 +19,10 @@ export function preloadOpening({ openingUrls, startSec }: Stream): void {
     Object.assign(link, { rel: 'preload', as: 'fetch', crossOrigin: 'anonymous', href });
     link.onload = () => downloadMs.set(href, performance.now() - startedAt);
     document.head.append(link);
+    released.addEventListener('abort', () => {
+      link.onload = null;
+      link.remove();
+      downloadMs.delete(href);
+    });
   }
 }
