@@ -10,7 +10,7 @@ async function audit({ page, loaded }, place, { inSheet = false } = {}) {
   expect.soft(await smallTargets(page), `small targets on ${place}`).toEqual([]);
   const stops = await tabStops(page);
   const sound = (stop) =>
-    stop.name && stop.hasRole && stop.marked && stop.inSight && stop.inSheet === inSheet;
+    stop.name && stop.hasRole && stop.marked && stop.inSight && stop.inOrder && stop.inSheet === inSheet;
   expect.soft(stops.length, `tab stops on ${place}`).toBeGreaterThan(0);
   expect
     .soft(
@@ -73,6 +73,31 @@ test('Space chooses an option, in a sheet that outlasts a turn of the phone', as
   await expect(button(page, 'Mute')).toBeAttached();
   await page.getByRole('radio', { name: '1.5×' }).press('Space');
   await expect(button(page, 'Speed: 1.5×')).toBeFocused();
+});
+
+test('the arrow keys go round tabs and options, and choose only where that opens nothing', async ({
+  page,
+  world,
+}) => {
+  const tab = (name) => page.getByRole('tab', { name, exact: true });
+  await openAs(page, world.people.subscriber, '/my');
+  await tab('Liked').press('ArrowLeft');
+  await expect(tab('My Clips')).toBeFocused();
+  await tab('My').press('Home');
+  await expect(tab('Home')).toBeFocused();
+  await expect(page.getByRole('tab', { selected: true })).toHaveText(['Liked', 'My']);
+
+  const options = page.getByRole('radio');
+  await page.goto('/browse/movie');
+  await options.first().press('ArrowRight');
+  await expect(options.nth(1)).toBeChecked();
+  await expect(options.nth(1)).toBeFocused();
+
+  await page.goto('/profile');
+  await page.getByRole('button', { name: 'Language' }).click();
+  await options.first().press('ArrowDown');
+  await expect(options.nth(1)).toBeFocused();
+  await expect(options.nth(1)).not.toBeChecked();
 });
 
 test('the top tabs and the side bar of a wide window pass too', async ({ page, guide }) => {

@@ -40,12 +40,21 @@ export async function tabStops(page) {
 function describeFocus(seen) {
   const focused = document.activeElement;
   if (seen.has(focused)) return 'again';
+  const before = [...seen].at(-1);
   seen.add(focused);
   if (focused === document.body) return null;
 
   const field = focused.matches('input, textarea');
   const { outlineStyle, outlineWidth } = getComputedStyle(focused);
   const { left, right, top, bottom } = focused.getBoundingClientRect();
+
+  // Reading goes along a line, down to the next, or up to the top of a column further right.
+  const last = before?.getBoundingClientRect();
+  const stepsBack =
+    last && (bottom <= last.top ? left < last.right : top < last.bottom && right <= last.left);
+  const cameRound = before?.compareDocumentPosition(focused) !== Node.DOCUMENT_POSITION_FOLLOWING;
+  // A chat is read from its newest message upwards.
+  const inChat = !!focused.closest('[role="log"]');
   return {
     name: focused.ariaLabel ?? focused.textContent,
     hasRole: field || focused.matches('button, a, [role]'),
@@ -54,6 +63,7 @@ function describeFocus(seen) {
     inSight:
       focused.checkVisibility({ opacityProperty: true }) &&
       Math.min(right, bottom, innerWidth - left, innerHeight - top) > 0,
+    inOrder: focused.tabIndex <= 0 && (cameRound || inChat || !stepsBack),
     inSheet: !!focused.closest('[aria-modal]'),
   };
 }

@@ -21,8 +21,8 @@ export function EditorShell(): ReactNode {
   const { t } = useTranslation();
   const wide = useWide();
   return (
-    <View style={[styles.shell, { flexDirection: wide ? 'row' : 'column-reverse' }]}>
-      {wide ? (
+    <View style={[styles.shell, { flexDirection: wide ? 'row' : 'column' }]}>
+      {wide && (
         <SafeAreaView edges={['top', 'left', 'bottom']} style={styles.sideBar}>
           <Row gap="sm" style={styles.brand}>
             <Logo />
@@ -34,16 +34,17 @@ export function EditorShell(): ReactNode {
           <UploadsSummary />
           <Button look="quiet" label={t('editor.leave')} onPress={leave} />
         </SafeAreaView>
-      ) : (
+      )}
+      <View style={[styles.shell, wide && styles.roomy]}>
+        <Stack screenOptions={STACK_OPTIONS} />
+      </View>
+      {!wide && <UploadsSummary />}
+      {!wide && (
         <SafeAreaView edges={['left', 'right', 'bottom']} style={styles.bottomBar}>
           <IconButton icon={X} label={t('editor.leave')} onPress={leave} />
           <SectionLinks horizontal />
         </SafeAreaView>
       )}
-      {!wide && <UploadsSummary />}
-      <View style={[styles.shell, wide && styles.roomy]}>
-        <Stack screenOptions={STACK_OPTIONS} />
-      </View>
     </View>
   );
 }

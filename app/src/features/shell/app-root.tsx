@@ -7,6 +7,7 @@ import { sendLateSignOut } from '@/data/offline/late-sign-out';
 import { queryClient } from '@/data/query-client';
 import { restoreService } from '@/data/service';
 import { restoreSession } from '@/data/session';
+import { watchArrowKeys } from '@/platform/arrow-keys';
 import { watchNetwork } from '@/platform/network';
 import { useServiceWorker } from '@/platform/service-worker/use-service-worker';
 import { restoreLanguage } from '@/strings/language';
@@ -29,6 +30,7 @@ export function AppRoot({ children }: { children: ReactNode }): ReactNode {
   const [restored, setRestored] = useState(false);
   useServiceWorker();
   useEffect(() => watchNetwork(), []);
+  useEffect(() => watchArrowKeys(), []);
   useEffect(() => void sendLateSignOut(), []);
   useEffect(() => {
     void Promise.allSettled([restoreSession(), restoreLanguage(), restoreService()]).then(() => {

@@ -46,6 +46,7 @@ export function ChannelVideo({ player, offAir, topBar, fullScreen, edges = [], s
             {topBar}
             {asleep && <Pill role="status" icon={Moon} text={t('player.asleep')} style={styles.asleep} />}
           </View>
+          {!offAir && <Transport player={player} />}
           <Row>
             <Row fill>{!offAir && <LiveEdge player={player} />}</Row>
             <VolumeControl player={player} />
@@ -57,7 +58,6 @@ export function ChannelVideo({ player, offAir, topBar, fullScreen, edges = [], s
             {fullScreen && <FullScreenButton fullScreen={fullScreen} />}
           </Row>
         </SafeAreaView>
-        {!offAir && <Transport player={player} />}
       </ControlsLayer>
       {!offAir && <PlaybackStatus player={player} />}
     </Video>

@@ -51,13 +51,15 @@ export function PlayerControls(props: Props): ReactNode {
         <TouchLock onUnlock={() => setLocked(false)} />
       ) : (
         <ControlsLayer player={player} onFullScreen={fullScreen.toggle}>
-          <Transport player={player} />
-          <View style={[safeArea, styles.bars]}>
+          <View style={safeArea}>
             <TopBar {...topBar}>
               <SleepBadge player={player} />
               <PictureInPictureButton player={player} />
               <IconButton icon={Lock} label={t('player.lock')} onPress={() => setLocked(true)} />
             </TopBar>
+          </View>
+          <Transport player={player} />
+          <View style={[safeArea, styles.bars]}>
             <View onLayout={({ nativeEvent }) => setBarsHeight(nativeEvent.layout.height)}>
               <Row style={styles.timeline}>
                 <Column fill>
@@ -90,7 +92,7 @@ export function PlayerControls(props: Props): ReactNode {
 const styles = StyleSheet.create({
   seeThrough: { pointerEvents: 'box-none' },
   roomy: { padding: space.sm },
-  bars: { justifyContent: 'space-between' },
+  bars: { justifyContent: 'flex-end' },
   timeline: { paddingLeft: space.sm },
   prompts: { alignItems: 'flex-end', justifyContent: 'flex-end', gap: space.sm, marginRight: space.sm },
 });
