@@ -3,8 +3,6 @@ import { expect, openAs, test } from '../support/browser-test';
 import { samplePhoto } from '../support/photos';
 import { insertTitle } from '../support/rows';
 
-test.use({ serviceWorkers: 'block' });
-
 test('a poster that cannot be fetched stays blurred, and arrives on reconnecting', async ({
   page,
   context,

@@ -1,2 +1,2 @@
 /** A phone has all of the app's code from the start. */
-export const usePreloaded: (load: () => Promise<unknown>) => void = () => undefined;
+export const usePreloaded: (load?: () => Promise<unknown>) => void = () => undefined;

@@ -3,17 +3,12 @@ import { useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { isSettled, useSession } from '@/data/session';
 import { SignedInApp } from '@/features/shell/signed-in-app';
-import { usePreloaded } from '@/platform/use-preloaded';
 
 /** A browser keeps its own history, and there the tabs would hide where Back should lead after a checkout. */
 export const unstable_settings = Platform.OS === 'web' ? {} : { anchor: '(tabs)' };
 
-/** The list is a script of its own, since it names every file of those screens. */
-const preload = async (): Promise<unknown> => (await import('@/first-screens')).loadFirstScreens();
-
 export default function ViewerGuard(): ReactNode {
   const user = useSession((session) => session?.user);
-  usePreloaded(preload);
   const pathname = usePathname();
   // A link is followed after signing in. The screen from which someone signed out is not.
   const [link] = useState(() => ((user && isSettled(user)) || pathname === '/' ? {} : { next: pathname }));
