@@ -1,2 +1,2 @@
 // A module of its own gives its script a name, by which the service worker leaves it out.
-export { captureException, init } from '@sentry/react-native';
+export { captureException, init, setTag } from '@sentry/react-native';
