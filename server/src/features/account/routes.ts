@@ -40,10 +40,7 @@ export const account: Feature = {
       return sessions.map((session) => ({ ...session, current: session.id === viewer.sessionId }));
     });
     serve(http, accountApi.signOutDevice, async ({ viewer, params }) => {
-      const ended = await db
-        .transaction()
-        .execute((transaction) => endSessions(transaction, viewer.id, params.id));
-      if (ended === 0) throw notFound();
+      if ((await endSessions(db, viewer.id, params.id)) === 0) throw notFound();
     });
 
     serve(http, deletionApi.request, ({ viewer }) => requestDeletion(db, viewer.id, clock.now()));

@@ -30,7 +30,7 @@ export const auth: Feature = {
     serve(http, authApi.me, ({ viewer }) => loadAccount(db, viewer.id));
 
     serve(http, authApi.signOut, async ({ viewer, reply }) => {
-      await db.transaction().execute((transaction) => endSessions(transaction, viewer.id, viewer.sessionId));
+      await endSessions(db, viewer.id, viewer.sessionId);
       reply.headers(CLEAR_CACHE);
     });
 

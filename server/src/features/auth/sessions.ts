@@ -2,7 +2,7 @@ import { hash, randomBytes } from 'node:crypto';
 import { differenceInHours } from 'date-fns/differenceInHours';
 import { publish } from '../../infra/bus';
 import type { Core } from '../../infra/core';
-import type { Database } from '../../infra/database';
+import { inTransaction, type Database } from '../../infra/database';
 import type { Viewer } from '../../infra/http/viewer';
 import { accessEnded } from './access-ended';
 
@@ -54,11 +54,13 @@ export async function findViewer(
 }
 
 /** Ends one of a viewer's sign-ins, or all of them, and says how many there were. */
-export async function endSessions(db: Database, userId: string, sessionId?: string): Promise<number> {
-  const own = db.deleteFrom('sessions').where('userId', '=', userId);
-  const ended = await (sessionId ? own.where('id', '=', sessionId) : own).returning('id').execute();
-  await publish(db, accessEnded, { userId });
-  return ended.length;
+export function endSessions(db: Database, userId: string, sessionId?: string): Promise<number> {
+  return inTransaction(db, async (transaction) => {
+    const own = transaction.deleteFrom('sessions').where('userId', '=', userId);
+    const ended = await (sessionId ? own.where('id', '=', sessionId) : own).returning('id').execute();
+    await publish(transaction, accessEnded, { userId });
+    return ended.length;
+  });
 }
 
 /** The hash can end its sign-in but cannot use it, so a device may keep it after signing out. */
@@ -68,6 +70,5 @@ export async function endSessionByHash(db: Database, tokenHash: Buffer): Promise
     .select(['id', 'userId'])
     .where('tokenHash', '=', tokenHash)
     .executeTakeFirst();
-  if (session)
-    await db.transaction().execute((transaction) => endSessions(transaction, session.userId, session.id));
+  if (session) await endSessions(db, session.userId, session.id);
 }

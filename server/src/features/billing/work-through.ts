@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import type { Log } from '../../infra/log';
 
 const AT_ONCE = 4;
@@ -15,12 +16,9 @@ export async function workThrough<Item>(
   { log, signal, failure }: Options,
   work: (item: Item) => Promise<unknown>,
 ): Promise<void> {
-  const queue = items.values();
-  async function drain(): Promise<void> {
-    for (const item of queue) {
-      if (signal.aborted) return;
-      await work(item).catch((err: unknown) => log.error({ err }, failure));
-    }
+  const limit = pLimit(AT_ONCE);
+  async function attempt(item: Item): Promise<void> {
+    if (!signal.aborted) await work(item).catch((err: unknown) => log.error({ err }, failure));
   }
-  await Promise.all(Array.from({ length: AT_ONCE }, drain));
+  await Promise.all(items.map((item) => limit(attempt, item)));
 }

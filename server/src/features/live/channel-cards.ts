@@ -32,7 +32,7 @@ async function findCards(db: Database, now: Date, filter: { id?: string; isLive?
           .whereRef('channelId', '=', 'channels.id')
           .where('endsAt', '>', now)
           .orderBy('endsAt')
-          .limit(2),
+          .limit(channel.lit(2)),
       ).as('coming'),
     )
     .where((channel) => channel.and(filter))

@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createRequire } from 'node:module';
 import { Worker } from 'node:worker_threads';
+import pLimit from 'p-limit';
 import sharp, { type Sharp } from 'sharp';
 
 /** The decoder is synchronous WebAssembly, which would hold up every request for a second or more. */
@@ -16,13 +17,11 @@ interface Pixels {
 }
 
 /** A photo takes hundreds of megabytes to decode, so they take turns. */
-let lastTurn: Promise<unknown> = Promise.resolve();
+const inTurn = pLimit(1);
 
 /** sharp reads a HEIC's header and its colour `profile`, but has no HEVC decoder. */
 export async function decodeHeic(buffer: Buffer, profile: Buffer | undefined): Promise<Sharp> {
-  const turn = lastTurn.then(() => decodeInThread(buffer));
-  lastTurn = Promise.allSettled([turn]).then(() => {});
-  const { data, width, height } = await turn;
+  const { data, width, height } = await inTurn(decodeInThread, buffer);
   const image = sharp(data, { raw: { width, height, channels: 4 } });
   return profile ? withProfile(image, profile) : image;
 }

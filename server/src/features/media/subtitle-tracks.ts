@@ -10,7 +10,7 @@ import { cuesFile, playlistFile, subtitleName, videoFile } from './hls/files';
 import { saveRenditions } from './hls/renditions';
 import { labelTrack, type TrackHints } from './hls/track-label';
 import type { Cue } from './subtitles/cue';
-import { toWebVtt } from './subtitles/read-subtitles';
+import { toWebVtt } from './subtitles/write-web-vtt';
 
 /** `db` may be a transaction, which the change then joins. */
 type Needs = Pick<Core, 'db' | 'storage'>;

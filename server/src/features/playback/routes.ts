@@ -7,9 +7,9 @@ import { prunePlaybacks, renewLease } from './leases';
 import { playArtist } from './start/artist';
 import { playChannel } from './start/channel';
 import { playClip } from './start/clip';
-import { playEpisode, previewEpisode } from './start/episode';
+import { playEpisode } from './start/episode';
+import { previewEpisode, previewVideo } from './start/previews';
 import { playTrailer } from './start/trailer';
-import { previewVideo } from './start/video';
 
 export const playback: Feature = {
   jobs: [prunePlaybacks],

@@ -1,4 +1,5 @@
 import { replaceNames, type NameIndex } from '@movietv/domain/search/name-index';
+import pLimit from 'p-limit';
 import type { Topic } from '../../infra/bus';
 import type { Services } from '../../services';
 import { loadNames, type SearchEntry } from './load-names';
@@ -10,7 +11,7 @@ const namesChanged: Topic<string> = { name: 'names-changed' };
 export function currentIndex({ db, bus }: Services): () => Promise<NameIndex<SearchEntry>> {
   let index: NameIndex<SearchEntry> = [];
   let stale: Set<string> | 'all' = 'all';
-  let turn = Promise.resolve(index);
+  const inTurn = pLimit(1);
 
   bus.subscribe(namesChanged, (id) => stale !== 'all' && stale.add(id));
   bus.onLost(() => (stale = 'all'));
@@ -28,5 +29,5 @@ export function currentIndex({ db, bus }: Services): () => Promise<NameIndex<Sea
     }
   }
 
-  return () => (turn = turn.then(catchUp, catchUp));
+  return () => inTurn(catchUp);
 }

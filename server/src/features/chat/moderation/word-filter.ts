@@ -24,5 +24,5 @@ export function createWordFilter({ db, bus }: Services): WordFilter {
     }
   }
 
-  return async (text) => hasBlockedWord(text, await (keys ??= loadKeys()));
+  return async (text) => hasBlockedWord(text, await (bus.connected ? (keys ??= loadKeys()) : loadKeys()));
 }

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import iconv from 'iconv-lite';
 import { expect, test } from 'vitest';
-import { readSubtitles, toWebVtt } from './read-subtitles';
+import { readSubtitles } from './read-subtitles';
+import { toWebVtt } from './write-web-vtt';
 
 const read = (source, fileName = 'film.txt') => readSubtitles(Buffer.from(source), fileName);
 const texts = (source) => read(source)[0].cues.map(({ text }) => text);

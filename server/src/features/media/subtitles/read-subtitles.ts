@@ -2,7 +2,7 @@ import { ApiError } from '@movietv/domain/errors';
 import chardet from 'chardet';
 import iconv from 'iconv-lite';
 import { isAss, readAss } from './ass';
-import { BadTimeError, type Cue, type CueTrack } from './cue';
+import { BadTimeError, type CueTrack } from './cue';
 import { languageOfCues, languageOfFileName } from './language';
 import { isSami, readSami } from './sami';
 import { isSrtOrVtt, readSrtOrVtt } from './srt-and-vtt';
@@ -35,13 +35,4 @@ function readTracks(source: string, fileName: string): CueTrack[] {
       : error;
   }
   throw new ApiError('subtitle_unreadable', { fileName });
-}
-
-const clock = (ms: number): string =>
-  String(Math.floor(ms / 3_600_000)).padStart(2, '0') + new Date(ms).toISOString().slice(13, 23);
-
-/** An HLS subtitle segment, for video whose first frame is at time zero. */
-export function toWebVtt(cues: Cue[]): string {
-  const blocks = cues.map(({ startMs, endMs, text }) => `${clock(startMs)} --> ${clock(endMs)}\n${text}\n`);
-  return ['WEBVTT\nX-TIMESTAMP-MAP=MPEGTS:0,LOCAL:00:00:00.000\n', ...blocks].join('\n');
 }

@@ -1,6 +1,5 @@
 import { episodeRoom } from '@movietv/domain/chat/rooms';
-import { ApiError, notFound } from '@movietv/domain/errors';
-import type { EpisodePlayback, TitlePlayback } from '@movietv/domain/playback/playback';
+import type { EpisodePlayback } from '@movietv/domain/playback/playback';
 import type { Viewer } from '../../../infra/http/viewer';
 import type { Services } from '../../../services';
 import { describeEpisode, readyEpisodes, requireReadyEpisode } from './ready-episodes';
@@ -37,29 +36,4 @@ export async function playEpisode(services: Services, viewer: Viewer, id: string
     next: next ? describeEpisode(next) : null,
     chatRoom: playback.kind === 'entertainment' ? episodeRoom(id) : null,
   };
-}
-
-/** The video that is being encoded as soon as one of its rungs plays, and until then the one that viewers get. */
-export async function previewEpisode(services: Services, viewer: Viewer, id: string): Promise<TitlePlayback> {
-  const { db } = services;
-  const row = await db
-    .selectFrom('episodes')
-    .selectAll()
-    .where('id', '=', id)
-    .executeTakeFirstOrThrow(notFound);
-  const candidates = await db
-    .selectFrom('videos')
-    .selectAll()
-    .where('key', 'in', [row.pendingVideoKey, row.videoKey])
-    .where('status', '<>', 'failed')
-    .orderBy('createdAt', 'desc')
-    .execute();
-  const video = candidates.find(({ rungs }) => rungs.length > 0);
-  if (!video) throw new ApiError('preview_not_ready');
-  const episode = describeEpisode({ ...row, stillKey: video.stillKey });
-  return playTitle(services, viewer, {
-    purpose: 'preview',
-    titleId: row.titleId,
-    videos: [{ ...video, episode }],
-  });
 }
