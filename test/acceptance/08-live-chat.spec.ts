@@ -1,6 +1,7 @@
 import { button, expect, test } from '../support/browser-test';
 import { insertMessages, joinRoom, judge, numbered, sayInTurn } from '../support/chat';
 import { openChat } from '../support/chat-page';
+import { expectGlimpse } from '../support/glimpse';
 import { insertChannel, LIVE_ENV, startLiveChannel } from '../support/live';
 import { signInWithPass } from '../support/rows';
 import { expectFramesToAdvance } from '../support/video';
@@ -22,8 +23,10 @@ test('a message reaches the other viewer within 2 s, and 201 characters are refu
   ]);
   await Promise.all([expectFramesToAdvance(sora.page), expectFramesToAdvance(jun.page)]);
 
-  await sora.send('방금 골 미쳤다 ⚽');
-  await expect(jun.log).toContainText('방금 골 미쳤다 ⚽', { timeout: 2000 });
+  // Both times are taken in the pages, so the test's own delays do not count.
+  await page.evaluate(() => addEventListener('click', () => (globalThis.sentAt = Date.now()), true));
+  const shownAt = await expectGlimpse(jun.page, /방금 골 미쳤다 ⚽/, () => sora.send('방금 골 미쳤다 ⚽'));
+  expect(shownAt - (await page.evaluate(() => globalThis.sentAt))).toBeLessThan(2000);
   await expect(sora.field).toHaveValue('');
   await expect(page.getByText('2 watching')).toBeVisible();
 

@@ -1,6 +1,7 @@
 import { libraryApi } from '@movietv/domain/library/api';
 import { PAGE_SIZE } from '@movietv/domain/values';
 import { button, expect, openAs, signInByCode, test } from '../support/browser-test';
+import { expectGlimpse } from '../support/glimpse';
 import { insertPurchase, insertTitle, signInWithPass } from '../support/rows';
 import { card, openTab } from '../support/tabs';
 import { watch } from '../support/viewing';
@@ -88,8 +89,7 @@ test('a shared link opens a series of 1,000 episodes after sign-in, at the place
   await expect(button(page, 'Resume E612')).toBeVisible();
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   await page.evaluate(() => delete Navigator.prototype.share);
-  await button(page, 'Share').click();
-  await expect(page.getByText('Link copied')).toBeVisible();
+  await expectGlimpse(page, /Link copied/, () => button(page, 'Share').click());
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(
     `${server.origin}/title/${series.id}`,
   );

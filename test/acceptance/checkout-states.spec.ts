@@ -1,5 +1,6 @@
 import { insertNewRelease, ordersOf } from '../support/billing';
 import { button, expect, openAs, test } from '../support/browser-test';
+import { expectGlimpse } from '../support/glimpse';
 
 test('a declined payment says so, and a changed price is shown before it is paid', async ({
   page,
@@ -40,8 +41,10 @@ test('a slow payment is pending after 30 s, and unlocks after the viewer has lef
   await expect(page.getByText('Payment pending')).toBeVisible();
 
   await button(page, 'Back').click();
-  await server.standIns.payments.approveWaiting();
-  await page.clock.fastForward(10_000);
-  await expect(page.getByText('Payment received for MovieTV Pass.')).toBeVisible();
+  await expect(page.getByText('Nothing to watch yet')).toBeVisible();
+  await expectGlimpse(page, /Payment received for MovieTV Pass/, async () => {
+    await server.standIns.payments.approveWaiting();
+    await page.clock.fastForward(10_000);
+  });
   expect(await ordersOf(viewer)).toMatchObject([{ status: 'paid' }]);
 });

@@ -2,6 +2,7 @@ import { billingApi } from '@movietv/domain/billing/api';
 import { renewPasses } from '@movietv/server/features/billing/pass/renew';
 import { checkout } from '../support/billing';
 import { button, expect, openAs, test } from '../support/browser-test';
+import { expectGlimpse } from '../support/glimpse';
 
 test('a pass is cancelled, kept, fails to renew, and is taken again', async ({ page, server }) => {
   server.clock.set('2031-01-07T20:00+09:00');
@@ -39,8 +40,7 @@ test('an editor sets the name and price of the pass', async ({ page, server }) =
   await expect(page.getByText('Enter 100 or more')).toBeVisible();
 
   await page.getByLabel('Price a month').fill('12,900');
-  await button(page, 'Save').click();
-  await expect(page.getByText('Saved')).toBeVisible();
+  await expectGlimpse(page, /Saved/, () => button(page, 'Save').click());
   await page.goto('/pass');
   await expect(page.getByRole('heading', { name: 'Premium' })).toBeVisible();
   await expect(button(page, 'Subscribe for ₩12,900 a month')).toBeVisible();

@@ -33,8 +33,11 @@ test('a trailer leads to its film, and follows an ad unless that is broken or th
   }
 
   const withoutPass = await openTrailer(async () => {
-    await expect(page.getByRole('timer')).toHaveText(/^Ad · 0:0\d$/);
-    await expect(page.getByRole('slider')).toBeHidden();
+    const withoutTimeline = page.locator('body', { hasNot: page.getByRole('slider') });
+    await withoutTimeline
+      .getByRole('timer')
+      .filter({ hasText: /^Ad · 0:0\d$/ })
+      .waitFor();
   });
   expect(withoutPass).toEqual([AD_SEC, TRAILER_SEC]);
 

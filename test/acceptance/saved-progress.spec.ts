@@ -1,7 +1,7 @@
 import { button, expect, openAs, test } from '../support/browser-test';
 import { publishFilm } from '../support/films';
 import { signInWithPass } from '../support/rows';
-import { expectFramesToAdvance, videoState } from '../support/video';
+import { expectFramesToAdvance, videoOf, videoState } from '../support/video';
 import { openTitle } from '../support/viewing';
 
 async function playPast(page, seconds) {
@@ -28,10 +28,8 @@ test('the position at which a page closes is saved, at once or when the app is n
   await second.goto('/');
   await button(second, 'Resume').click();
   await expectFramesToAdvance(second);
-  await second.waitForFunction(
-    (needed) => document.querySelector('video').buffered.end(0) > needed,
-    first + 4,
-  );
+  const bufferedSec = () => videoOf(second).evaluate(({ buffered }) => buffered.end(0));
+  await expect.poll(bufferedSec).toBeGreaterThan(first + 20);
   await context.setOffline(true);
   await playPast(second, first + 1);
   await second.goto('about:blank');

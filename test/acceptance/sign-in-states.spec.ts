@@ -47,6 +47,7 @@ test('a slow sign-in shows a spinner, and a retry after 15 s', async ({ page }) 
   await button(page, 'Send code').click();
   await expect(page.getByRole('progressbar')).toBeVisible();
   await expect(button(page, 'Retry')).toBeHidden();
+  await expect.poll(() => requests).toBe(1);
 
   await page.clock.fastForward(15_000);
   await button(page, 'Retry').click();

@@ -1,4 +1,5 @@
 import { button, expect, openAs } from './browser-test';
+import { expectGlimpse } from './glimpse';
 import { signInWithPass } from './rows';
 
 /** Opens a channel as a new viewer with a pass, and waits until its chat is connected. */
@@ -28,8 +29,7 @@ export async function openChat(page, server, channel, nickname) {
     async report(sender, reason) {
       await button(page, `Report what ${sender} said`).first().click();
       await page.getByRole('radio', { name: reason }).click();
-      await button(page, 'Report').click();
-      await expect(page.getByText('Reported. An editor will look at it.')).toBeVisible();
+      await expectGlimpse(page, /An editor will look at it/, () => button(page, 'Report').click());
     },
   };
 }

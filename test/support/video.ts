@@ -19,7 +19,11 @@ export async function expectFramesToAdvance(page) {
   await expect(async () => {
     times = await videoOf(page).evaluate(async (video) => {
       const next = () =>
-        new Promise((resolve) => video.requestVideoFrameCallback((_, frame) => resolve(frame.mediaTime)));
+        new Promise((resolve) => {
+          video.requestVideoFrameCallback((_, frame) => resolve(frame.mediaTime));
+          // This element may be the one that is being replaced, and then the next attempt finds the new one.
+          video.addEventListener('emptied', () => resolve(NaN), { once: true });
+        });
       return [await next(), await next(), await next()];
     });
     expect(times[1]).toBeGreaterThan(times[0]);
@@ -55,23 +59,22 @@ export async function recordFrames(page) {
   return () => page.evaluate(() => globalThis.presentedFrames);
 }
 
-/** The controls fade while a video plays, and a move of the mouse brings them back. */
-async function showControls(page) {
-  const { x, y, width, height } = await videoOf(page).boundingBox();
-  await page.mouse.move(x + width / 2, y + height / 3);
-  await page.mouse.move(x + width / 2 + 1, y + height / 3);
+/** The controls fade while a video plays. Whenever they have, a move of the mouse brings them back for the click. */
+async function clickControl(control, options) {
+  const page = control.page();
+  const faded = page.locator('#faded-controls:visible');
+  async function moveMouse() {
+    const { x, y, width, height } = await videoOf(page).boundingBox();
+    await page.mouse.move(x + width / 2, y + height / 3);
+    await page.mouse.move(x + width / 2 + 1, y + height / 3);
+  }
+  await page.addLocatorHandler(faded, moveMouse, { noWaitAfter: true });
+  await control.click(options);
+  await page.removeLocatorHandler(faded);
 }
 
 /** Presses a button of the player. */
-export async function pressControl(page, name) {
-  const control = page.getByRole('button', { name, exact: true });
-  await expect(control).toBeVisible();
-  await expect(async () => {
-    await showControls(page);
-    await control.hover({ timeout: 2000 });
-  }).toPass({ timeout: 20_000 });
-  await control.click();
-}
+export const pressControl = (page, name) => clickControl(page.getByRole('button', { name, exact: true }));
 
 /** Opens one of the player's sheets and picks from it. */
 export async function chooseOption(page, control, option) {
@@ -83,6 +86,5 @@ export async function chooseOption(page, control, option) {
 export async function seekToShare(page, share) {
   const timeline = page.getByRole('slider', { name: 'Position' });
   const { width, height } = await timeline.boundingBox();
-  await showControls(page);
-  await timeline.click({ position: { x: width * share, y: height / 2 } });
+  await clickControl(timeline, { position: { x: width * share, y: height / 2 } });
 }
