@@ -41,6 +41,9 @@ test('dropped files become episodes in natural order, each with the subtitles of
   await expect(review).toContainText('한국어 · 2 cues');
   await expect(review).toContainText('배는 새벽 다섯 시에 떠납니다.');
   await expect(review).toContainText(/Left out.*notes\.txt/);
+  await expect(review).toContainText(
+    'without a subtitle file: Harbor.E2.Slack.water.mp4, Harbor.E10.Fog.mp4',
+  );
   await button(review, 'Upload 3 videos').click();
 
   await expect(videoRow(page, '3 · Fog')).toContainText('This file is not a video', ENCODED);

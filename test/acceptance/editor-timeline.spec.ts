@@ -77,7 +77,9 @@ test('on a phone a moment is added with a completed name, changed and deleted', 
   await button(page, '한서진').click();
   await button(page, 'Add moment').click();
 
+  await button(page, 'Delete episode').scrollIntoViewIfNeeded();
   await button(page, '한서진 0:10 – 0:20').click();
+  await expect(page.locator('video')).toBeInViewport({ ratio: 0.9 });
   await seekTo(page, 30);
   await button(page, 'End 0:20').click();
   await button(page, 'Save moment').click();
@@ -89,6 +91,7 @@ test('on a phone a moment is added with a completed name, changed and deleted', 
 });
 
 test('a half-marked moment is not lost without a question', async ({ page, server }) => {
+  await page.setViewportSize({ width: 1280, height: 800 });
   const { id, episodes } = await publishFilm(server, { episodes: 2 });
   const editor = await server.signIn({ role: 'editor' });
   await openAs(page, editor, `/editor/titles/${id}/episodes/${episodes[0].id}`);
@@ -102,6 +105,6 @@ test('a half-marked moment is not lost without a question', async ({ page, serve
 
   await button(page, 'Next episode').click();
   await button(page, 'Discard').click();
-  await expect(page.getByRole('heading', { name: '2 · Part 2' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Harbor Lights · 2 · Part 2' })).toBeVisible();
   await expect(button(page, 'Mark start')).toBeVisible();
 });

@@ -87,6 +87,14 @@ export const catalog = {
     en: 'Already in this title, so not uploaded again: {{names}}. To change a video, open it and choose Replace. To add a different one, rename its file.',
     ko: '이미 있는 영상이라 다시 올리지 않아요: {{names}}. 바꾸려면 해당 영상을 열고 교체를 눌러 주세요. 다른 영상이라면 파일 이름을 바꿔 주세요.',
   },
+  manyInMovie: {
+    en: 'This title is saved as a movie. If these are the episodes of a drama, change its kind to Series.',
+    ko: '이 작품은 영화로 저장돼 있어요. 드라마의 회차라면 종류를 시리즈로 바꿔 주세요.',
+  },
+  withoutSubtitles: {
+    en: 'These videos come without a subtitle file: {{names}}',
+    ko: '자막 파일이 없는 영상: {{names}}',
+  },
   uploadVideos_one: { en: 'Upload {{count}} video', ko: '영상 {{count}}개 올리기' },
   uploadVideos_other: { en: 'Upload {{count}} videos', ko: '영상 {{count}}개 올리기' },
   noVideo: { en: 'No video yet', ko: '아직 영상이 없어요' },
@@ -122,7 +130,7 @@ export const catalog = {
   },
   saveSubtitles: { en: 'Save subtitles', ko: '자막 저장' },
   cueCount_one: { en: '{{count}} cue', ko: '대사 {{count}}개' },
-  cueCount_other: { en: '{{count}} cues', ko: '대사 {{count}}개' },
+  cueCount_other: { en: '{{count, number}} cues', ko: '대사 {{count, number}}개' },
   embedded: { en: 'From the video file', ko: '영상 파일에 포함됨' },
 
   trailer: { en: 'Trailer', ko: '예고편' },

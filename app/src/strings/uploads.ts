@@ -17,5 +17,6 @@ export const uploads = {
   video_failed: { en: 'Failed', ko: '실패' },
   playableAt: { en: 'Playable at {{quality}}p', ko: '{{quality}}p로 미리 볼 수 있어요' },
   timeLeft: { en: 'about {{time}} left', ko: '약 {{time}} 남음' },
+  moreStopped: { en: '{{count}} more stopped', ko: '{{count}}개 중단됨' },
   moreWaiting: { en: '{{count}} more to go', ko: '{{count}}개 더 남음' },
 } as const satisfies Phrases;

@@ -1,8 +1,8 @@
 import { router, type Href } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { ReactNode } from 'react';
+import type { ComponentPropsWithRef, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePageTitle } from '@/platform/use-page-title';
 import { IconButton } from './button';
@@ -68,7 +68,7 @@ export function ScrollBody({
   wide,
   contentContainerStyle,
   ...props
-}: ScrollViewProps & { wide?: boolean }): ReactNode {
+}: ComponentPropsWithRef<typeof ScrollView> & { wide?: boolean }): ReactNode {
   const paddingBottom = useSafeAreaInsets().bottom + space.xl;
   // In a wide window a column's buttons follow it, instead of standing far below at the foot.
   const flexGrow = useWide() && !wide ? 0 : 1;

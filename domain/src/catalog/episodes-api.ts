@@ -31,6 +31,7 @@ export type EditedEpisode = z.output<typeof editedEpisode>;
 
 const markedEpisode = editedEpisode.omit({ momentCount: true }).extend({
   titleId: id,
+  titleName: z.string(),
   previousId: id.nullable(),
   nextId: id.nullable(),
   intro: span.nullable(),

@@ -23,6 +23,9 @@ export const titleFields = z.object({
 export type TitleFields = z.output<typeof titleFields>;
 export type TitleField = keyof TitleFields;
 
+/** zod would otherwise skip a rule that spans fields while any field is wrong. */
+const when = ({ value }: { value: unknown }): boolean => typeof value === 'object' && value !== null;
+
 /** The same fields, with the rules for saving them. */
 export const validTitleFields = z
   .object({
@@ -40,10 +43,12 @@ export const validTitleFields = z
     published: z.boolean().default(false),
   } satisfies Record<TitleField, z.ZodType>)
   .refine(({ isNewRelease, kind }) => !isNewRelease || kind === 'movie', {
+    when,
     path: ['isNewRelease'],
     params: { code: 'new_release_not_movie' },
   })
   .refine(({ isNewRelease, price }) => !isNewRelease || price !== null, {
+    when,
     path: ['price'],
     params: { code: 'price_required' },
   });

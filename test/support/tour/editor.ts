@@ -6,7 +6,13 @@ import { tabs } from './states';
 
 export const EDITING = [
   { name: 'Titles', path: () => '/editor', states: LIST_STATES },
-  { name: 'New title', path: () => '/editor/titles/new', sheets: ['Kind'], fetches: false, states: NEW_TITLE_STATES },
+  {
+    name: 'New title',
+    path: () => '/editor/titles/new',
+    sheets: ['Kind'],
+    fetches: false,
+    states: NEW_TITLE_STATES,
+  },
   {
     name: 'Title',
     path: ({ series }) => `/editor/titles/${series.id}`,
@@ -22,7 +28,12 @@ export const EDITING = [
     states: EPISODE_STATES,
   },
   { name: 'Channels', path: () => '/editor/channels', sheets: ['New channel'], states: CHANNELS_STATES },
-  { name: 'Channel', path: ({ channel }) => `/editor/channels/${channel.id}`, long: true, states: CHANNEL_STATES },
+  {
+    name: 'Channel',
+    path: ({ channel }) => `/editor/channels/${channel.id}`,
+    long: true,
+    states: CHANNEL_STATES,
+  },
   { name: 'Ads', path: () => '/editor/ads', states: AD_STATES },
   { name: 'Plan', path: () => '/editor/pass', states: PLAN_STATES },
   {

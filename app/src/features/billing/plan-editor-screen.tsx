@@ -52,6 +52,7 @@ function PlanForm({ saved }: { saved: Plan }): ReactNode {
     <>
       <FormField control={control} name="name" label={labels.name} onSubmitEditing={save} />
       <NumberField
+        grouped
         control={control}
         name="price"
         label={labels.price}

@@ -5,7 +5,7 @@ import Play from 'lucide-react-native/icons/play';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '@/data/actions';
-import { PreviewSheet } from '@/panels/editor/preview-sheet';
+import { VideoPreview } from '@/panels/editor/video-preview';
 import { ListRow } from '@/ui/list-row';
 import { ItemMenu } from '@/ui/sheets/item-menu';
 
@@ -27,10 +27,10 @@ export function AdMenu({ ad, onClose }: { ad: Ad; onClose: () => void }): ReactN
       deleting={deleting}
       onClose={onClose}
     >
-      {ad.video.status === 'ready' && (
+      {ad.video.status === 'ready' && !previewing && (
         <ListRow icon={Play} label={t('editor.preview')} onPress={() => setPreviewing(true)} />
       )}
-      {previewing && <PreviewSheet title={ad.name} videoKey={ad.video.key} onClose={onClose} />}
+      {previewing && <VideoPreview videoKey={ad.video.key} />}
     </ItemMenu>
   );
 }

@@ -6,9 +6,9 @@ import { StyleSheet } from 'react-native';
 import { call } from '@/data/call';
 import { DropZone } from '@/panels/uploads/drop-zone';
 import { startUpload, useUploads } from '@/panels/uploads/upload-queue';
-import { describeUpload, UploadStatus } from '@/panels/uploads/upload-status';
+import { describeUpload, UploadButtons, UploadStatus } from '@/panels/uploads/upload-status';
 import type { PickedFile } from '@/platform/picked-file';
-import { Column, Row } from '@/ui/stack';
+import { Column, Row, Words } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
 
@@ -31,9 +31,12 @@ export function AdUploads(): ReactNode {
         onFiles={(files) => files.forEach(uploadAd)}
       />
       {uploads.map((upload) => (
-        <Row key={upload.slot} wrap style={styles.upload}>
-          <Text>{describeUpload(upload)}</Text>
-          <UploadStatus upload={upload} />
+        <Row key={upload.slot} wrap gap="sm">
+          <Words>
+            <Text>{describeUpload(upload)}</Text>
+            <UploadStatus upload={upload} />
+          </Words>
+          <UploadButtons upload={upload} />
         </Row>
       ))}
     </Column>
@@ -42,5 +45,4 @@ export function AdUploads(): ReactNode {
 
 const styles = StyleSheet.create({
   uploads: { paddingHorizontal: space.lg, paddingVertical: space.sm },
-  upload: { justifyContent: 'space-between' },
 });

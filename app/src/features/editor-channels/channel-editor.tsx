@@ -8,15 +8,15 @@ import { useAction } from '@/data/actions';
 import { call } from '@/data/call';
 import { Clashes } from '@/panels/editor/clashes';
 import { DeleteButton } from '@/panels/editor/delete-button';
+import { FormBody } from '@/panels/editor/form-body';
 import { PictureField, usePicture } from '@/panels/editor/picture-field';
-import { SaveFailure } from '@/panels/editor/save-failure';
 import { useEditForm } from '@/panels/editor/use-edit-form';
 import { WIDESCREEN } from '@/ui/artwork';
 import { Button } from '@/ui/button';
 import { UnsavedGuard } from '@/ui/forms/unsaved-guard';
 import { goBack } from '@/ui/go-back';
 import { Failure } from '@/ui/notice';
-import { Header, ScrollBody } from '@/ui/screen';
+import { Header } from '@/ui/screen';
 import { Column, Row } from '@/ui/stack';
 import { toast } from '@/ui/toast';
 import { space } from '@/ui/tokens';
@@ -60,46 +60,46 @@ export function ChannelEditor({ channel }: { channel: EditedChannel }): ReactNod
           onPress={save}
         />
       </Header>
-      <SaveFailure error={editing.error} />
-      <ScrollBody wide contentContainerStyle={[styles.body, wide && styles.sideBySide]}>
-        <Column fill={wide} gap="md">
-          <Clashes
-            {...editing}
-            labels={{
-              name: t('channels.name'),
-              streamUrl: t('channels.streamUrl'),
-              chatRoom: t('channels.chatRoom'),
-              imageKey: t('channels.picture'),
-            }}
-            inWords={{ imageKey: () => t('editor.anotherPicture') }}
-          />
-          <Failure error={picture.error} />
-          <PictureField
-            picture={picture}
-            label={t('channels.choosePicture')}
-            width={PICTURE_WIDTH}
-            ratio={WIDESCREEN}
-          />
-          <ChannelForm control={control} />
-        </Column>
-        <Column fill={wide} gap="xl">
-          <FeedSection key={fields.streamUrl} channelId={id} />
-          <GuideSection channel={channel} importing={guide} />
-          <Row>
-            <DeleteButton
-              label={t('channels.delete')}
-              warning={t('channels.deleteWarning')}
-              onDelete={() => remove.mutateAsync({ params })}
+      <FormBody error={editing.error}>
+        <Column gap="xl" style={wide && styles.sideBySide}>
+          <Column fill={wide} gap="md">
+            <Clashes
+              {...editing}
+              labels={{
+                name: t('channels.name'),
+                streamUrl: t('channels.streamUrl'),
+                chatRoom: t('channels.chatRoom'),
+                imageKey: t('channels.picture'),
+              }}
+              inWords={{ imageKey: () => t('editor.anotherPicture') }}
             />
-          </Row>
+            <Failure error={picture.error} />
+            <PictureField
+              picture={picture}
+              label={t('channels.choosePicture')}
+              width={PICTURE_WIDTH}
+              ratio={WIDESCREEN}
+            />
+            <ChannelForm control={control} />
+          </Column>
+          <Column fill={wide} gap="xl">
+            <FeedSection key={fields.streamUrl} channelId={id} />
+            <GuideSection channel={channel} importing={guide} />
+            <Row>
+              <DeleteButton
+                label={t('channels.delete')}
+                warning={t('channels.deleteWarning')}
+                onDelete={() => remove.mutateAsync({ params })}
+              />
+            </Row>
+          </Column>
         </Column>
-      </ScrollBody>
+      </FormBody>
       <UnsavedGuard unsaved={(editing.unsaved || guide.unsaved) && !remove.isPending} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  body: { gap: space.xl },
   sideBySide: { flexDirection: 'row', gap: space.xxl },
 });

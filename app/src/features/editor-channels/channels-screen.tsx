@@ -3,18 +3,18 @@ import type { ChannelCard } from '@movietv/domain/live/api';
 import { channelEditorApi } from '@movietv/domain/live/editor-api';
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
-import Plus from 'lucide-react-native/icons/plus';
 import Tv from 'lucide-react-native/icons/tv';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpoint } from '@/data/queries';
 import { titleOf } from '@/panels/channels/programme-text';
+import { AddButton } from '@/panels/editor/add-button';
 import { NoMatch } from '@/panels/editor/searched-list';
-import { Button } from '@/ui/button';
+import { StatusRow } from '@/panels/editor/status-row';
 import { ListSearch } from '@/ui/forms/search-field';
 import { EmptyState } from '@/ui/loading/empty-state';
 import { Loaded } from '@/ui/loading/loaded';
-import { MediaRow, MediaRowsSkeleton } from '@/ui/media-row';
+import { MediaRowsSkeleton } from '@/ui/media-row';
 import { Header, Screen } from '@/ui/screen';
 import { Status } from '@/ui/status';
 import { NewChannelSheet } from './new-channel-sheet';
@@ -30,7 +30,7 @@ export function ChannelsScreen(): ReactNode {
   return (
     <Screen>
       <Header back={false} title={t('editor.channels')}>
-        <Button look="primary" icon={Plus} label={t('channels.new')} onPress={() => setAdding(true)} />
+        <AddButton label={t('channels.new')} onPress={() => setAdding(true)} />
       </Header>
       <ListSearch label={t('channels.search')} value={typed} onChangeText={setTyped} />
       <Loaded query={query} skeleton={<MediaRowsSkeleton />}>
@@ -59,13 +59,12 @@ function ChannelRow({ id, name, imageUrl, isLive, now }: ChannelCard & { isLive:
   const { status } = useFeedHealth(id);
   const showing = now ? titleOf(now) : t('channels.noProgramme');
   return (
-    <MediaRow
+    <StatusRow
       imageUrl={imageUrl}
       title={name}
       detail={isLive ? showing : t('channels.hidden')}
       onPress={() => open(id)}
-    >
-      <Status {...status} />
-    </MediaRow>
+      status={<Status {...status} />}
+    />
   );
 }

@@ -9,7 +9,7 @@ import { useChannelPlayer } from '@/panels/channels/use-channel-player';
 import { WIDESCREEN } from '@/ui/artwork';
 import { Button } from '@/ui/button';
 import { Section } from '@/ui/section';
-import { Column, Row } from '@/ui/stack';
+import { Row, Words } from '@/ui/stack';
 import { Status } from '@/ui/status';
 import { Text } from '@/ui/text';
 import { radius } from '@/ui/tokens';
@@ -21,15 +21,15 @@ export function FeedSection({ channelId }: { channelId: string }): ReactNode {
   const [previewing, setPreviewing] = useState(false);
   return (
     <Section title={t('channels.feed')}>
-      <Row gap="md">
-        <Column fill role="status">
+      <Row wrap gap="md">
+        <Words role="status">
           <Status {...status} />
           {!!detail && (
             <Text variant="caption" color="muted">
               {detail}
             </Text>
           )}
-        </Column>
+        </Words>
         <Button
           icon={previewing ? X : Play}
           label={t(previewing ? 'channels.closePreview' : 'editor.preview')}

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { formatDate, joinFacts } from '@/strings/format';
 import { Avatar } from '@/ui/avatar';
 import { Button } from '@/ui/button';
-import { Column, Row } from '@/ui/stack';
+import { Row, Words } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { space, TOUCH } from '@/ui/tokens';
 
@@ -20,9 +20,9 @@ export function RequestRow({
   const { nickname, phoneEnding, requestedAt, daysLeft } = request;
   const waiting = request.status === 'requested';
   return (
-    <Row gap="md" style={styles.row}>
+    <Row wrap gap="md" style={styles.row}>
       <Avatar name={nickname} size={TOUCH} />
-      <Column fill>
+      <Words>
         <Text variant="strong">{nickname ?? t(waiting ? 'account.unnamed' : 'account.deletedAccount')}</Text>
         <Text variant="caption" color="muted">
           {joinFacts(
@@ -35,7 +35,7 @@ export function RequestRow({
             {t('account.daysLeft', { count: daysLeft })}
           </Text>
         )}
-      </Column>
+      </Words>
       {waiting && <Button label={t('account.complete')} onPress={onComplete} />}
     </Row>
   );

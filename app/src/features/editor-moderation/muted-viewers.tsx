@@ -12,7 +12,7 @@ import { Avatar } from '@/ui/avatar';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/loading/empty-state';
 import { RowsSkeleton } from '@/ui/loading/skeleton';
-import { Column, Row } from '@/ui/stack';
+import { Row, Words } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
 import { space } from '@/ui/tokens';
@@ -43,16 +43,16 @@ function MutedViewer({ userId, nickname, mutedAt, until }: Mute): ReactNode {
   const named = { nickname: nickname ?? '' };
   const lift = useAction(moderationApi.liftMute, () => toast(t('moderation.liftDone', named)));
   return (
-    <Row gap="md" style={styles.row}>
+    <Row wrap gap="md" style={styles.row}>
       <Avatar name={nickname} size={40} />
-      <Column fill>
+      <Words>
         <Text variant="strong">{nickname}</Text>
         <Text variant="caption" color="muted">
           {until
             ? t('moderation.timedOutUntil', { date: formatDate(until), time: formatTime(until) })
             : t('moderation.bannedOn', { date: formatDate(mutedAt) })}
         </Text>
-      </Column>
+      </Words>
       <Button
         label={t('moderation.lift')}
         aria-label={t('moderation.liftFor', named)}

@@ -7,6 +7,7 @@ import { MessageText, QuotedMessage } from '@/panels/chat/message-text';
 import { formatDate, formatTime, joinFacts } from '@/strings/format';
 import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
+import { useFontScale } from '@/ui/font-scale';
 import { Failure } from '@/ui/notice';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
@@ -19,6 +20,8 @@ interface Props {
   onMute: (question: MuteQuestion) => void;
 }
 
+const LEAST_BUTTON_WIDTH = 100;
+
 const context = (message: ChatMessage): ReactNode => (
   <MessageText key={message.id} message={message} color="muted" style={styles.context} />
 );
@@ -27,7 +30,9 @@ export function ReportCard({ reported, onMute }: Props): ReactNode {
   const { t } = useTranslation();
   const { message, roomName, reasons, before, after } = reported;
   const { give, isPending, error } = useVerdict(message);
-  const button = { disabled: isPending, style: styles.grow };
+  const least = LEAST_BUTTON_WIDTH * useFontScale();
+  const button = { disabled: isPending, style: [styles.grow, { flexBasis: least }] };
+  const pair = [styles.grow, { flexBasis: 2 * least + space.sm }];
 
   return (
     <Column
@@ -51,7 +56,7 @@ export function ReportCard({ reported, onMute }: Props): ReactNode {
       </Column>
       <Failure error={error} />
       <Row gap="sm" wrap>
-        <Row gap="sm" style={styles.grow}>
+        <Row wrap gap="sm" style={pair}>
           <Button
             {...button}
             look="primary"
@@ -60,7 +65,7 @@ export function ReportCard({ reported, onMute }: Props): ReactNode {
           />
           <Button {...button} label={t('moderation.dismiss')} onPress={() => give({ action: 'dismiss' })} />
         </Row>
-        <Row gap="sm" style={styles.grow}>
+        <Row wrap gap="sm" style={pair}>
           <Button
             {...button}
             label={t('moderation.timeOut')}
@@ -80,11 +85,11 @@ export function ReportCard({ reported, onMute }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   card: {
-    marginTop: space.lg,
+    marginVertical: space.sm,
     marginHorizontal: space.lg,
     padding: space.lg,
     ...card,
   },
   context: { paddingHorizontal: space.md },
-  grow: { flexGrow: 1, minWidth: 116 },
+  grow: { flexGrow: 1, flexShrink: 1 },
 });

@@ -66,7 +66,7 @@ const styles = StyleSheet.create({
   row: {
     marginHorizontal: space.lg,
     paddingVertical: space.xs,
-    borderTopWidth: 1,
+    borderBottomWidth: 1,
     borderColor: colors.raised,
   },
 });

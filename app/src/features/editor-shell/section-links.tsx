@@ -4,8 +4,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useEndpoint } from '@/data/queries';
-import { Badge } from '@/ui/badge';
-import { useFontScale } from '@/ui/font-scale';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { colors, radius, space } from '@/ui/tokens';
@@ -15,11 +13,11 @@ import { SECTIONS, type Section } from './sections';
 const RECOUNT_MS = 15_000;
 const LEAST_WIDTH_FOR_LABELS = 375;
 
-export function SectionLinks({ horizontal }: { horizontal?: boolean }): ReactNode {
+export function SectionLinks({ layout }: { layout: 'sideBar' | 'rail' | 'tabs' }): ReactNode {
   const { t } = useTranslation();
   const { width } = useWindowDimensions();
-  const fontScale = useFontScale();
-  const labelled = !horizontal || width / fontScale >= LEAST_WIDTH_FOR_LABELS;
+  const [sideBar, horizontal] = [layout === 'sideBar', layout === 'tabs'];
+  const labelled = sideBar || (horizontal && width >= LEAST_WIDTH_FOR_LABELS);
   const pathname = usePathname();
   const current = SECTIONS.findLast(({ path }) => pathname.startsWith(path));
   const waiting: Partial<Record<Section['name'], number>> =
@@ -43,16 +41,25 @@ export function SectionLinks({ horizontal }: { horizontal?: boolean }): ReactNod
             role="link"
             aria-label={labelled ? undefined : label}
             aria-current={section === current}
-            style={[horizontal ? styles.tab : styles.link, section === current && styles.current]}
+            style={[sideBar ? styles.link : styles.tab, section === current && styles.current]}
             onPress={() => router.dismissTo(path)}
           >
             <Icon icon={icon} size={18} color={color} />
             {labelled && (
-              <Text variant={horizontal ? 'tag' : 'body'} color={color}>
+              <Text variant={sideBar ? 'body' : 'tag'} color={color} allowFontScaling={sideBar}>
                 {label}
               </Text>
             )}
-            {!!waiting[name] && <Badge label={String(waiting[name])} style={horizontal && styles.corner} />}
+            {!!waiting[name] && (
+              <Text
+                variant="tag"
+                color="onAccent"
+                allowFontScaling={sideBar}
+                style={[styles.count, !sideBar && styles.corner]}
+              >
+                {waiting[name]}
+              </Text>
+            )}
           </Touchable>
         );
       })}
@@ -77,6 +84,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.xs,
     paddingVertical: 6,
   },
-  corner: { position: 'absolute', top: 0, left: '56%' },
+  count: {
+    paddingHorizontal: 5,
+    overflow: 'hidden',
+    borderRadius: radius.sm,
+    backgroundColor: colors.accent,
+  },
+  corner: { position: 'absolute', top: 2, right: 2 },
   current: { borderRadius: radius.md, backgroundColor: colors.raised },
 });

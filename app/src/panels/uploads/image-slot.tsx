@@ -32,7 +32,7 @@ export function ImageSlot({ label, url, width, ratio, busy, ...target }: Props):
       ) : (
         <View style={[styles.slot, styles.empty]}>
           {busy ? <Spinner /> : <Icon icon={ImagePlus} color="muted" />}
-          <Text variant="caption" color="muted" centered>
+          <Text variant="caption" color="muted" centered maxFontSizeMultiplier={1.4}>
             {label}
           </Text>
         </View>

@@ -4,9 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { describeError } from '@/strings/describe-error';
 import { joinFacts } from '@/strings/format';
 import { Button, IconButton } from '@/ui/button';
-import { Row } from '@/ui/stack';
 import { Status } from '@/ui/status';
 import { cancelUpload, retryUpload, type QueuedUpload } from './upload-queue';
+
+interface Props {
+  upload: QueuedUpload;
+}
 
 const COLORS = { waiting: 'muted', sending: 'accent', failed: 'danger' } as const;
 
@@ -14,20 +17,22 @@ const COLORS = { waiting: 'muted', sending: 'accent', failed: 'danger' } as cons
 export const describeUpload = ({ file, state, error }: QueuedUpload): string =>
   joinFacts(file.name, state === 'failed' && describeError(error));
 
-/** How far an upload is, with Retry and Cancel. */
-export function UploadStatus({ upload }: { upload: QueuedUpload }): ReactNode {
+export function UploadStatus({ upload: { state, sent } }: Props): ReactNode {
   const { t } = useTranslation();
-  const { slot, file, state, sent } = upload;
+  return <Status color={COLORS[state]} label={t(`uploads.${state}`, { percent: Math.floor(sent * 100) })} />;
+}
+
+export function UploadButtons({ upload }: Props): ReactNode {
+  const { t } = useTranslation();
   return (
-    <Row gap="sm">
-      <Status color={COLORS[state]} label={t(`uploads.${state}`, { percent: Math.floor(sent * 100) })} />
-      {state === 'failed' && <Button label={t('common.retry')} onPress={() => retryUpload(upload)} />}
+    <>
+      {upload.state === 'failed' && <Button label={t('common.retry')} onPress={() => retryUpload(upload)} />}
       <IconButton
         icon={X}
         color="muted"
-        label={t('uploads.cancel', { name: file.name })}
-        onPress={() => cancelUpload(slot)}
+        label={t('uploads.cancel', { name: upload.file.name })}
+        onPress={() => cancelUpload(upload.slot)}
       />
-    </Row>
+    </>
   );
 }

@@ -19,13 +19,23 @@ export const CHANNELS_STATES = {
 export const CHANNEL_STATES = {
   async 'guide pick'({ page, open, control, shown, snap, world }) {
     const problem = { code: 'address_failed', details: { status: 404 } };
-    await rewrite(page, '**/api/editor/channels/*', (channel) => ({ ...channel, guide: { ...channel.guide, problem } }));
-    await rewrite(page, '**/api/editor/channels/*/health', () => ({ state: 'down', problem: { code: 'feed_stalled', details: {} } }));
+    await rewrite(page, '**/api/editor/channels/*', (channel) => ({
+      ...channel,
+      guide: { ...channel.guide, problem },
+    }));
+    await rewrite(page, '**/api/editor/channels/*/health', () => ({
+      state: 'down',
+      problem: { code: 'feed_stalled', details: {} },
+    }));
     await open();
     await shown('Off air');
     await keepInSight(control('Feed', 'heading'));
     await snap('off air');
-    const guide = guideOf(world.server, { [`${world.channel.name} HD`]: ['결승전'], 'Stage 24': ['Encore'], '뉴스 온': ['뉴스'] });
+    const guide = guideOf(world.server, {
+      [`${world.channel.name} HD`]: ['결승전'],
+      'Stage 24': ['Encore'],
+      '뉴스 온': ['뉴스'],
+    });
     await dropFiles(control('an XMLTV file'), [await named('epg.xml', guide)]);
     await shown('Which channel of the guide is this?');
   },
@@ -38,12 +48,23 @@ export const CHANNEL_STATES = {
 };
 
 export const AD_STATES = {
+  ...LIST_STATES,
   async preview({ page, open, control, snap, world }) {
     await rewrite(page, /api\/editor\/ads\?/, ({ items: [ad] }) => ({
       next: null,
       items: [
-        { ...ad, enabled: true, plays: 12_345, video: { ...ad.video, key: world.episode.videoKey, durationSec: 30 } },
-        { ...ad, id: 'long', name: '여름 세일', video: failed(ad.video, '여름 세일.mp4', 'video_too_long', { seconds: 45, maxSeconds: 30 }) },
+        {
+          ...ad,
+          enabled: true,
+          plays: 12_345,
+          video: { ...ad.video, key: world.episode.videoKey, durationSec: 30 },
+        },
+        {
+          ...ad,
+          id: 'long',
+          name: '여름 세일',
+          video: failed(ad.video, '여름 세일.mp4', 'video_too_long', { seconds: 45, maxSeconds: 30 }),
+        },
         { ...ad, id: 'new', name: '가을 신상품', video: encoding(ad.video) },
       ],
     }));

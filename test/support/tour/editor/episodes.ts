@@ -24,10 +24,14 @@ export const EPISODE_STATES = {
     await page.getByText('0:04 – 0:40').dispatchEvent('click');
     await control('Artist', 'textbox').fill('');
     await control('Artist', 'textbox').press('Enter');
-    await keepInSight(control('Credits start here'), 'end');
+    await keepInSight(control('Play'));
   },
   async 'not playable yet'({ page, open }) {
-    await rewrite(page, EPISODE, (episode) => ({ ...episode, video: null, pendingVideo: queued(episode.video) }));
+    await rewrite(page, EPISODE, (episode) => ({
+      ...episode,
+      video: null,
+      pendingVideo: queued(episode.video),
+    }));
     await open();
   },
   async 'subtitle preview'({ page, open, control, shown, snap }) {

@@ -11,14 +11,17 @@ export const LIST_STATES = {
 
 export const MODERATION_STATES = {
   ...LIST_STATES,
-  async 'no words'(guide) {
+  async 'words refused'(guide) {
     const { control, shown, snap } = guide;
     await empty(guide);
     await control('Muted', 'tab').click();
     await shown('Nobody is timed out or banned');
     await snap('nobody muted');
     await control('Blocked words', 'tab').click();
+    await shown('No blocked words');
+    await snap('no words');
     await control('Add').click();
+    await control('Save').click();
     await guide.page.getByRole('alert').waitFor();
   },
   async ban({ open, control, shown }) {

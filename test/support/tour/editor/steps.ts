@@ -27,6 +27,17 @@ export const failed = (video, fileName, code, details = {}) => ({
   failure: { code, details },
 });
 
-export const queued = (video) => ({ ...video, ...UNPLAYABLE, status: 'queued', fileName: '항구의 불빛 E05 1080p.mkv' });
+export const queued = (video) => ({
+  ...video,
+  ...UNPLAYABLE,
+  status: 'queued',
+  fileName: '항구의 불빛 E05 1080p.mkv',
+});
 
-export const encoding = (video) => ({ ...video, status: 'encoding', progress: 0.62, previewQuality: 360, secondsLeft: 180 });
+export const encoding = (video) => ({
+  ...video,
+  status: 'encoding',
+  progress: 0.62,
+  previewQuality: 360,
+  secondsLeft: 180,
+});

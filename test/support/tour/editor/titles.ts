@@ -4,7 +4,11 @@ import { clashWith, encoding, failed, keepInSight, queued } from './steps';
 
 const TITLE = '**/api/editor/titles/*';
 
-export const SUBTITLES = ['배는 새벽 다섯 시에 떠납니다. 늦지 않게 나오세요.', '오늘은 안개가 짙네요.', '섬이 보이지 않아요.']
+export const SUBTITLES = [
+  '배는 새벽 다섯 시에 떠납니다. 늦지 않게 나오세요.',
+  '오늘은 안개가 짙네요.',
+  '섬이 보이지 않아요.',
+]
   .map((line, at) => `${at + 1}\n00:00:0${at},000 --> 00:00:0${at},900\n${line}\n`)
   .join('\n');
 
@@ -38,7 +42,7 @@ export const TITLE_STATES = {
     await control('Save').click();
     await control('Use theirs').waitFor();
     await snap('conflict');
-    await control('Titles', 'link').click();
+    await control('Back').click();
     await shown('Discard your changes?');
   },
   async withdrawn({ page, open }) {
@@ -54,7 +58,14 @@ export const TITLE_STATES = {
         ['등대', failed(video, 'lighthouse.mp3', 'video_is_sound')],
         ['첫눈', queued(video)],
         ['귀항', null],
-      ].map(([name, pendingVideo], at) => ({ id: name, number: at + 2, name, video: null, pendingVideo, momentCount: 0 }));
+      ].map(([name, pendingVideo], at) => ({
+        id: name,
+        number: at + 2,
+        name,
+        video: null,
+        pendingVideo,
+        momentCount: 0,
+      }));
       return { ...title, episodes: [first, ...pending] };
     });
     await open();
@@ -63,13 +74,25 @@ export const TITLE_STATES = {
   async uploading(guide) {
     const { page, open, control, shown, snap } = guide;
     const vacate = (episode, at) => ({ ...episode, name: ['출항', '물때'][at], video: null, momentCount: 0 });
-    await rewrite(page, TITLE, (title) => ({ ...title, standing: 'empty', episodes: title.episodes.map(vacate) }));
+    await rewrite(page, TITLE, (title) => ({
+      ...title,
+      standing: 'empty',
+      episodes: title.episodes.map(vacate),
+    }));
     await hold(page, '**/api/editor/uploads');
     await page.route('**/api/editor/uploads', (route) => route.fulfill({ status: 413 }), { times: 1 });
-    await refuse(page, /subtitle-previews.*smi/, 'subtitle_bad_time', { line: 14, fileName: '항구의.불빛.E02.물때.smi' });
+    await refuse(page, /subtitle-previews.*smi/, 'subtitle_bad_time', {
+      line: 14,
+      fileName: '항구의.불빛.E02.물때.smi',
+    });
     await open();
     await snap('not visible yet');
-    await drop(guide, ...['E01.출항.mkv', 'E01.출항.srt', 'E02.물때.mkv', 'E02.물때.smi', 'txt'].map((end) => `항구의.불빛.${end}`));
+    await drop(
+      guide,
+      ...['E01.출항.mkv', 'E01.출항.srt', 'E02.물때.mkv', 'E02.물때.smi', 'txt'].map(
+        (end) => `항구의.불빛.${end}`,
+      ),
+    );
     await shown('Check before adding');
     await snap('review');
     await control('Upload 2 videos').click();

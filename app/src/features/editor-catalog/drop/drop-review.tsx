@@ -2,12 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { joinFacts } from '@/strings/format';
 import { Button } from '@/ui/button';
-import { Failure, Notice } from '@/ui/notice';
+import { Failure } from '@/ui/notice';
 import { Sheet } from '@/ui/sheets/sheet';
 import { Column } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { usableFiles } from '../videos/read-subtitles';
 import { SubtitlePreview } from '../videos/subtitle-preview';
+import { DropWarnings } from './drop-warnings';
 import type { DropPlan } from './plan-drop';
 
 interface Props {
@@ -17,13 +18,9 @@ interface Props {
   onClose: () => void;
 }
 
-export function DropReview({
-  plan: { additions, repeats, leftovers },
-  action,
-  onConfirm,
-  onClose,
-}: Props): ReactNode {
+export function DropReview({ plan, action, onConfirm, onClose }: Props): ReactNode {
   const { t } = useTranslation();
+  const { additions } = plan;
   const count = additions.filter(({ video }) => video).length;
   const hasSubtitles = additions.some(({ subtitles }) => usableFiles(subtitles).length > 0);
   const footer = (count > 0 || hasSubtitles) && (
@@ -39,10 +36,7 @@ export function DropReview({
   );
   return (
     <Sheet title={t('catalog.review')} footer={footer} onClose={onClose}>
-      {leftovers.length > 0 && (
-        <Notice color="accent" text={t('catalog.leftovers', { names: leftovers.join(', ') })} />
-      )}
-      {repeats.length > 0 && <Notice text={t('catalog.repeats', { names: repeats.join(', ') })} />}
+      <DropWarnings plan={plan} />
       {additions.map(({ number, name, video, subtitles }, index) => (
         <Column key={index} gap="xs">
           <Text variant="strong">{joinFacts(number, name)}</Text>

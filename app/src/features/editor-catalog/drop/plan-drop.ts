@@ -1,4 +1,5 @@
 import type { EditedEpisode, VideoSlot } from '@movietv/domain/catalog/episodes-api';
+import type { TitleKind } from '@movietv/domain/catalog/kinds';
 import { MAX_EPISODES_AT_ONCE } from '@movietv/domain/catalog/limits';
 import { matchDrop, type Drop, type HeldEpisode } from '@movietv/domain/catalog/match-drop';
 import type { EditedTitle } from '@movietv/domain/catalog/titles-api';
@@ -11,6 +12,7 @@ import { hasWaitingSubtitles } from '../videos/send-episode-files';
 type Matched = Drop<PickedFile, ReadSubtitles>;
 
 export interface DropPlan extends Matched {
+  kind?: TitleKind;
   /** `slot` is that of an episode that the title has already. */
   additions: (Matched['additions'][number] & { number: number; slot?: VideoSlot })[];
 }
@@ -27,7 +29,7 @@ export async function planDrop({ fields, episodes }: EditedTitle, files: PickedF
     const subtitles = await readSubtitles(addition.subtitles);
     additions.push({ ...addition, number: slot?.number ?? ++last, slot, subtitles });
   }
-  return { ...drop, additions };
+  return { ...drop, kind: fields.kind, additions };
 }
 
 function toHeld({ id, name, video, pendingVideo }: EditedEpisode): HeldEpisode {

@@ -3,8 +3,9 @@ import { router, useLocalSearchParams } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import SkipBack from 'lucide-react-native/icons/skip-back';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 import { useEndpoint } from '@/data/queries';
 import { joinFacts } from '@/strings/format';
 import { IconButton } from '@/ui/button';
@@ -12,6 +13,7 @@ import { Loaded } from '@/ui/loading/loaded';
 import { MediaRowsSkeleton } from '@/ui/media-row';
 import { Notice } from '@/ui/notice';
 import { Header, Screen, ScrollBody } from '@/ui/screen';
+import { useWide } from '@/ui/use-wide';
 import { MarkingDesk } from '../timeline/marking-desk';
 import { pollWhileEncoding } from '../videos/poll-while-encoding';
 import { DeleteEpisode } from './delete-episode';
@@ -28,12 +30,14 @@ export function EpisodeScreen(): ReactNode {
     { refetchInterval: ({ state: { data } }) => pollWhileEncoding(data ? [data] : []) },
   );
   const [renaming, setRenaming] = useState(false);
-  const { number, name, previousId, nextId } = query.data ?? {};
+  const body = useRef<ComponentRef<typeof ScrollView>>(null);
+  const wide = useWide();
+  const { titleName, number, name, previousId, nextId } = query.data ?? {};
   const open = (episodeId?: string | null): void =>
     router.replace(`/editor/titles/${titleId}/episodes/${episodeId ?? id}`);
   return (
     <Screen>
-      <Header title={joinFacts(number, name)} parent={`/editor/titles/${titleId}`}>
+      <Header title={joinFacts(wide && titleName, number, name)} parent={`/editor/titles/${titleId}`}>
         <IconButton
           icon={Pencil}
           size={18}
@@ -65,9 +69,13 @@ export function EpisodeScreen(): ReactNode {
             (video) => video?.previewQuality && !video.failure,
           );
           return (
-            <ScrollBody wide key={episode.id}>
+            <ScrollBody wide ref={body} key={episode.id}>
               {playable ? (
-                <MarkingDesk episode={episode} video={playable} />
+                <MarkingDesk
+                  episode={episode}
+                  video={playable}
+                  onReveal={() => body.current?.scrollTo({ y: 0, animated: false })}
+                />
               ) : (
                 <Notice text={t('timeline.notYet')} />
               )}

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useRoomy } from '@/panels/editor/status-row';
 import { formatWon, joinFacts } from '@/strings/format';
 import { Artwork, POSTER } from '@/ui/artwork';
 import { Bone, Skeleton } from '@/ui/loading/skeleton';
@@ -10,14 +11,13 @@ import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
-import { useWide } from '@/ui/use-wide';
 import { StandingStatus } from '../title/standing';
 
 const POSTER_WIDTH = 52;
 
 export function TitleRow({ title }: { title: ListedTitle }): ReactNode {
   const { t } = useTranslation();
-  const wide = useWide();
+  const roomy = useRoomy();
   const { id, kind, name, year, posterUrl, episodeCount, isNewRelease, price, standing } = title;
   return (
     <Touchable style={styles.row} onPress={() => router.navigate(`/editor/titles/${id}`)}>
@@ -35,9 +35,9 @@ export function TitleRow({ title }: { title: ListedTitle }): ReactNode {
             isNewRelease && price && formatWon(price),
           )}
         </Text>
-        {!wide && <StandingStatus standing={standing} />}
+        {!roomy && <StandingStatus standing={standing} />}
       </Column>
-      {wide && <StandingStatus standing={standing} />}
+      {roomy && <StandingStatus standing={standing} />}
     </Touchable>
   );
 }

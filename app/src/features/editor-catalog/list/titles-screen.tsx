@@ -2,12 +2,11 @@ import { titleKind, type TitleKind } from '@movietv/domain/catalog/kinds';
 import { titlesApi } from '@movietv/domain/catalog/titles-api';
 import { router } from 'expo-router';
 import Film from 'lucide-react-native/icons/film';
-import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePages } from '@/data/queries';
+import { AddButton } from '@/panels/editor/add-button';
 import { SearchedList, useSearch } from '@/panels/editor/searched-list';
-import { Button } from '@/ui/button';
 import { Chips } from '@/ui/choices';
 import { EmptyState } from '@/ui/loading/empty-state';
 import { Header, Screen } from '@/ui/screen';
@@ -28,12 +27,7 @@ export function TitlesScreen(): ReactNode {
   return (
     <Screen>
       <Header back={false} title={t('editor.titles')}>
-        <Button
-          look="primary"
-          icon={Plus}
-          label={t('catalog.newTitle')}
-          onPress={() => router.navigate('/editor/titles/new')}
-        />
+        <AddButton label={t('catalog.newTitle')} onPress={() => router.navigate('/editor/titles/new')} />
       </Header>
       <SearchedList
         search={search}

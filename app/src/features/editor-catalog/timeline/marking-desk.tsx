@@ -17,11 +17,18 @@ import { Preview } from './preview';
 import { Timeline } from './timeline';
 import { useMarking } from './use-marking';
 
-/** What the header, the player's buttons and the sections take of a phone held sideways. */
-const BARS_HEIGHT = 170;
+/** What the header and the player's buttons take of a phone held sideways. */
+const BARS_HEIGHT = 140;
+
+interface Props {
+  episode: MarkedEpisode;
+  video: Video;
+  /** Brings the preview into sight. */
+  onReveal: () => void;
+}
 
 /** Where an episode's artist moments, intro and credits are marked while it plays. */
-export function MarkingDesk({ episode, video }: { episode: MarkedEpisode; video: Video }): ReactNode {
+export function MarkingDesk({ episode, video, onReveal }: Props): ReactNode {
   const params = { id: episode.id };
   const player = usePlayback(video.key, () => call(playbackApi.previewEpisode, { params }), { paused: true });
   const durationSec = video.durationSec ?? 0;
@@ -57,7 +64,14 @@ export function MarkingDesk({ episode, video }: { episode: MarkedEpisode; video:
         onSeek={player.seek}
       />
       {!sideBySide && panel}
-      <MarksList episode={episode} onSeek={player.seek} onEdit={marking.edit} />
+      <MarksList
+        episode={episode}
+        onSeek={(seconds) => {
+          player.seek(seconds);
+          onReveal();
+        }}
+        onEdit={marking.edit}
+      />
       <UnsavedGuard unsaved={idle && (marking.draft.startSec !== undefined || marking.name.typed !== '')} />
     </>
   );

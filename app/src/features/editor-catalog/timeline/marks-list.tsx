@@ -4,13 +4,13 @@ import type { Span } from '@movietv/domain/catalog/spans';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { call } from '@/data/call';
-import { DeleteButton } from '@/panels/editor/delete-button';
-import { formatClock, joinFacts } from '@/strings/format';
-import { ListRow } from '@/ui/list-row';
+import { formatClock } from '@/strings/format';
 import { Section } from '@/ui/section';
-import { Column, Row } from '@/ui/stack';
+import { Column } from '@/ui/stack';
 import { Text } from '@/ui/text';
+import { colorOfName } from '@/ui/tokens';
 import { overlapsOf } from './lanes';
+import { MarkRow } from './mark-row';
 
 interface Props {
   episode: MarkedEpisode;
@@ -31,7 +31,7 @@ export function MarksList({
   return (
     <Section title={t('timeline.marked')}>
       {moments.length === 0 && <Text color="muted">{t('timeline.noMoments')}</Text>}
-      <Column>
+      <Column gap="sm">
         {intro && (
           <MarkRow
             label={t('timeline.intro')}
@@ -46,6 +46,7 @@ export function MarksList({
             <MarkRow
               key={moment.id}
               label={moment.artistName}
+              color={colorOfName(moment.artistName)}
               time={formatSpan(moment)}
               note={others.length > 0 && t('timeline.overlaps', { other: others.join(', ') })}
               warning={own && t('timeline.overlaps', { other: formatSpan(own) })}
@@ -69,34 +70,5 @@ export function MarksList({
         )}
       </Column>
     </Section>
-  );
-}
-
-interface MarkProps {
-  label: string;
-  time: string;
-  note?: string | false;
-  warning?: string;
-  onPress: () => void;
-  onDelete: () => Promise<void>;
-}
-
-function MarkRow({ label, time, note, warning, onPress, onDelete }: MarkProps): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <Row gap="sm">
-      <Column fill>
-        <ListRow label={label} detail={joinFacts(time, note)} onPress={onPress}>
-          <Text variant="caption" color="accent">
-            {warning}
-          </Text>
-        </ListRow>
-      </Column>
-      <DeleteButton
-        iconOnly
-        label={t('catalog.deleteNamed', { name: joinFacts(label, time) })}
-        onDelete={onDelete}
-      />
-    </Row>
   );
 }

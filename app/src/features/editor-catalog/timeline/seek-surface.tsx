@@ -52,7 +52,10 @@ export function SeekSurface({
       onResponderGrant={(event) => {
         left.current = event.nativeEvent.pageX - event.nativeEvent.locationX;
         follow(event);
+        // Or on Android the scroll view around it takes the drag over as soon as the finger drifts.
+        return true;
       }}
+      onResponderTerminationRequest={() => false}
       onResponderMove={follow}
     >
       {children}

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useFontScale } from '@/ui/font-scale';
 import { FormField } from '@/ui/forms/form';
 import { NumberField } from '@/ui/forms/number-field';
 import { Column, Row } from '@/ui/stack';
-import { useWide } from '@/ui/use-wide';
+import { useNarrow, useWide } from '@/ui/use-wide';
 import { KindField } from './kind-field';
 import type { TitleForm } from './use-title-form';
 
@@ -13,60 +14,62 @@ export function DetailFields({ form, poster }: { form: TitleForm; poster: ReactN
   const { t } = useTranslation();
   const { control } = form;
   const wide = useWide();
-  const nameAndKind = (
-    <>
-      <FormField
-        control={control}
-        name="name"
-        label={t('catalog.name')}
-        containerStyle={wide && styles.double}
-      />
-      <KindField form={form} style={wide && styles.single} />
-    </>
+  const narrow = useNarrow();
+  const minHeight = (wide ? 64 : 112) * useFontScale();
+  const name = (
+    <FormField control={control} name="name" label={t('catalog.name')} containerStyle={wide && styles.name} />
   );
+  const kind = <KindField form={form} style={wide && styles.kind} />;
   const numbers = (
     <>
-      <NumberField control={control} name="year" label={t('catalog.year')} containerStyle={styles.single} />
+      <NumberField
+        control={control}
+        name="year"
+        label={t('catalog.year')}
+        containerStyle={!narrow && styles.number}
+      />
       <NumberField
         decimals
         control={control}
         name="rating"
         label={t('catalog.rating')}
-        containerStyle={styles.single}
+        containerStyle={!narrow && styles.number}
       />
     </>
   );
-  const rest = (
-    <>
-      <Row gap="md" style={styles.fromTop}>
-        {wide && nameAndKind}
-        {numbers}
-      </Row>
-      <FormField
-        multiline
-        control={control}
-        name="synopsis"
-        label={t('catalog.synopsis')}
-        style={wide && styles.twoLines}
-      />
-    </>
+  const synopsis = (
+    <FormField
+      multiline
+      control={control}
+      name="synopsis"
+      label={t('catalog.synopsis')}
+      style={{ minHeight }}
+    />
   );
   return (
     <Column gap="md">
+      {!wide && name}
+      {narrow && kind}
       <Row gap="lg" style={styles.fromTop}>
         {poster}
         <Column fill gap="md">
-          {wide ? rest : nameAndKind}
+          {!wide && !narrow && kind}
+          <Column gap="md" style={!narrow && styles.fromTop}>
+            {wide && name}
+            {wide && kind}
+            {numbers}
+          </Column>
+          {wide && synopsis}
         </Column>
       </Row>
-      {!wide && rest}
+      {!wide && synopsis}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  fromTop: { alignItems: 'flex-start' },
-  single: { flex: 1 },
-  double: { flex: 2 },
-  twoLines: { minHeight: 64 },
+  fromTop: { flexDirection: 'row', alignItems: 'flex-start' },
+  name: { flex: 8 },
+  kind: { flex: 4 },
+  number: { flex: 2 },
 });

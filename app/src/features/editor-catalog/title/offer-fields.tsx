@@ -7,7 +7,7 @@ import { formatWon } from '@/strings/format';
 import { NumberField } from '@/ui/forms/number-field';
 import { SwitchRow } from '@/ui/list-row';
 import { Row } from '@/ui/stack';
-import { space } from '@/ui/tokens';
+import { card, space } from '@/ui/tokens';
 import { useWide } from '@/ui/use-wide';
 import type { TitleForm } from './use-title-form';
 
@@ -32,7 +32,7 @@ export function OfferFields({ form }: { form: TitleForm }): ReactNode {
         detail={t('catalog.publishedHint')}
         on={!!published}
         onToggle={(on) => setValue('published', on, edit)}
-        style={cell}
+        style={[cell, styles.card]}
       />
       {(kind === 'movie' || isNewRelease) && (
         <SwitchRow
@@ -40,12 +40,18 @@ export function OfferFields({ form }: { form: TitleForm }): ReactNode {
           detail={t(kind === 'movie' ? 'catalog.isNewReleaseHint' : 'error.new_release_not_movie')}
           on={!!isNewRelease}
           onToggle={(on) => setNewRelease(form, on)}
-          style={cell}
+          style={[cell, styles.card]}
         />
       )}
       {isNewRelease && (
         <>
-          <NumberField control={control} name="price" label={t('catalog.price')} containerStyle={cell} />
+          <NumberField
+            grouped
+            control={control}
+            name="price"
+            label={t('catalog.price')}
+            containerStyle={cell}
+          />
           <SwitchRow
             label={t('catalog.discountEligible')}
             detail={
@@ -55,7 +61,7 @@ export function OfferFields({ form }: { form: TitleForm }): ReactNode {
             }
             on={!!discountEligible}
             onToggle={(on) => setValue('discountEligible', on, edit)}
-            style={cell}
+            style={[cell, styles.card]}
           />
         </>
       )}
@@ -64,7 +70,8 @@ export function OfferFields({ form }: { form: TitleForm }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  grid: { justifyContent: 'space-between', rowGap: space.xs },
-  half: { width: '48%' },
+  grid: { justifyContent: 'space-between', alignItems: 'stretch', rowGap: space.md },
+  card: { paddingHorizontal: space.md, ...card },
+  half: { width: '49.4%' },
   whole: { width: '100%' },
 });

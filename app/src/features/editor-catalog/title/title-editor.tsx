@@ -4,14 +4,14 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Clashes } from '@/panels/editor/clashes';
+import { FormBody } from '@/panels/editor/form-body';
 import { PictureField, usePicture } from '@/panels/editor/picture-field';
-import { SaveFailure } from '@/panels/editor/save-failure';
 import { formatWon } from '@/strings/format';
 import { POSTER } from '@/ui/artwork';
 import { Button } from '@/ui/button';
 import { UnsavedGuard } from '@/ui/forms/unsaved-guard';
 import { Failure } from '@/ui/notice';
-import { Header, ScrollBody } from '@/ui/screen';
+import { Header } from '@/ui/screen';
 import { Column, Row } from '@/ui/stack';
 import { Status } from '@/ui/status';
 import { space } from '@/ui/tokens';
@@ -53,8 +53,7 @@ export function TitleEditor({ title, children }: Props): ReactNode {
         {wide && standingAndLookup}
         <Button look="primary" label={t('common.save')} busy={saving} disabled={poster.busy} onPress={save} />
       </Header>
-      <SaveFailure error={error} />
-      <ScrollBody wide contentContainerStyle={styles.body}>
+      <FormBody error={error}>
         <Clashes
           form={form}
           clashes={clashes}
@@ -68,7 +67,7 @@ export function TitleEditor({ title, children }: Props): ReactNode {
         {!wide && standingAndLookup}
         {title && <WhyHidden title={title} />}
         <Failure error={poster.error} />
-        <Column gap="sm">
+        <Column gap="md">
           <DetailFields
             form={form}
             poster={
@@ -83,7 +82,7 @@ export function TitleEditor({ title, children }: Props): ReactNode {
           <OfferFields form={form} />
         </Column>
         {children}
-      </ScrollBody>
+      </FormBody>
       {lookingUp && (
         <LookupSheet form={form} onPoster={poster.takeFrom} onClose={() => setLookingUp(false)} />
       )}
@@ -95,5 +94,4 @@ export function TitleEditor({ title, children }: Props): ReactNode {
 const styles = StyleSheet.create({
   beforeSave: { marginRight: space.sm },
   apart: { justifyContent: 'space-between' },
-  body: { paddingTop: space.sm },
 });

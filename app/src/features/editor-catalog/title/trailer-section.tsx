@@ -3,11 +3,12 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { call } from '@/data/call';
 import { DeleteButton } from '@/panels/editor/delete-button';
-import { PreviewSheet } from '@/panels/editor/preview-sheet';
+import { VideoPreview } from '@/panels/editor/video-preview';
 import { DropZone } from '@/panels/uploads/drop-zone';
 import { startUpload, useUpload } from '@/panels/uploads/upload-queue';
 import type { PickedFile } from '@/platform/picked-file';
 import { Section } from '@/ui/section';
+import { Sheet } from '@/ui/sheets/sheet';
 import { replacing } from '../videos/replacing';
 import { VideoRow } from '../videos/video-row';
 
@@ -48,11 +49,9 @@ export function TrailerSection({ title: { id, trailer } }: { title: EditedTitle 
         />
       )}
       {previewing && trailer.video && (
-        <PreviewSheet
-          title={t('catalog.trailer')}
-          videoKey={trailer.video.key}
-          onClose={() => setPreviewing(false)}
-        />
+        <Sheet title={t('catalog.trailer')} onClose={() => setPreviewing(false)}>
+          <VideoPreview videoKey={trailer.video.key} />
+        </Sheet>
       )}
     </Section>
   );

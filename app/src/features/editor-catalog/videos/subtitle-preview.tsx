@@ -2,16 +2,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { formatClock, joinFacts } from '@/strings/format';
-import { Failure } from '@/ui/notice';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { colors, radius, space } from '@/ui/tokens';
 import type { ReadSubtitles } from './read-subtitles';
 
 /** The first cues, in which the editor can see whether the text was read in the right encoding. */
-export function SubtitlePreview({ file, tracks, refusal }: ReadSubtitles): ReactNode {
+export function SubtitlePreview({ file, tracks }: ReadSubtitles): ReactNode {
   const { t } = useTranslation();
-  if (refusal) return <Failure error={refusal} />;
   return tracks.map(({ name, cueCount, firstCues }, track) => (
     <Column key={track} gap="xs" style={styles.card}>
       <Text variant="label">{joinFacts(file.name, name, t('catalog.cueCount', { count: cueCount }))}</Text>

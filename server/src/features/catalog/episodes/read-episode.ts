@@ -16,6 +16,13 @@ export async function readEpisode(db: Database, id: string): Promise<MarkedEpiso
         .whereRef('other.titleId', '=', 'episodes.titleId')
         .limit(1);
       return [
+        eb
+          .selectFrom('titles')
+          .select('titles.name')
+          .whereRef('titles.id', '=', 'episodes.titleId')
+          .$asScalar()
+          .$notNull()
+          .as('titleName'),
         other
           .whereRef('other.number', '<', 'episodes.number')
           .orderBy('other.number', 'desc')
