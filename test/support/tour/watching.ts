@@ -1,4 +1,10 @@
+import { expectFramesToAdvance } from '../video';
+import { LIVE_STATES } from './live-states';
+import { ended, PLAYER_STATES, playToEnd, restage } from './player-states';
 import { ARTIST } from './world';
+
+/** It loads and fails as the Player does. */
+const variant = (name, path, states = {}) => ({ name, path, states, fetches: false });
 
 export const WATCHING = [
   {
@@ -10,10 +16,25 @@ export const WATCHING = [
         await control('Clip').click();
         await control('Set start').waitFor();
       },
+      async ended({ page, control, shown }) {
+        await restage(page, () => ({}));
+        await control('Close').click();
+        await control('Next').click();
+        await shown('Part 2');
+        await expectFramesToAdvance(page);
+        await playToEnd(page);
+        await control('More like this', 'heading').waitFor();
+      },
     },
+    states: PLAYER_STATES,
   },
-  { name: 'Trailer', path: ({ series }) => `/trailer/${series.id}` },
-  { name: 'Clip', path: ({ clip }) => `/clip/${clip.id}` },
-  { name: 'Artist play', path: ({ series }) => `/artist/${series.id}?name=${ARTIST}` },
-  { name: 'Live player', path: ({ channel }) => `/channel/${channel.id}`, sheets: ['Report what'] },
+  variant('Trailer', ({ series }) => `/trailer/${series.id}`, { ended }),
+  variant('Clip', ({ clip }) => `/clip/${clip.id}`, { ended }),
+  variant('Artist play', ({ series }) => `/artist/${series.id}?name=${ARTIST}`),
+  {
+    name: 'Live player',
+    path: ({ channel }) => `/channel/${channel.id}`,
+    sheets: ['Report what'],
+    states: LIVE_STATES,
+  },
 ];

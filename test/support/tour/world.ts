@@ -3,6 +3,7 @@ import { billingApi } from '@movietv/domain/billing/api';
 import { clipsApi } from '@movietv/domain/clips/api';
 import { importGuide } from '@movietv/server/features/live/guide/guides';
 import { storeImage } from '@movietv/server/features/media/images';
+import { addSubtitleTracks } from '@movietv/server/features/media/subtitle-tracks';
 import { drawArt } from '../../../dev/demo/artwork';
 import { DEMO_TITLES } from '../../../dev/demo/titles';
 import { checkout, NEW_RELEASE } from '../billing';
@@ -46,10 +47,15 @@ async function addCatalogue(server) {
   const series = await addTitle(server, first, { name: SERIES, ...footage }, publishFilm);
   const [episode, { videoKey: trailerKey }] = series.episodes;
   await server.db.updateTable('titles').set({ trailerKey }).where('id', '=', series.id).execute();
+  const cues = [
+    { startMs: 0, endMs: 90_000, text: '안개가 걷히면 마지막 배가 들어올 거예요.\n그때까지만 기다려요.' },
+  ];
+  await addSubtitleTracks(server.services, episode.videoKey, [{ language: 'ko', cues }]);
   const moment = { titleId: series.id, episodeId: episode.id, artistName: ARTIST };
   await insert(server, 'artistMoments', [
     { ...moment, startSec: 4, endSec: 40 },
     { ...moment, startSec: 50, endSec: 80 },
+    ...[film, ...others].map(({ id }) => ({ titleId: id, artistName: ARTIST, startSec: 4, endSec: 40 })),
   ]);
   const ad = { name: '봄맞이 계곡 열차 여행 특가', videoKey: film.episodes[0].videoKey, enabled: false };
   await insert(server, 'ads', { ...ad, createdAt: server.clock.now() });
