@@ -37,7 +37,7 @@
       }
       @media (orientation: landscape) {
         :has(> #shown-controls) video::-webkit-media-text-track-container {
-          translate: 0 -96px;
+          translate: 0 calc(-88px - max(8px, env(safe-area-inset-bottom)));
         }
       }
       #faded-controls {

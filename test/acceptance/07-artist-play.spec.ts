@@ -1,6 +1,6 @@
 import { button, expect, openAs, test } from '../support/browser-test';
 import { publishFilm } from '../support/films';
-import { signInWithPass } from '../support/rows';
+import { insertPurchase, signInWithPass } from '../support/rows';
 import { pressControl, recordFrames } from '../support/video';
 import { savedProgress } from '../support/watching';
 
@@ -66,4 +66,22 @@ test('it goes across episodes with no frame between, and steps back and forth', 
   await expect(page.getByText('1 of 2')).toBeVisible();
   await pressControl(page, 'Next moment');
   await expect(page.getByText('윤하 · E2 · Part 2')).toBeVisible();
+});
+
+test("the ad that a film's owner sees is not counted as a moment", async ({ page, server }) => {
+  const film = await publishFilm(server, { seconds: 60, isNewRelease: true, price: 10_000 });
+  const [{ videoKey }] = (await publishFilm(server, { seconds: 2, published: false })).episodes;
+  await server.db.insertInto('ads').values({ name: 'Ad', videoKey, createdAt: server.clock.now() }).execute();
+  const moment = { titleId: film.id, artistName: '윤하', startSec: 5, endSec: 7 };
+  await server.db.insertInto('artistMoments').values(moment).execute();
+  const owner = await server.signIn();
+  await insertPurchase(server, owner, film);
+
+  await openAs(page, owner, `/artist/${film.id}?name=윤하`);
+
+  await expect(button(page, 'Watch in full')).toBeVisible();
+  await expect(page.getByText('1 of 1')).toBeVisible();
+  const adPlays = async () =>
+    Number((await server.db.selectFrom('ads').selectAll().executeTakeFirst()).plays);
+  await expect.poll(adPlays).toBe(1);
 });

@@ -86,5 +86,5 @@ test('a flag reports the message that was under the finger when it came down', a
   await sayAs('jun', 'Fine');
   await fireEvent.press(flag);
 
-  expect(screen.getByText('Block pest')).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Block pest' })).toBeVisible();
 });

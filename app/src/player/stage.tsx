@@ -4,39 +4,47 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { WIDESCREEN } from '@/ui/artwork';
 import { colors, TOUCH } from '@/ui/tokens';
 
+const WIDEST_ASIDE = 380;
+
 /** Whether an aside goes below the video. */
 export function useUpright(): boolean {
   const { width, height } = useWindowDimensions();
   return width < Math.max(height, 480);
 }
 
+/** A tablet or a desktop window, where a phone's controls would look lost. */
+export function useLarge(): boolean {
+  const { width, height } = useWindowDimensions();
+  return Math.min(width, height) >= 600;
+}
+
 interface Props {
   /** Below the video in portrait, and beside it in landscape. */
   aside?: ReactNode;
   /** Of a video that has an aside below it. */
-  leastHeight?: number;
+  leastHeight: number;
   /** The video, which should fill the room that it is given. */
   children: ReactNode;
 }
 
 /** Shares the screen between a video and an aside, and keeps the aside clear of the keyboard and the home bar. */
-export function Stage({ aside, leastHeight = 0, children }: Props): ReactNode {
-  const height = Math.max(leastHeight, useWindowDimensions().width / WIDESCREEN);
+export function Stage({ aside, leastHeight, children }: Props): ReactNode {
+  const { width } = useWindowDimensions();
+  const height = Math.max(leastHeight, width / WIDESCREEN);
   const { top, right, bottom } = useSafeAreaInsets();
   const upright = useUpright();
+  const beside = {
+    width: Math.min(0.35 * width, WIDEST_ASIDE) + right,
+    paddingTop: top,
+    paddingRight: right,
+  };
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.stage, !upright && styles.sideBySide]}>
       <View style={aside && upright ? [styles.box, { height, marginTop: top }] : styles.stage}>
         {children}
       </View>
       {!!aside && (
-        <View
-          style={[
-            styles.aside,
-            { paddingBottom: bottom },
-            upright ? styles.below : [styles.beside, { paddingTop: top, paddingRight: right }],
-          ]}
-        >
+        <View style={[styles.aside, { paddingBottom: bottom }, upright ? styles.below : beside]}>
           {aside}
         </View>
       )}
@@ -51,5 +59,4 @@ const styles = StyleSheet.create({
   box: { flexShrink: 1 },
   aside: { backgroundColor: colors.ground },
   below: { flex: 1, minHeight: 4 * TOUCH },
-  beside: { width: '36%', maxWidth: 380 },
 });

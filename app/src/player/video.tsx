@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
+import { TextLimit, TIGHT_SCALE } from '@/ui/text-limit';
 import { colors } from '@/ui/tokens';
 import { isActive } from './core/state';
 import { Surface } from './engine/surface';
@@ -16,7 +17,7 @@ export function Video({ player, style, children, ...props }: PlayerProps & ViewP
       {engine && <Surface engine={engine} playing={playing} isAd={isAd} />}
       {/* A video may show its opening frame on the way to where it should start. */}
       {!hasPicture && <View style={[StyleSheet.absoluteFill, styles.black]} />}
-      {children}
+      <TextLimit value={TIGHT_SCALE}>{children}</TextLimit>
     </View>
   );
 }

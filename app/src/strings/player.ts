@@ -33,6 +33,7 @@ export const player = {
   sleepsIn: { en: 'Playback stops in {{left}}', ko: '{{left}} 뒤에 재생을 멈춰요' },
   asleep: { en: 'The sleep timer stopped playback', ko: '취침 타이머가 재생을 멈췄어요' },
   adLeft: { en: 'Ad · {{left}}', ko: '광고 · {{left}}' },
+  adHint: { en: 'With the pass there are no ads', ko: '이용권이 있으면 광고가 없어요' },
   retrying: { en: 'Connection lost, retrying', ko: '연결이 끊겨 다시 시도하고 있어요' },
   failed: { en: 'This could not be played', ko: '재생하지 못했어요' },
   failedHint: {

@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 import { scalable } from './font-scale';
+import { TextLimit } from './text-limit';
 import { colors, typeScale, type Color } from './tokens';
 
 interface Props extends TextProps {
@@ -16,7 +17,8 @@ const CENTERED = { textAlign: 'center' } as const;
 const MOST_GROWTH = 15;
 
 export function Text({ variant = 'body', color = 'text', centered, style, ...props }: Props): ReactNode {
-  const most = props.maxFontSizeMultiplier ?? Math.min(2, 1 + MOST_GROWTH / typeScale[variant].fontSize);
+  const most =
+    props.maxFontSizeMultiplier ?? Math.min(use(TextLimit), 1 + MOST_GROWTH / typeScale[variant].fontSize);
   const look = [typeScale[variant], { color: colors[color] }, centered && CENTERED, style];
   return (
     <NativeText

@@ -35,6 +35,11 @@ export const LIVE_STATES = {
     await shown('Off air');
     await control('Retry').waitFor();
   },
+  async 'playback error'({ page, visit, control }) {
+    await refuse(page, PLAYBACK, 'not_found');
+    await visit();
+    await control('Retry').waitFor();
+  },
   async 'asleep and reconnecting'({ page, open, control, shown, snap }) {
     await rewrite(page, HISTORY, crowded);
     await open();
@@ -45,7 +50,7 @@ export const LIVE_STATES = {
     await control('Back to live').waitFor();
     await snap('behind live and scrolled back');
     await control('Latest messages').click();
-    await page.clock.setFixedTime(Date.now() + 16 * 60_000);
+    await page.clock.setSystemTime(Date.now() + 16 * 60_000);
     await page.context().setOffline(true);
     await shown('Reconnecting to chat…');
   },
@@ -61,6 +66,7 @@ export const LIVE_STATES = {
     await control('Report what').click();
     await control('Block harborfan').click();
     await control('Blocked viewers').waitFor();
+    await open({ as: viewer });
     await control('Message', 'textbox').fill('한 번만 봐주세요');
     await page.keyboard.press('Enter');
     await page.getByRole('alert').waitFor();

@@ -51,7 +51,7 @@ export const PLAYER_STATES = {
   },
   async locked(guide) {
     const { page, control, shown, snap } = guide;
-    await playing(() => ({ intro: INTRO }))(guide);
+    await playing(() => ({ intro: INTRO, resumeSec: 20 }))(guide);
     await control('Audio & subtitles').click();
     await control('한국어', 'radio').click();
     await control('Close').click();
@@ -62,11 +62,12 @@ export const PLAYER_STATES = {
     await page.mouse.down();
     await snap('scrubbing');
     await page.mouse.up();
-    await page.clock.setFixedTime(Date.now() + 91 * 60_000);
+    await page.clock.setSystemTime(Date.now() + 91 * 60_000);
     await shown('The sleep timer stopped playback');
+    await snap('asleep');
     await stopTimers(page);
     await page.mouse.dblclick(350, 200);
-    await snap('asleep and double tap');
+    await snap('double tap');
     await control('Lock screen').press('Enter');
   },
   async 'playback error'({ page, visit, control, snap }) {
@@ -84,6 +85,7 @@ export const PLAYER_STATES = {
     await shown('This could not be played');
   },
   async 'clip discard'({ page, open, control, shown, snap }) {
+    await restage(page, () => ({ resumeSec: 20 }));
     await refuse(page, '**/api/clips', 'too_many_clips');
     await open();
     await control('Clip').click();
@@ -92,7 +94,9 @@ export const PLAYER_STATES = {
     await page.getByRole('alert').waitFor();
     await control('Preview').click();
     await snap('clip preview and too many');
-    await control('End of the clip', 'slider').dragTo(control('Start of the clip', 'slider'), { force: true });
+    await control('End of the clip', 'slider').dragTo(control('Start of the clip', 'slider'), {
+      force: true,
+    });
     await control('Clip name', 'textbox').fill('가'.repeat(61));
     await control('Save').click();
     await shown('A clip must be at least');

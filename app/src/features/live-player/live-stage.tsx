@@ -1,30 +1,27 @@
 import type { Answer } from '@movietv/domain/endpoint';
 import type { liveApi } from '@movietv/domain/live/api';
 import { playbackApi } from '@movietv/domain/playback/api';
-import MessageSquare from 'lucide-react-native/icons/message-square';
-import MessageSquareOff from 'lucide-react-native/icons/message-square-off';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { Edge } from 'react-native-safe-area-context';
 import { ChannelVideo } from '@/panels/channels/channel-video';
 import { useChannelPlayer } from '@/panels/channels/use-channel-player';
 import { ChatPanel } from '@/panels/chat/chat-panel';
+import { ChatToggle } from '@/panels/chat/chat-toggle';
+import { ChatSkeleton } from '@/panels/chat/room-messages';
 import { useLeadToPayment } from '@/panels/playback/use-lead-to-payment';
 import { usePageTitle } from '@/platform/use-page-title';
-import { PictureInPictureButton } from '@/player/controls/buttons';
-import { SleepBadge } from '@/player/controls/sleep-badge';
+import { Caption } from '@/player/caption';
 import { TopBar } from '@/player/controls/top-bar';
-import { Stage, useUpright } from '@/player/stage';
+import { Stage, useLarge, useUpright } from '@/player/stage';
 import { useFullScreen } from '@/player/use-full-screen';
-import { IconButton } from '@/ui/button';
 import { goBack } from '@/ui/go-back';
 import { Loaded, type Loadable } from '@/ui/loading/loaded';
 import { useBackButton } from '@/ui/use-back-button';
-import { captionOf, ChannelCaption } from './channel-caption';
+import { captionOf } from './channel-caption';
 
-/** A phone on its side has no room for words under the video. */
-const LEAST_HEIGHT_FOR_CAPTION = 600;
+/** The least height at which a failure fits between the controls. */
+const LEAST_BOX = 208;
 
 interface Props {
   id: string;
@@ -32,7 +29,6 @@ interface Props {
 }
 
 export function LiveStage({ id, channel }: Props): ReactNode {
-  const { t } = useTranslation();
   const { player, offAir } = useChannelPlayer(id, playbackApi.playChannel);
   useLeadToPayment(player);
   usePageTitle(channel.data?.name);
@@ -40,37 +36,31 @@ export function LiveStage({ id, channel }: Props): ReactNode {
   useBackButton(fullScreen.on ? fullScreen.toggle : null);
 
   const upright = useUpright();
-  const roomy = useWindowDimensions().height >= LEAST_HEIGHT_FOR_CAPTION && !fullScreen.on;
+  // A phone on its side has no room for words under the video.
+  const roomy = useLarge() && !fullScreen.on;
   const [chatWanted, setChatWanted] = useState(true);
   const chatShown = upright || chatWanted;
   const [viewers, setViewers] = useState<number>();
   const caption = channel.data && captionOf(channel.data, chatShown ? viewers : undefined);
+  const underVideo = (!!caption || !channel.error) && <Caption {...caption} />;
   const sideEdges: Edge[] = chatShown ? ['left'] : ['left', 'right'];
 
   const topBar = (
-    <TopBar {...(!upright && !roomy && caption)} onBack={() => goBack('/live')}>
-      <SleepBadge player={player} />
-      <PictureInPictureButton player={player} />
-      {!upright && (
-        <IconButton
-          icon={chatShown ? MessageSquareOff : MessageSquare}
-          label={t(chatShown ? 'player.hideChat' : 'player.showChat')}
-          onPress={() => setChatWanted(!chatShown)}
-        />
-      )}
+    <TopBar player={player} {...(!upright && !roomy && caption)} onBack={() => goBack('/live')}>
+      {!upright && <ChatToggle shown={chatShown} onToggle={setChatWanted} />}
     </TopBar>
   );
   const chat = (
     <>
-      {upright && (!!caption || !channel.error) && <ChannelCaption caption={caption} />}
-      <Loaded query={channel} skeleton={null}>
+      {upright && underVideo}
+      <Loaded query={channel} skeleton={<ChatSkeleton />}>
         {({ chatRoom }) => <ChatPanel room={chatRoom} onViewers={setViewers} />}
       </Loaded>
     </>
   );
 
   return (
-    <Stage aside={chatShown && chat}>
+    <Stage aside={chatShown && chat} leastHeight={LEAST_BOX}>
       <ChannelVideo
         player={player}
         offAir={offAir}
@@ -79,7 +69,7 @@ export function LiveStage({ id, channel }: Props): ReactNode {
         edges={upright ? [] : ['top', 'bottom', ...sideEdges]}
         style={styles.video}
       />
-      {!upright && roomy && <ChannelCaption caption={caption} />}
+      {!upright && roomy && underVideo}
     </Stage>
   );
 }

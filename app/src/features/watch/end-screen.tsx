@@ -2,29 +2,34 @@ import Play from 'lucide-react-native/icons/play';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Backdrop } from '@/panels/titles/backdrop';
 import { LikeButton } from '@/panels/titles/like-button';
 import { PosterCard } from '@/panels/titles/poster-card';
 import { Shelf } from '@/panels/titles/shelf';
 import { usePageLayout } from '@/panels/titles/use-page-layout';
-import { TopBar } from '@/player/controls/top-bar';
-import { useUpright } from '@/player/stage';
+import { BackButton } from '@/player/controls/buttons';
+import { useLarge } from '@/player/stage';
 import { Button } from '@/ui/button';
 import { goBack } from '@/ui/go-back';
-import { Row } from '@/ui/stack';
-import { colors, shadow, space } from '@/ui/tokens';
+import { Column, Row } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { colors, COLUMN, shadow, space } from '@/ui/tokens';
 import type { Ending } from './use-ending';
+
+const LEAST_HEIGHT = 480;
 
 /** After a film or a last episode: like it, see it again, or go on to a similar title. */
 export function EndScreen({ ending: { title, over, watch } }: { ending: Ending }): ReactNode {
   const { t } = useTranslation();
   const { gutter, heroHeight, posterWidth } = usePageLayout();
   const paddingBottom = useSafeAreaInsets().bottom + space.lg;
-  const upright = useUpright();
+  // A phone on its side has one line for the name and the buttons.
+  const oneLine = useWindowDimensions().height < LEAST_HEIGHT;
+  const large = useLarge();
   const actions = (
-    <Row wrap gap="sm" style={{ paddingHorizontal: upright ? gutter : space.sm }}>
+    <Row wrap gap="sm">
       <Button
         icon={over ? RotateCcw : Play}
         label={t(over ? 'player.replay' : 'player.watchCredits')}
@@ -36,13 +41,30 @@ export function EndScreen({ ending: { title, over, watch } }: { ending: Ending }
   return (
     <View style={[StyleSheet.absoluteFill, { backgroundColor: over ? colors.ground : shadow(0.85) }]}>
       <ScrollView contentContainerStyle={[styles.page, { paddingBottom }]}>
-        {over && <Backdrop title={title} height={heroHeight} />}
+        {over && (
+          <View style={[StyleSheet.absoluteFill, styles.dimmed]}>
+            <Backdrop title={title} height={heroHeight} />
+          </View>
+        )}
         <SafeAreaView edges={['top', 'left', 'right']} style={styles.top}>
-          <TopBar title={title.name} onBack={() => goBack(`/title/${title.id}`)}>
-            {!upright && actions}
-          </TopBar>
+          <Row gap="sm">
+            <BackButton onPress={() => goBack(`/title/${title.id}`)} />
+            {oneLine && (
+              <Text variant="heading" numberOfLines={1} style={styles.name}>
+                {title.name}
+              </Text>
+            )}
+            {oneLine && actions}
+          </Row>
         </SafeAreaView>
-        {upright && actions}
+        {!oneLine && (
+          <Column gap="md" style={{ maxWidth: COLUMN, marginHorizontal: gutter }}>
+            <Text variant={large ? 'display' : 'title'} numberOfLines={2}>
+              {title.name}
+            </Text>
+            {actions}
+          </Column>
+        )}
         <Shelf name={t('browse.similar')} items={title.similar} cardWidth={posterWidth}>
           {(similar) => <PosterCard replace title={similar} width={posterWidth} />}
         </Shelf>
@@ -53,5 +75,7 @@ export function EndScreen({ ending: { title, over, watch } }: { ending: Ending }
 
 const styles = StyleSheet.create({
   page: { flexGrow: 1, gap: space.md },
+  name: { flex: 1 },
+  dimmed: { opacity: 0.6 },
   top: { flexGrow: 1, padding: space.sm },
 });

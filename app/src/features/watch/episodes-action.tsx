@@ -5,8 +5,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { useEndpoint } from '@/data/queries';
+import { describeProgress } from '@/panels/titles/title-text';
 import { SheetAction } from '@/player/controls/control-action';
-import { formatDuration } from '@/strings/format';
 import { Artwork, WIDESCREEN } from '@/ui/artwork';
 import { Loaded } from '@/ui/loading/loaded';
 import { Bone, Skeleton } from '@/ui/loading/skeleton';
@@ -86,7 +86,7 @@ function EpisodeTile({ episode, current, onPress }: TileProps): ReactNode {
         {episodeLabel(episode)}
       </Text>
       <Text variant="caption" color={current ? 'accent' : 'muted'}>
-        {current ? t('player.nowPlaying') : formatDuration(episode.durationSec)}
+        {current ? t('player.nowPlaying') : describeProgress(episode)}
       </Text>
     </Touchable>
   );

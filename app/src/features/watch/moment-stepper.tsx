@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { IconButton } from '@/ui/button';
 import { Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
-import { colors, radius } from '@/ui/tokens';
+import { colors, radius, space } from '@/ui/tokens';
 
 interface Props {
   index: number;
@@ -40,4 +40,12 @@ export function MomentStepper({ index, total, onStep }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ stepper: { borderRadius: radius.round, backgroundColor: colors.scrim } });
+const styles = StyleSheet.create({
+  stepper: {
+    alignSelf: 'flex-end',
+    marginTop: space.sm,
+    marginRight: space.sm,
+    borderRadius: radius.round,
+    backgroundColor: colors.raised,
+  },
+});

@@ -4,12 +4,12 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { OverlayText } from '@/player/controls/overlay-text';
 import { usePlayerState, type PlayerProps } from '@/player/use-player-state';
 import { Artwork, WIDESCREEN } from '@/ui/artwork';
 import { IconButton } from '@/ui/button';
 import { Icon } from '@/ui/icon';
 import { Row } from '@/ui/stack';
+import { Text } from '@/ui/text';
 import { colors, radius, shadow, space } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 import { countdownSec, isFinishing } from './autoplay';
@@ -34,18 +34,18 @@ export function NextEpisodePrompt({ player, next }: Props): ReactNode {
         <IconButton icon={X} label={t('common.cancel')} style={styles.cancel} onPress={next.cancel} />
       )}
       <Touchable aria-label={label} style={styles.card} onPress={next.play}>
-        <Artwork url={next.episode.stillUrl} width={STILL_WIDTH} ratio={WIDESCREEN}>
+        <Artwork url={next.episode.stillUrl} width={STILL_WIDTH} ratio={WIDESCREEN} style={styles.still}>
           <View style={styles.play}>
             <Icon icon={Play} size={18} filled />
           </View>
         </Artwork>
         <View style={styles.words}>
-          <OverlayText variant="strong" color="onAccent">
+          <Text variant="strong" color="onAccent" style={styles.count}>
             {label}
-          </OverlayText>
-          <OverlayText variant="caption" color="onAccent" numberOfLines={1}>
+          </Text>
+          <Text variant="caption" color="onAccent" numberOfLines={1}>
             {episodeLabel(next.episode)}
-          </OverlayText>
+          </Text>
         </View>
       </Touchable>
     </Row>
@@ -57,7 +57,6 @@ const styles = StyleSheet.create({
   cancel: { backgroundColor: colors.raised },
   card: {
     flexShrink: 1,
-    maxWidth: 300,
     flexDirection: 'row',
     alignItems: 'center',
     padding: space.xs,
@@ -65,5 +64,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.accent,
   },
   play: { flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: shadow(0.35) },
-  words: { flexShrink: 1, paddingHorizontal: space.md },
+  still: { flexShrink: 1 },
+  count: { fontVariant: ['tabular-nums'] },
+  words: { maxWidth: 200, paddingHorizontal: space.md },
 });

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { usePlayerState, type PlayerProps } from '@/player/use-player-state';
 import { Button } from '@/ui/button';
 
-/** Once a clip is over, offers the video that it was cut from. */
+/** Once a clip or an artist's moments are over, offers the first video that they were cut from. */
 export function WatchInFull({ player }: PlayerProps<TitlePlayback>): ReactNode {
   const { t } = useTranslation();
   const episodeId = usePlayerState(

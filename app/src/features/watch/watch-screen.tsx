@@ -1,8 +1,8 @@
-import MessageSquare from 'lucide-react-native/icons/message-square';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChatPanel } from '@/panels/chat/chat-panel';
+import { ChatToggle } from '@/panels/chat/chat-toggle';
 import { ClipAction, ClipMode } from '@/panels/clips/mode/clip-mode';
 import { ControlAction } from '@/player/controls/control-action';
 import { usePlayerState } from '@/player/use-player-state';
@@ -38,16 +38,10 @@ export function WatchScreen(): ReactNode {
           ? episode && <ClipMode player={player} episodeId={episode.id} />
           : ending?.shown && <EndScreen ending={ending} />
       }
+      topButtons={about?.chatRoom && <ChatToggle shown={chatShown} onToggle={setChatShown} />}
       firstActions={<ClipAction player={player} />}
       lastActions={
         <>
-          {about?.chatRoom && (
-            <ControlAction
-              icon={MessageSquare}
-              label={t(chatShown ? 'player.hideChat' : 'player.showChat')}
-              onPress={() => setChatShown(!chatShown)}
-            />
-          )}
           {oneOfMany && (
             <EpisodesAction titleId={about.titleId} currentId={episode.id} onChoose={playEpisode} />
           )}

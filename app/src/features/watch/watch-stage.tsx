@@ -3,18 +3,21 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLeadToPayment } from '@/panels/playback/use-lead-to-payment';
 import { usePageTitle } from '@/platform/use-page-title';
+import { Caption } from '@/player/caption';
 import { PlaybackStatus } from '@/player/controls/playback-status';
 import { PlayerControls, type ControlSlots } from '@/player/controls/player-controls';
-import { Stage, useUpright } from '@/player/stage';
+import { Stage, useLarge, useUpright } from '@/player/stage';
 import { useFullScreen } from '@/player/use-full-screen';
 import { usePlayerState, type PlayerProps } from '@/player/use-player-state';
 import { Video } from '@/player/video';
 import { goBack } from '@/ui/go-back';
+import { Column } from '@/ui/stack';
+import { TextLimit, TIGHT_SCALE } from '@/ui/text-limit';
 import { space } from '@/ui/tokens';
 import { useBackButton } from '@/ui/use-back-button';
 
 /** The least height at which the controls fit. */
-const LEAST_BOX = 232;
+const LEAST_BOX = 240;
 
 interface Props extends PlayerProps<TitlePlayback>, ControlSlots {
   subtitle?: string;
@@ -27,7 +30,8 @@ interface Props extends PlayerProps<TitlePlayback>, ControlSlots {
 }
 
 /** The screen around any video on demand. */
-export function WatchStage({ player, overlay, aside, asideShown, prompts, ...controls }: Props): ReactNode {
+export function WatchStage(props: Props): ReactNode {
+  const { player, subtitle, overlay, aside, asideShown, prompts, ...controls } = props;
   const about = usePlayerState(player, (state) => state.programme?.about);
   const upright = useUpright();
   const fullScreen = useFullScreen(about && !aside);
@@ -35,14 +39,25 @@ export function WatchStage({ player, overlay, aside, asideShown, prompts, ...con
   useLeadToPayment(player);
   usePageTitle(about?.name);
 
-  const split = !!aside && asideShown && !overlay;
+  const split = !!aside && !!asideShown && !overlay;
   const uprightShape = split ? 'boxed' : 'tall';
-  // In a box, the prompts would cover the play button.
-  const promptsBelow = split && upright;
+  const caption = { title: about?.name, subtitle };
+  // A box has room only for the controls.
+  const boxed = split && upright;
+  // On a phone, the prompts would cover the play button of a video that shares the screen.
+  const promptsAside = !useLarge() && split;
+  const leave = (): void => goBack(about ? `/title/${about.titleId}` : '/');
   const side = (
     <>
-      {aside}
-      {promptsBelow && <View style={styles.prompts}>{prompts}</View>}
+      {boxed && <Caption {...caption} />}
+      <Column fill>
+        {aside}
+        {promptsAside && (
+          <View style={styles.prompts}>
+            <TextLimit value={TIGHT_SCALE}>{prompts}</TextLimit>
+          </View>
+        )}
+      </Column>
     </>
   );
   return (
@@ -53,16 +68,26 @@ export function WatchStage({ player, overlay, aside, asideShown, prompts, ...con
             player={player}
             fullScreen={fullScreen}
             shape={upright ? uprightShape : 'wide'}
-            title={about?.name}
-            onBack={() => goBack(about ? `/title/${about.titleId}` : '/')}
-            prompts={!promptsBelow && prompts}
+            besideAside={split}
+            {...(!boxed && caption)}
+            onBack={leave}
+            prompts={!promptsAside && prompts}
             {...controls}
           />
         )}
-        <PlaybackStatus player={player} />
+        <PlaybackStatus player={player} onLeave={leave} />
       </Video>
     </Stage>
   );
 }
 
-const styles = StyleSheet.create({ prompts: { position: 'absolute', top: space.sm, right: space.sm } });
+const styles = StyleSheet.create({
+  prompts: {
+    position: 'absolute',
+    top: space.sm,
+    left: space.sm,
+    right: space.sm,
+    alignItems: 'flex-end',
+    pointerEvents: 'box-none',
+  },
+});

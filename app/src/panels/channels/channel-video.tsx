@@ -1,18 +1,16 @@
-import Moon from 'lucide-react-native/icons/moon';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, type ViewProps } from 'react-native';
 import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
 import { FullScreenButton } from '@/player/controls/buttons';
-import { IconsOnly } from '@/player/controls/control-action';
+import { ActionLook } from '@/player/controls/control-action';
 import { ControlsLayer } from '@/player/controls/controls-layer';
-import { Pill } from '@/player/controls/pill';
 import { PlaybackStatus } from '@/player/controls/playback-status';
 import { QualityAction } from '@/player/controls/quality-action';
 import { SleepAction } from '@/player/controls/sleep-action';
 import { TracksAction } from '@/player/controls/tracks-action';
 import { Transport } from '@/player/controls/transport';
 import { VolumeControl } from '@/player/controls/volume-control';
+import { useLarge } from '@/player/stage';
 import type { FullScreen } from '@/player/use-full-screen';
 import { usePlayerState } from '@/player/use-player-state';
 import { Video } from '@/player/video';
@@ -31,8 +29,9 @@ interface Props extends ChannelPlayer, Pick<ViewProps, 'style'> {
 
 /** A channel's picture with its controls. */
 export function ChannelVideo({ player, offAir, topBar, fullScreen, edges = [], style }: Props): ReactNode {
-  const { t } = useTranslation();
-  const asleep = usePlayerState(player, (state) => state.asleep);
+  const padding = useLarge() ? space.lg : space.xs;
+  const bars = [StyleSheet.absoluteFill, styles.seeThrough, edges.length > 0 && { padding }];
+  const failed = usePlayerState(player, (state) => state.phase === 'failed') && !offAir;
   const hasTracks = usePlayerState(
     player,
     ({ tracks }) => tracks.audio.length > 1 || tracks.subtitles.length > 0,
@@ -41,22 +40,23 @@ export function ChannelVideo({ player, offAir, topBar, fullScreen, edges = [], s
     <Video player={player} style={style}>
       <ControlsLayer player={player} onFullScreen={fullScreen?.toggle}>
         {offAir && <OffAir />}
-        <SafeAreaView edges={edges} style={styles.bars}>
-          <View>
-            {topBar}
-            {asleep && <Pill role="status" icon={Moon} text={t('player.asleep')} style={styles.asleep} />}
-          </View>
-          {!offAir && <Transport player={player} />}
-          <Row>
-            <Row fill>{!offAir && <LiveEdge player={player} />}</Row>
-            <VolumeControl player={player} />
-            <IconsOnly value>
-              {hasTracks && <TracksAction player={player} />}
-              <SleepAction player={player} />
-              <QualityAction player={player} />
-            </IconsOnly>
-            {fullScreen && <FullScreenButton fullScreen={fullScreen} />}
-          </Row>
+        <SafeAreaView edges={edges} style={bars}>
+          {topBar}
+        </SafeAreaView>
+        {!offAir && <Transport player={player} />}
+        <SafeAreaView edges={edges} style={[bars, styles.low]}>
+          {!failed && (
+            <Row>
+              <Row fill>{!offAir && <LiveEdge player={player} />}</Row>
+              <VolumeControl player={player} />
+              <ActionLook value="icon">
+                {hasTracks && <TracksAction player={player} />}
+                <SleepAction player={player} />
+                <QualityAction player={player} />
+              </ActionLook>
+              {fullScreen && <FullScreenButton fullScreen={fullScreen} />}
+            </Row>
+          )}
         </SafeAreaView>
       </ControlsLayer>
       {!offAir && <PlaybackStatus player={player} />}
@@ -65,6 +65,6 @@ export function ChannelVideo({ player, offAir, topBar, fullScreen, edges = [], s
 }
 
 const styles = StyleSheet.create({
-  bars: { flex: 1, justifyContent: 'space-between' },
-  asleep: { alignSelf: 'flex-end', marginRight: space.md },
+  seeThrough: { pointerEvents: 'box-none' },
+  low: { justifyContent: 'flex-end' },
 });

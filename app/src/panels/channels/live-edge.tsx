@@ -2,10 +2,13 @@ import SkipForward from 'lucide-react-native/icons/skip-forward';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { ControlAction } from '@/player/controls/control-action';
+import { isActive } from '@/player/core/state';
 import { usePlayerState, type PlayerProps } from '@/player/use-player-state';
 import { Badge } from '@/ui/badge';
+import { Icon } from '@/ui/icon';
+import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
 
 /** A viewer who is further behind than this reads of a goal in the chat before seeing it. */
 const BEHIND_SEC = 5;
@@ -14,9 +17,21 @@ const BEHIND_SEC = 5;
 export function LiveEdge({ player }: PlayerProps): ReactNode {
   const { t } = useTranslation();
   const behind = usePlayerState(player, (state) => state.behindLiveSec > BEHIND_SEC);
-  if (behind)
-    return <ControlAction icon={SkipForward} label={t('live.backToLive')} onPress={player.reload} />;
-  return <Badge tone="live" label={t('live.badge')} style={styles.badge} />;
+  const tunedIn = usePlayerState(player, isActive);
+  if (!tunedIn) return null;
+  if (!behind) return <Badge tone="live" label={t('live.badge')} style={styles.badge} />;
+  return (
+    <Touchable style={[styles.badge, styles.back]} onPress={player.reload}>
+      <Icon icon={SkipForward} size={18} color="accent" />
+      <Text variant="label" style={styles.words}>
+        {t('live.backToLive')}
+      </Text>
+    </Touchable>
+  );
 }
 
-const styles = StyleSheet.create({ badge: { marginLeft: space.md } });
+const styles = StyleSheet.create({
+  badge: { marginLeft: space.md },
+  back: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  words: { flexShrink: 1 },
+});

@@ -2,9 +2,9 @@ import RadioTower from 'lucide-react-native/icons/radio-tower';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { OverlayText } from '@/player/controls/overlay-text';
 import { Icon } from '@/ui/icon';
 import { Column } from '@/ui/stack';
+import { Text } from '@/ui/text';
 import { colors, space } from '@/ui/tokens';
 
 /** Covers the last frame of a channel whose feed has stopped. */
@@ -13,10 +13,10 @@ export function OffAir(): ReactNode {
   return (
     <Column role="alert" gap="xs" style={[StyleSheet.absoluteFill, styles.slate]}>
       <Icon icon={RadioTower} size={28} color="accent" />
-      <OverlayText variant="strong">{t('live.offAir')}</OverlayText>
-      <OverlayText variant="caption" centered>
+      <Text variant="strong">{t('live.offAir')}</Text>
+      <Text variant="caption" centered>
         {t('live.offAirHint')}
-      </OverlayText>
+      </Text>
     </Column>
   );
 }

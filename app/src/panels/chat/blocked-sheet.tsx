@@ -7,7 +7,7 @@ import { Avatar } from '@/ui/avatar';
 import { Button } from '@/ui/button';
 import { Failure } from '@/ui/notice';
 import { Sheet } from '@/ui/sheets/sheet';
-import { Column, Row } from '@/ui/stack';
+import { Row, Words } from '@/ui/stack';
 import { Text } from '@/ui/text';
 
 interface Props {
@@ -23,11 +23,11 @@ export function BlockedSheet({ blocks, onClose }: Props): ReactNode {
       <Failure error={unblock.error} />
       {blocks.length === 0 && <Text color="muted">{t('chat.nobodyBlocked')}</Text>}
       {blocks.map(({ userId, nickname }) => (
-        <Row key={userId} gap="md">
+        <Row key={userId} wrap gap="md">
           <Avatar name={nickname} size={36} />
-          <Column fill>
+          <Words>
             <Text>{nickname}</Text>
-          </Column>
+          </Words>
           <Button
             label={t('chat.unblock')}
             aria-label={t('chat.unblockViewer', { nickname: nickname ?? '' })}

@@ -7,6 +7,7 @@ import { useStore } from 'zustand';
 import { useRoom } from '@/data/chat/use-room';
 import { useEndpoint } from '@/data/queries';
 import { IconButton } from '@/ui/button';
+import { TextLimit, TIGHT_SCALE } from '@/ui/text-limit';
 import { colors } from '@/ui/tokens';
 import { BlockedSheet } from './blocked-sheet';
 import { Composer } from './composer';
@@ -35,18 +36,20 @@ export function ChatPanel({ room: name, onViewers }: Props): ReactNode {
   return (
     <View role="region" aria-label={t('chat.title')} style={styles.panel}>
       <RoomMessages room={room} blocks={isLoading ? undefined : blocks} onFlag={setFlagged} />
-      <ConnectionBanner room={room} />
-      <Composer key={name} room={room} roomName={name}>
-        {blocks.length > 0 && (
-          <IconButton
-            icon={UserX}
-            size={20}
-            color="muted"
-            label={t('chat.blockedViewers')}
-            onPress={() => setShowsBlocked(true)}
-          />
-        )}
-      </Composer>
+      <TextLimit value={TIGHT_SCALE}>
+        <ConnectionBanner room={room} />
+        <Composer key={name} room={room} roomName={name}>
+          {blocks.length > 0 && (
+            <IconButton
+              icon={UserX}
+              size={20}
+              color="muted"
+              label={t('chat.blockedViewers')}
+              onPress={() => setShowsBlocked(true)}
+            />
+          )}
+        </Composer>
+      </TextLimit>
       {flagged && <MessageSheet message={flagged} onClose={() => setFlagged(undefined)} />}
       {showsBlocked && <BlockedSheet blocks={blocks} onClose={() => setShowsBlocked(false)} />}
     </View>

@@ -7,6 +7,7 @@ import { useMe } from '@/data/auth';
 import type { ChatRoom } from '@/data/chat/chat';
 import { Button } from '@/ui/button';
 import { Column } from '@/ui/stack';
+import { TextLimit, TIGHT_SCALE } from '@/ui/text-limit';
 import { radius, space } from '@/ui/tokens';
 import { MessageRow } from './message-row';
 import { useShownMessages } from './use-shown-messages';
@@ -49,13 +50,15 @@ export function MessageList({ room, blocked, onFlag }: Props): ReactNode {
         onScroll={({ nativeEvent }) => setScrolledBack(nativeEvent.contentOffset.y > SCROLLED_BACK)}
       />
       {scrolledBack && (
-        <Button
-          icon={ArrowDown}
-          iconColor="accent"
-          label={t(hasNews ? 'chat.newMessages' : 'chat.latest')}
-          style={styles.jump}
-          onPress={() => list.current?.scrollToOffset({ offset: 0, animated: false })}
-        />
+        <TextLimit value={TIGHT_SCALE}>
+          <Button
+            icon={ArrowDown}
+            iconColor="accent"
+            label={t(hasNews ? 'chat.newMessages' : 'chat.latest')}
+            style={styles.jump}
+            onPress={() => list.current?.scrollToOffset({ offset: 0, animated: false })}
+          />
+        </TextLimit>
       )}
     </Column>
   );

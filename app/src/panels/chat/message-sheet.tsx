@@ -1,14 +1,14 @@
 import { chatApi, reportReason, type ChatMessage, type ReportReason } from '@movietv/domain/chat/api';
-import UserX from 'lucide-react-native/icons/user-x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useAction } from '@/data/actions';
-import { useMe } from '@/data/auth';
 import { Button } from '@/ui/button';
-import { ListRow } from '@/ui/list-row';
 import { Failure } from '@/ui/notice';
 import { OptionList } from '@/ui/sheets/option-list';
 import { Sheet } from '@/ui/sheets/sheet';
+import { Row } from '@/ui/stack';
+import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
 import { QuotedMessage } from './message-text';
 
@@ -16,7 +16,6 @@ import { QuotedMessage } from './message-text';
 export function MessageSheet({ message, onClose }: { message: ChatMessage; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const { id: messageId, userId, nickname } = message;
-  const own = useMe().id === userId;
   const [reason, setReason] = useState<ReportReason>();
 
   function closeWith(news: string): void {
@@ -26,8 +25,30 @@ export function MessageSheet({ message, onClose }: { message: ChatMessage; onClo
   const report = useAction(chatApi.report, () => closeWith(t('chat.reported')));
   const block = useAction(chatApi.block, () => closeWith(t('chat.blocked', { nickname })));
 
+  const footer = (
+    <>
+      <Failure error={report.error ?? block.error} />
+      <Row gap="sm">
+        <Button
+          label={t('chat.block')}
+          aria-label={t('chat.blockViewer', { nickname })}
+          busy={block.isPending}
+          style={styles.action}
+          onPress={() => block.mutate({ params: { userId } })}
+        />
+        <Button
+          look="primary"
+          label={t('chat.report')}
+          disabled={!reason}
+          busy={report.isPending}
+          style={styles.action}
+          onPress={() => reason && report.mutate({ params: { messageId }, body: { reason } })}
+        />
+      </Row>
+    </>
+  );
   return (
-    <Sheet title={t('chat.reportTitle')} onClose={onClose}>
+    <Sheet title={t('chat.reportTitle')} footer={footer} onClose={onClose}>
       <QuotedMessage message={message} />
       <OptionList
         label={t('chat.reason')}
@@ -35,23 +56,11 @@ export function MessageSheet({ message, onClose }: { message: ChatMessage; onClo
         value={reason}
         onChoose={setReason}
       />
-      <Failure error={report.error ?? block.error} />
-      <Button
-        look="primary"
-        label={t('chat.report')}
-        disabled={!reason}
-        busy={report.isPending}
-        onPress={() => reason && report.mutate({ params: { messageId }, body: { reason } })}
-      />
-      {!own && (
-        <ListRow
-          icon={UserX}
-          label={t('chat.block', { nickname })}
-          detail={t('chat.blockHint')}
-          disabled={block.isPending}
-          onPress={() => block.mutate({ params: { userId } })}
-        />
-      )}
+      <Text variant="caption" color="muted">
+        {t('chat.blockHint')}
+      </Text>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ action: { flexGrow: 1, flexShrink: 1 } });

@@ -1,9 +1,11 @@
 import type { ChatMessage } from '@movietv/domain/chat/api';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { ChatRoom } from '@/data/chat/chat';
+import { Icon } from '@/ui/icon';
 import { Bone, Skeleton } from '@/ui/loading/skeleton';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
@@ -26,18 +28,11 @@ export function RoomMessages({ room, blocks, onFlag }: Props): ReactNode {
     ({ status, messages }) => status === 'connected' && messages.length === 0,
   );
 
-  if (connecting || !blocks) {
-    return (
-      <Skeleton style={styles.loading}>
-        {BONES.map((width) => (
-          <Bone key={width} width={width} />
-        ))}
-      </Skeleton>
-    );
-  }
+  if (connecting || !blocks) return <ChatSkeleton />;
   if (empty) {
     return (
       <View style={styles.empty}>
+        <Icon icon={MessagesSquare} size={28} color="muted" />
         <Text color="muted" centered>
           {t('chat.empty')}
         </Text>
@@ -49,7 +44,24 @@ export function RoomMessages({ room, blocks, onFlag }: Props): ReactNode {
   return <MessageList room={room} blocked={blocked} onFlag={onFlag} />;
 }
 
+export function ChatSkeleton(): ReactNode {
+  return (
+    <Skeleton style={styles.loading}>
+      {BONES.map((width) => (
+        <Bone key={width} width={width} />
+      ))}
+    </Skeleton>
+  );
+}
+
 const styles = StyleSheet.create({
-  loading: { flex: 1, justifyContent: 'flex-end', gap: space.xxl, padding: space.lg },
-  empty: { flex: 1, justifyContent: 'center', overflow: 'hidden', paddingHorizontal: space.lg },
+  loading: { flex: 1, justifyContent: 'flex-end', gap: space.xxl, overflow: 'hidden', padding: space.lg },
+  empty: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    overflow: 'hidden',
+    paddingHorizontal: space.lg,
+  },
 });

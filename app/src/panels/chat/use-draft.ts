@@ -6,7 +6,7 @@ import { useEffect, useState, type Dispatch, type SetStateAction } from 'react';
 import type { ChatRoom } from '@/data/chat/chat';
 import { inSeconds, useCountdown } from '@/ui/use-countdown';
 
-interface Draft {
+export interface Draft {
   text: string;
   /** Why the text is still there. */
   refusal: unknown;

@@ -1,3 +1,4 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Maximize from 'lucide-react-native/icons/maximize';
 import Minimize from 'lucide-react-native/icons/minimize';
 import Pause from 'lucide-react-native/icons/pause';
@@ -8,10 +9,17 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/ui/button';
 import { toast } from '@/ui/toast';
+import { space } from '@/ui/tokens';
+import { isTroubled } from '../core/state';
 import type { FullScreen } from '../use-full-screen';
 import { usePlayerState, type PlayerProps } from '../use-player-state';
 
 const PLAY_ICONS = { play: Play, pause: Pause, replay: RotateCcw };
+
+export function BackButton({ onPress }: { onPress: () => void }): ReactNode {
+  const { t } = useTranslation();
+  return <IconButton icon={ChevronLeft} size={26} label={t('common.back')} onPress={onPress} />;
+}
 
 export function PlayButton({ player, size }: PlayerProps & { size?: number }): ReactNode {
   const { t } = useTranslation();
@@ -25,7 +33,7 @@ export function PlayButton({ player, size }: PlayerProps & { size?: number }): R
       filled={action !== 'replay'}
       size={size}
       label={t(`player.${action}`)}
-      hitSlop={12}
+      style={{ padding: space.sm }}
       onPress={player.togglePlay}
     />
   );
@@ -33,7 +41,10 @@ export function PlayButton({ player, size }: PlayerProps & { size?: number }): R
 
 export function PictureInPictureButton({ player }: PlayerProps): ReactNode {
   const { t } = useTranslation();
-  const start = usePlayerState(player, (state) => state.engine?.startPictureInPicture);
+  const start = usePlayerState(
+    player,
+    (state) => state.range && !isTroubled(state) && state.engine?.startPictureInPicture,
+  );
   if (!start) return null;
   return (
     <IconButton

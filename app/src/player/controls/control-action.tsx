@@ -2,13 +2,16 @@ import { createContext, use, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, type IconProps } from '@/ui/icon';
 import { Sheet } from '@/ui/sheets/sheet';
+import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
-import { OverlayText } from './overlay-text';
+import { useLarge } from '../stage';
 import { useHoldControls } from './use-auto-hide';
 
-/** Leaves out the words of the actions inside it, where there is no room for them. */
-export const IconsOnly = createContext(false);
+/** An action's words stand beside its icon, under it, or nowhere. */
+export type Look = 'words' | 'tile' | 'icon';
+
+export const ActionLook = createContext<Look>('words');
 
 interface Props extends Pick<IconProps, 'icon' | 'color'> {
   label: string;
@@ -24,11 +27,21 @@ export function ControlAction({
   value,
   onPress,
 }: Props & { onPress: () => void }): ReactNode {
-  const iconOnly = use(IconsOnly);
+  const look = use(ActionLook);
+  const large = useLarge();
   return (
-    <Touchable aria-label={value ? `${label}: ${value}` : label} style={styles.action} onPress={onPress}>
-      <Icon icon={icon} color={color} size={iconOnly ? 22 : 18} />
-      {!iconOnly && <OverlayText color={color}>{value ?? label}</OverlayText>}
+    <Touchable
+      aria-label={value ? `${label}: ${value}` : label}
+      style={[styles.action, styles[look], large && look === 'words' && styles.spacious]}
+      onPress={onPress}
+    >
+      <Icon icon={icon} color={color} size={look === 'words' && !large ? 18 : 22} />
+      {look === 'words' && <Text color={color}>{value ?? label}</Text>}
+      {look === 'tile' && (
+        <Text variant="tag" color={color} centered style={styles.under}>
+          {value ?? label}
+        </Text>
+      )}
     </Touchable>
   );
 }
@@ -54,11 +67,10 @@ export function SheetAction({
 }
 
 const styles = StyleSheet.create({
-  action: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: space.sm,
-    paddingHorizontal: space.md,
-  },
+  action: { alignItems: 'center' },
+  words: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.md },
+  spacious: { paddingHorizontal: space.lg },
+  tile: { alignSelf: 'stretch', width: '25%', gap: space.xs, paddingHorizontal: 2, paddingVertical: 6 },
+  under: { fontWeight: '400' },
+  icon: { justifyContent: 'center' },
 });

@@ -8,8 +8,11 @@ import { TapArea } from './tap-area';
 import { ControlsShown, HoldContext, useAutoHide } from './use-auto-hide';
 import { useKeyboard } from './use-keyboard';
 
-/** Dark enough at the edges for white text over a white picture. */
-const SHADE = [shadow(0.75), shadow(0.3), shadow(0.85)] as const;
+/** Dark enough at the edges for white text over a white picture, and light where the subtitles are. */
+const SHADE = {
+  colors: [shadow(0.8), shadow(0.3), shadow(0.3), shadow(0.85)],
+  locations: [0, 0.4, 0.6, 1],
+} as const;
 
 interface Props extends PlayerProps, Pick<ViewProps, 'style' | 'children'> {
   /** For the F key. */
@@ -38,7 +41,7 @@ export function ControlsLayer({ player, onFullScreen, style, children }: Props):
       onTouchStart={() => shown && show()}
     >
       <Animated.View style={[StyleSheet.absoluteFill, { opacity }]}>
-        <LinearGradient colors={SHADE} style={styles.fill} />
+        <LinearGradient {...SHADE} style={styles.fill} />
       </Animated.View>
       <TapArea player={player} onTap={shown ? hide : show} covering={!shown}>
         <Animated.View style={[styles.fill, { opacity }, style]}>

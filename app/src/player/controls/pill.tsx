@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, type ViewProps } from 'react-native';
 import { Icon, type IconProps } from '@/ui/icon';
 import { Row } from '@/ui/stack';
+import { Text } from '@/ui/text';
 import { colors, radius, space } from '@/ui/tokens';
-import { OverlayText } from './overlay-text';
 
 interface Props extends ViewProps, Partial<Pick<IconProps, 'icon'>> {
   text: string;
@@ -14,9 +14,9 @@ export function Pill({ icon, text, style, ...props }: Props): ReactNode {
   return (
     <Row accessible gap="sm" style={[styles.pill, style]} {...props}>
       {icon && <Icon icon={icon} size={14} />}
-      <OverlayText variant="caption" style={styles.text}>
+      <Text variant="caption" style={styles.text}>
         {text}
-      </OverlayText>
+      </Text>
     </Row>
   );
 }
@@ -28,5 +28,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.round,
     backgroundColor: colors.raised,
   },
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, fontVariant: ['tabular-nums'] },
 });

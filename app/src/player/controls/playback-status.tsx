@@ -6,34 +6,44 @@ import { StyleSheet, View } from 'react-native';
 import { describeError } from '@/strings/describe-error';
 import { Button } from '@/ui/button';
 import { Spinner } from '@/ui/loading/spinner';
+import { Text } from '@/ui/text';
 import { colors, radius, space } from '@/ui/tokens';
 import { usePlayerState, type PlayerProps } from '../use-player-state';
-import { OverlayText } from './overlay-text';
 import { Pill } from './pill';
+import { usePlaySize } from './transport';
 
 /** A shorter wait, as for a seek within the buffer, shows no spinner. */
 const PATIENCE_MS = 400;
 
+interface Props extends PlayerProps {
+  /** Offered instead of Retry for what no longer exists. */
+  onLeave?: () => void;
+}
+
 /** Lies over a `Video` and its controls, and says why it is not playing: loading, retrying, or failed with Retry. */
-export function PlaybackStatus({ player }: PlayerProps): ReactNode {
+export function PlaybackStatus({ player, onLeave }: Props): ReactNode {
   const { t } = useTranslation();
   const phase = usePlayerState(player, (state) => state.phase);
   const error = usePlayerState(player, (state) => state.error);
   return (
-    <View style={[StyleSheet.absoluteFill, styles.centre]}>
+    <View style={[StyleSheet.absoluteFill, styles.centre, styles.seeThrough]}>
       {phase === 'loading' && <LateSpinner />}
       {phase === 'retrying' && <Pill role="alert" icon={WifiOff} text={t('player.retrying')} />}
       {phase === 'failed' && (
         <View role="alert" style={styles.failure}>
-          <OverlayText variant="strong" centered>
+          <Text variant="strong" centered>
             {t('player.failed')}
-          </OverlayText>
-          <OverlayText variant="caption" color="muted" centered>
+          </Text>
+          <Text variant="caption" color="muted" centered>
             {error instanceof ApiError
               ? describeError(isMissing(error) ? notFound() : error)
               : t('player.failedHint')}
-          </OverlayText>
-          <Button look="primary" label={t('common.retry')} onPress={player.reload} />
+          </Text>
+          {onLeave && isMissing(error) ? (
+            <Button look="primary" label={t('common.close')} onPress={onLeave} />
+          ) : (
+            <Button look="primary" label={t('common.retry')} onPress={player.reload} />
+          )}
         </View>
       )}
     </View>
@@ -46,13 +56,20 @@ function LateSpinner(): ReactNode {
     const timer = setTimeout(() => setLate(true), PATIENCE_MS);
     return () => clearTimeout(timer);
   }, []);
-  return <View style={styles.ring}>{late && <Spinner large />}</View>;
+  const width = usePlaySize() + space.xl;
+  if (!late) return null;
+  return (
+    <View style={[styles.centre, styles.disc, { width, height: width }]}>
+      <Spinner large />
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
-  centre: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-none' },
-  // Wide enough to circle the play button.
-  ring: { transform: [{ scale: 2.4 }], pointerEvents: 'none' },
+  centre: { alignItems: 'center', justifyContent: 'center' },
+  seeThrough: { pointerEvents: 'box-none' },
+  // It hides the play button, which still takes a tap.
+  disc: { borderRadius: radius.round, backgroundColor: colors.surface, pointerEvents: 'none' },
   failure: {
     maxWidth: 240,
     gap: space.sm,

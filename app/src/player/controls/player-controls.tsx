@@ -1,49 +1,48 @@
 import Lock from 'lucide-react-native/icons/lock';
-import Moon from 'lucide-react-native/icons/moon';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/ui/button';
-import { Column, Row } from '@/ui/stack';
 import { space, TOUCH } from '@/ui/tokens';
 import { isTroubled } from '../core/state';
-import type { FullScreen } from '../use-full-screen';
-import { usePlayerState, type PlayerProps } from '../use-player-state';
-import { ActionBar, type ActionSlots } from './action-bar';
+import { useLarge } from '../stage';
+import { usePlayerState } from '../use-player-state';
 import { AdCountdown } from './ad-countdown';
-import { FullScreenButton, PictureInPictureButton } from './buttons';
-import { IconsOnly } from './control-action';
+import { BottomBars, type BottomBarsProps, type BottomSlots } from './bottom-bars';
 import { ControlsLayer } from './controls-layer';
-import { Pill } from './pill';
-import { SleepBadge } from './sleep-badge';
-import { Timeline } from './timeline';
 import { TopBar, type TopBarProps } from './top-bar';
 import { TouchLock } from './touch-lock';
 import { Transport } from './transport';
-import { VolumeControl } from './volume-control';
 
-export interface ControlSlots extends ActionSlots {
+export interface ControlSlots extends BottomSlots {
+  topButtons?: ReactNode;
   /** Offers that stay when the controls fade, such as Skip intro. */
   prompts?: ReactNode;
 }
 
-interface Props extends PlayerProps, TopBarProps, ControlSlots {
-  fullScreen: FullScreen;
-  /** `tall` is a whole screen held upright, and `boxed` a 16:9 box above something else. */
-  shape: 'wide' | 'tall' | 'boxed';
+interface Props extends TopBarProps, BottomBarsProps, ControlSlots {
+  /** An aside, not the edge of the screen, is at its right. */
+  besideAside: boolean;
 }
 
 /** Everything that lies over the picture of a video on demand. */
 export function PlayerControls(props: Props): ReactNode {
-  const { player, fullScreen, shape, firstActions, lastActions, prompts, ...topBar } = props;
+  const { title, subtitle, onBack, topButtons, prompts, besideAside, ...bars } = props;
+  const { player, fullScreen, shape } = bars;
   const { t } = useTranslation();
   const [locked, setLocked] = useState(false);
+  const [scrubbing, setScrubbing] = useState(false);
   const [barsHeight, setBarsHeight] = useState(2 * TOUCH);
-  const asleep = usePlayerState(player, (state) => state.asleep);
   const troubled = usePlayerState(player, isTroubled);
   const insets = useSafeAreaInsets();
-  const safeArea = [StyleSheet.absoluteFill, styles.seeThrough, shape !== 'boxed' && [insets, styles.roomy]];
+  const padding = useLarge() ? space.xl : space.sm;
+  const margins = [
+    insets,
+    { padding, bottom: Math.max(0, insets.bottom - padding) },
+    besideAside && { right: 0 },
+  ];
+  const safeArea = [StyleSheet.absoluteFill, styles.seeThrough, shape !== 'boxed' && margins];
 
   return (
     <>
@@ -52,38 +51,24 @@ export function PlayerControls(props: Props): ReactNode {
       ) : (
         <ControlsLayer player={player} onFullScreen={fullScreen.toggle}>
           <View style={safeArea}>
-            <TopBar {...topBar}>
-              <SleepBadge player={player} />
-              <PictureInPictureButton player={player} />
+            <TopBar player={player} title={title} subtitle={subtitle} onBack={onBack}>
+              {topButtons}
               <IconButton icon={Lock} label={t('player.lock')} onPress={() => setLocked(true)} />
             </TopBar>
           </View>
-          <Transport player={player} />
-          <View style={[safeArea, styles.bars]}>
-            <View onLayout={({ nativeEvent }) => setBarsHeight(nativeEvent.layout.height)}>
-              <Row style={styles.timeline}>
-                <Column fill>
-                  <Timeline player={player} />
-                </Column>
-                {shape === 'wide' && <VolumeControl player={player} />}
-                <FullScreenButton fullScreen={fullScreen} />
-              </Row>
-              <IconsOnly value={shape === 'boxed'}>
-                <ActionBar
-                  player={player}
-                  wrap={shape === 'tall'}
-                  firstActions={firstActions}
-                  lastActions={lastActions}
-                />
-              </IconsOnly>
-            </View>
+          {!scrubbing && <Transport player={player} />}
+          <View style={[safeArea, styles.low]}>
+            <BottomBars
+              {...bars}
+              onScrub={setScrubbing}
+              onLayout={({ nativeEvent }) => setBarsHeight(nativeEvent.layout.height)}
+            />
           </View>
         </ControlsLayer>
       )}
-      <View style={[safeArea, styles.prompts, { marginBottom: barsHeight }]}>
+      <View style={[safeArea, styles.low, styles.prompts, { marginBottom: barsHeight }]}>
         <AdCountdown player={player} />
-        {asleep && <Pill role="status" icon={Moon} text={t('player.asleep')} />}
-        {!locked && !troubled && prompts}
+        {!locked && !troubled && !scrubbing && prompts}
       </View>
     </>
   );
@@ -91,8 +76,6 @@ export function PlayerControls(props: Props): ReactNode {
 
 const styles = StyleSheet.create({
   seeThrough: { pointerEvents: 'box-none' },
-  roomy: { padding: space.sm },
-  bars: { justifyContent: 'flex-end' },
-  timeline: { paddingLeft: space.sm },
-  prompts: { alignItems: 'flex-end', justifyContent: 'flex-end', gap: space.sm, marginRight: space.sm },
+  low: { justifyContent: 'flex-end' },
+  prompts: { alignItems: 'flex-end', gap: space.sm, marginRight: space.sm },
 });

@@ -2,12 +2,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatClock } from '@/strings/format';
 import { WIDESCREEN } from '@/ui/artwork';
+import { Text } from '@/ui/text';
 import { colors, radius, space } from '@/ui/tokens';
 import { endOf, type Range } from '../core/programme';
+import { useLarge } from '../stage';
 import { ThumbnailTile } from '../thumbnail-tile';
-import { OverlayText } from './overlay-text';
-
-const WIDTH = 160;
 
 interface Props {
   range: Range;
@@ -20,20 +19,21 @@ interface Props {
 export function ScrubPreview({ range, share, trackWidth }: Props): ReactNode {
   const { source, startSec } = range;
   const offsetSec = share * (endOf(range) - startSec);
-  const left = Math.max(-WIDTH / 4, Math.min(share * trackWidth - WIDTH / 2, trackWidth - (WIDTH * 3) / 4));
+  const width = useLarge() ? 240 : 160;
+  const left = Math.max(-width / 4, Math.min(share * trackWidth - width / 2, trackWidth - (width * 3) / 4));
   return (
-    <View style={[styles.preview, { left }]}>
+    <View style={[styles.preview, { left, width }]}>
       {source.thumbnails && (
         <ThumbnailTile
           source={source}
           second={startSec + offsetSec}
-          width={WIDTH}
-          height={WIDTH / WIDESCREEN}
+          width={width}
+          height={width / WIDESCREEN}
         />
       )}
-      <OverlayText variant="label" centered style={styles.time}>
+      <Text variant="label" centered style={styles.time}>
         {formatClock(offsetSec)}
-      </OverlayText>
+      </Text>
     </View>
   );
 }
@@ -42,7 +42,6 @@ const styles = StyleSheet.create({
   preview: {
     position: 'absolute',
     bottom: '100%',
-    width: WIDTH,
     overflow: 'hidden',
     borderRadius: radius.md,
     backgroundColor: colors.raised,

@@ -4,10 +4,10 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { Icon } from '@/ui/icon';
+import { Text } from '@/ui/text';
 import { colors, radius, space } from '@/ui/tokens';
 import { canSeek, SKIP_SEC } from '../core/state';
 import type { PlayerProps } from '../use-player-state';
-import { OverlayText } from './overlay-text';
 
 const DOUBLE_TAP_MS = 350;
 const SKIP_SHOWN_MS = 700;
@@ -55,7 +55,7 @@ export function TapArea({ player, onTap, covering, children }: Props): ReactNode
       {skippedSec !== 0 && (
         <View style={[styles.skipped, skippedSec < 0 ? styles.left : styles.right]}>
           <Icon icon={skippedSec < 0 ? ChevronsLeft : ChevronsRight} />
-          <OverlayText variant="label">{t('common.seconds', { count: Math.abs(skippedSec) })}</OverlayText>
+          <Text variant="label">{t('common.seconds', { count: Math.abs(skippedSec) })}</Text>
         </View>
       )}
     </View>

@@ -1,24 +1,29 @@
-import { use, useState, type ReactNode } from 'react';
+import { use, useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { formatClock } from '@/strings/format';
 import { Row } from '@/ui/stack';
+import { Text } from '@/ui/text';
 import { timeSlider } from '@/ui/time-slider';
 import { endOf, type Range } from '../core/programme';
 import { canSeek, SKIP_SEC } from '../core/state';
 import { usePlayerState, type PlayerProps } from '../use-player-state';
-import { OverlayText } from './overlay-text';
 import { ScrubPreview } from './scrub-preview';
 import { Slider } from './slider';
 import { ControlsShown } from './use-auto-hide';
 
-/** The position within the current range, which can be dragged. An ad or a channel has none. */
-export function Timeline({ player }: PlayerProps): ReactNode {
-  const range = usePlayerState(player, (state) => (canSeek(state) ? state.range : null));
-  return range && <RangeTimeline player={player} range={range} />;
+interface Props extends PlayerProps {
+  /** Hears when a drag begins and ends. */
+  onScrub?: (scrubbing: boolean) => void;
 }
 
-function RangeTimeline({ player, range }: PlayerProps & { range: Range }): ReactNode {
+/** The position within the current range, which can be dragged. An ad or a channel has none. */
+export function Timeline(props: Props): ReactNode {
+  const range = usePlayerState(props.player, (state) => (canSeek(state) ? state.range : null));
+  return range && <RangeTimeline {...props} range={range} />;
+}
+
+function RangeTimeline({ player, range, onScrub }: Props & { range: Range }): ReactNode {
   const { t } = useTranslation();
   const lengthSec = endOf(range) - range.startSec;
   const inSight = use(ControlsShown);
@@ -35,12 +40,18 @@ function RangeTimeline({ player, range }: PlayerProps & { range: Range }): React
   );
   const [draggedSec, setDraggedSec] = useState<number | null>(null);
   const shownSec = draggedSec ?? playedSec;
+  const scrubbing = draggedSec !== null;
+  useEffect(() => {
+    if (!scrubbing) return;
+    onScrub?.(true);
+    return () => onScrub?.(false);
+  }, [onScrub, scrubbing]);
 
   return (
     <Row gap="md">
-      <OverlayText variant="caption" centered style={styles.time}>
+      <Text variant="caption" centered style={styles.time}>
         {formatClock(shownSec)}
-      </OverlayText>
+      </Text>
       <Slider
         {...timeSlider({
           label: t('player.position'),
@@ -60,11 +71,14 @@ function RangeTimeline({ player, range }: PlayerProps & { range: Range }): React
           setDraggedSec(null);
         }}
       />
-      <OverlayText variant="caption" centered style={styles.time}>
+      <Text variant="caption" centered style={styles.time}>
         {formatClock(lengthSec)}
-      </OverlayText>
+      </Text>
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ time: { minWidth: 36 }, slider: { flex: 1 } });
+const styles = StyleSheet.create({
+  time: { minWidth: 36, fontVariant: ['tabular-nums'] },
+  slider: { flex: 1 },
+});

@@ -1,39 +1,64 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton } from '@/ui/button';
+import { StyleSheet } from 'react-native';
 import { Column, Row } from '@/ui/stack';
-import { OverlayText } from './overlay-text';
+import { Text } from '@/ui/text';
+import { space } from '@/ui/tokens';
+import type { CaptionProps } from '../caption';
+import { useLarge } from '../stage';
+import { usePlayerState, type PlayerProps } from '../use-player-state';
+import { BackButton, PictureInPictureButton } from './buttons';
+import { SleepBadge } from './sleep-badge';
 
-export interface TopBarProps {
-  title?: string;
-  subtitle?: string;
+export interface TopBarProps extends PlayerProps, CaptionProps {
   onBack: () => void;
 }
 
+/** Says what is playing, or that the sleep timer has stopped it. Its children are further buttons. */
 export function TopBar({
-  title,
-  subtitle,
+  player,
   onBack,
   children,
+  ...caption
 }: TopBarProps & { children: ReactNode }): ReactNode {
   const { t } = useTranslation();
+  const asleep = usePlayerState(player, (state) => state.asleep);
+  const large = useLarge();
   return (
     <Row>
-      <IconButton icon={ChevronLeft} size={26} label={t('common.back')} onPress={onBack} />
-      <Column fill>
-        {!!title && (
-          <OverlayText role="heading" variant="strong" numberOfLines={1}>
-            {title}
-          </OverlayText>
-        )}
-        {!!subtitle && (
-          <OverlayText variant="caption" numberOfLines={1}>
-            {subtitle}
-          </OverlayText>
+      <BackButton onPress={onBack} />
+      <Column fill style={styles.words}>
+        {asleep ? (
+          <Text role="status" variant={large ? 'title' : 'label'} color="accent">
+            {t('player.asleep')}
+          </Text>
+        ) : (
+          <Names {...caption} />
         )}
       </Column>
+      <SleepBadge player={player} />
+      <PictureInPictureButton player={player} />
       {children}
     </Row>
   );
 }
+
+function Names({ title, subtitle }: CaptionProps): ReactNode {
+  const large = useLarge();
+  return (
+    <>
+      {!!title && (
+        <Text role="heading" variant={large ? 'title' : 'strong'} numberOfLines={1}>
+          {title}
+        </Text>
+      )}
+      {!!subtitle && (
+        <Text variant={large ? 'body' : 'caption'} numberOfLines={1}>
+          {subtitle}
+        </Text>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ words: { paddingRight: space.sm } });

@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/ui/button';
-import { space } from '@/ui/tokens';
 import { useBackButton } from '@/ui/use-back-button';
 import { useAutoHide } from './use-auto-hide';
 
@@ -29,6 +28,6 @@ export function TouchLock({ onUnlock }: { onUnlock: () => void }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  lock: { alignItems: 'center', justifyContent: 'flex-end', paddingBottom: 2 * space.xl },
+  lock: { alignItems: 'center', justifyContent: 'center' },
   faded: { opacity: 0 },
 });

@@ -2,6 +2,7 @@ import Captions from 'lucide-react-native/icons/captions';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useFontScale } from '@/ui/font-scale';
 import { OptionList } from '@/ui/sheets/option-list';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
@@ -14,7 +15,7 @@ export function TracksAction({ player }: PlayerProps): ReactNode {
   return (
     <SheetAction icon={Captions} label={t('player.tracks')}>
       {() => (
-        <Row gap="xl" style={styles.columns}>
+        <Row wrap gap="xl" style={styles.columns}>
           <TrackList player={player} kind="audio" />
           <TrackList player={player} kind="subtitles" />
         </Row>
@@ -27,6 +28,8 @@ function TrackList({ player, kind }: PlayerProps & { kind: keyof Tracks }): Reac
   const { t } = useTranslation();
   const tracks = usePlayerState(player, (state) => state.tracks[kind]);
   const selected = usePlayerState(player, (state) => state.selected[kind]);
+  // With large text, the two lists stand one above the other.
+  const flexBasis = 120 * useFontScale();
   const label = t(`player.${kind}`);
   const named = tracks.map(({ name }, value) => ({ value, label: name }));
   const options = {
@@ -34,7 +37,7 @@ function TrackList({ player, kind }: PlayerProps & { kind: keyof Tracks }): Reac
     subtitles: [{ value: -1, label: t('player.off') }, ...named],
   };
   return (
-    <Column fill>
+    <Column style={{ flexGrow: 1, flexBasis }}>
       <Text variant="label" color="muted">
         {label}
       </Text>

@@ -8,24 +8,28 @@ import { Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { Touchable } from '@/ui/touchable';
 import { canSeek, isTroubled, SKIP_SEC } from '../core/state';
+import { useLarge } from '../stage';
 import { usePlayerState, type PlayerProps } from '../use-player-state';
 import { PlayButton } from './buttons';
+
+export const usePlaySize = (): number => (useLarge() ? 72 : 48);
 
 /** Play or pause in the middle of the picture, between the skip buttons where the video can be sought in. */
 export function Transport({ player }: PlayerProps): ReactNode {
   const troubled = usePlayerState(player, isTroubled);
   const skips = usePlayerState(player, (state) => canSeek(state) && state.phase !== 'ended');
+  const size = usePlaySize();
   if (troubled) return null;
   return (
     <Row style={[StyleSheet.absoluteFill, styles.transport]}>
-      {skips && <SkipButton player={player} seconds={-SKIP_SEC} />}
-      <PlayButton player={player} size={48} />
-      {skips && <SkipButton player={player} seconds={SKIP_SEC} />}
+      {skips && <SkipButton player={player} seconds={-SKIP_SEC} size={0.8 * size} />}
+      <PlayButton player={player} size={size} />
+      {skips && <SkipButton player={player} seconds={SKIP_SEC} size={0.8 * size} />}
     </Row>
   );
 }
 
-function SkipButton({ player, seconds }: PlayerProps & { seconds: number }): ReactNode {
+function SkipButton({ player, seconds, size }: PlayerProps & { seconds: number; size: number }): ReactNode {
   const { t } = useTranslation();
   const count = Math.abs(seconds);
   return (
@@ -34,8 +38,8 @@ function SkipButton({ player, seconds }: PlayerProps & { seconds: number }): Rea
       style={styles.skip}
       onPress={() => player.seekBy(seconds)}
     >
-      <Icon icon={seconds < 0 ? RotateCcw : RotateCw} size={38} />
-      <Text variant="tag" allowFontScaling={false} style={styles.count}>
+      <Icon icon={seconds < 0 ? RotateCcw : RotateCw} size={size} />
+      <Text variant="tag" allowFontScaling={false} style={[styles.count, { fontSize: 0.28 * size }]}>
         {count}
       </Text>
     </Touchable>
@@ -43,7 +47,7 @@ function SkipButton({ player, seconds }: PlayerProps & { seconds: number }): Rea
 }
 
 const styles = StyleSheet.create({
-  transport: { justifyContent: 'center', columnGap: '11%', pointerEvents: 'box-none' },
+  transport: { justifyContent: 'center', columnGap: '8%', pointerEvents: 'box-none' },
   skip: { alignItems: 'center', justifyContent: 'center' },
   count: { position: 'absolute' },
 });

@@ -1,11 +1,10 @@
-import { useState, type ComponentRef, type ReactNode, type Ref } from 'react';
+import { use, useState, type ComponentRef, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
 import { scalable } from '../font-scale';
 import { Column, Row } from '../stack';
 import { Text } from '../text';
+import { TextLimit } from '../text-limit';
 import { colors, radius, space, TOUCH } from '../tokens';
-
-const MOST_SCALE = 2;
 
 export interface TextFieldProps extends TextInputProps {
   label: string;
@@ -35,6 +34,7 @@ export function TextField(props: TextFieldProps): ReactNode {
     ...input
   } = props;
   const [focused, setFocused] = useState(false);
+  const mostScale = use(TextLimit);
   const borderColor = error ? colors.danger : focused ? colors.accent : colors.line;
   return (
     <Column gap="xs" style={containerStyle}>
@@ -50,8 +50,8 @@ export function TextField(props: TextFieldProps): ReactNode {
           placeholderTextColor={colors.muted}
           selectionColor={colors.accent}
           keyboardAppearance="dark"
-          maxFontSizeMultiplier={MOST_SCALE}
-          style={scalable([styles.input, input.multiline && styles.multiline, style], MOST_SCALE)}
+          maxFontSizeMultiplier={mostScale}
+          style={scalable([styles.input, input.multiline && styles.multiline, style], mostScale)}
           onFocus={(event) => {
             setFocused(true);
             onFocus?.(event);

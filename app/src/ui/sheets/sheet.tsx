@@ -8,6 +8,7 @@ import { useFocusReturn } from '@/platform/use-focus-return';
 import { IconButton } from '../button';
 import { Row } from '../stack';
 import { Text } from '../text';
+import { FULL_SCALE, TextLimit } from '../text-limit';
 import { colors, COLUMN, radius, space } from '../tokens';
 import { useReducedMotion } from '../use-reduced-motion';
 import { useWide } from '../use-wide';
@@ -41,7 +42,7 @@ export function Sheet({ title, onClose, children, footer }: SheetProps): ReactNo
     }).start();
   }, [translateY]);
 
-  return (
+  const modal = (
     <Modal
       transparent
       statusBarTranslucent
@@ -80,6 +81,8 @@ export function Sheet({ title, onClose, children, footer }: SheetProps): ReactNo
       </KeyboardAvoidingView>
     </Modal>
   );
+  // It scrolls, however tight the place that opened it.
+  return <TextLimit value={FULL_SCALE}>{modal}</TextLimit>;
 }
 
 const styles = StyleSheet.create({

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { PlayButton } from '@/player/controls/buttons';
-import { IconsOnly } from '@/player/controls/control-action';
+import { ActionLook } from '@/player/controls/control-action';
 import { PlaybackStatus } from '@/player/controls/playback-status';
 import { TracksAction } from '@/player/controls/tracks-action';
 import { SKIP_SEC } from '@/player/core/state';
@@ -60,9 +60,9 @@ export function Preview({ player, positionSec }: PlayerProps & { positionSec: nu
             ))}
           </Row>
         </Row>
-        <IconsOnly value>
+        <ActionLook value="icon">
           <TracksAction player={player} />
-        </IconsOnly>
+        </ActionLook>
       </Row>
     </Column>
   );

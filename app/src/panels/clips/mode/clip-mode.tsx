@@ -1,14 +1,11 @@
-import { marksProblem } from '@movietv/domain/clips/rules';
 import Scissors from 'lucide-react-native/icons/scissors';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ControlAction } from '@/player/controls/control-action';
 import { endOf, type Range } from '@/player/core/programme';
 import { usePlayerState, type PlayerProps } from '@/player/use-player-state';
-import { formatClock } from '@/strings/format';
-import { Failure } from '@/ui/notice';
-import { Text } from '@/ui/text';
 import { ClipOverlay } from './clip-overlay';
+import { ClipSummary } from './clip-summary';
 import { ClipToolbar } from './clip-toolbar';
 import { Filmstrip } from './filmstrip';
 import { dragMark, firstMarks, playheadSec, setMark, type Mark } from './marking';
@@ -30,12 +27,10 @@ export function ClipMode(props: Props): ReactNode {
 }
 
 function ClipEditor({ player, episodeId, range }: Props & { range: Range }): ReactNode {
-  const { t } = useTranslation();
   const durationSec = endOf(range);
   const playhead = (): number => playheadSec(player.getState());
   const [marks, setMarks] = useState(() => firstMarks(playhead(), durationSec));
   const form = useClipForm({ id: episodeId, durationSec }, marks, player.endDetour);
-  const { startSec, endSec } = marks;
 
   function show(second: number): void {
     player.pause();
@@ -50,13 +45,7 @@ function ClipEditor({ player, episodeId, range }: Props & { range: Range }): Rea
 
   return (
     <ClipOverlay player={player} durationSec={durationSec} unsaved={form.hasName}>
-      <Failure error={form.error} />
-      <Text variant="strong" centered>
-        {`${formatClock(startSec)} – ${formatClock(endSec)}`}
-        <Text color={marksProblem(marks, durationSec) ? 'danger' : 'text'}>
-          {` · ${t('common.seconds', { count: endSec - startSec })}`}
-        </Text>
-      </Text>
+      <ClipSummary marks={marks} durationSec={durationSec} error={form.error} />
       <Filmstrip
         player={player}
         source={range.source}
@@ -68,7 +57,7 @@ function ClipEditor({ player, episodeId, range }: Props & { range: Range }): Rea
       <ClipToolbar
         form={form}
         onSet={(mark) => setMarks(setMark(marks, mark, playhead(), durationSec))}
-        onPreview={() => player.preview(startSec, endSec)}
+        onPreview={() => player.preview(marks.startSec, marks.endSec)}
       />
     </ClipOverlay>
   );

@@ -4,7 +4,6 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { OverlayText } from '@/player/controls/overlay-text';
 import { Transport } from '@/player/controls/transport';
 import { useKeyboard } from '@/player/controls/use-keyboard';
 import { usePlayerState, type PlayerProps } from '@/player/use-player-state';
@@ -12,6 +11,7 @@ import { formatClock } from '@/strings/format';
 import { IconButton } from '@/ui/button';
 import { DiscardQuestion } from '@/ui/forms/unsaved-guard';
 import { Column, Row } from '@/ui/stack';
+import { Text } from '@/ui/text';
 import { shadow, space, TOUCH } from '@/ui/tokens';
 import { useBackButton } from '@/ui/use-back-button';
 import { playheadSec } from './marking';
@@ -41,9 +41,9 @@ export function ClipOverlay({ player, durationSec, unsaved, children }: Props): 
         <Column style={styles.upperHalf} onTouchStart={() => Keyboard.dismiss()}>
           <Row style={styles.header}>
             <IconButton icon={X} label={t('common.close')} onPress={close} />
-            <OverlayText variant="heading" style={styles.title}>
+            <Text variant="heading" style={styles.title}>
               {t('clips.new')}
-            </OverlayText>
+            </Text>
             <Clock player={player} durationSec={durationSec} />
           </Row>
         </Column>
@@ -62,9 +62,9 @@ export function ClipOverlay({ player, durationSec, unsaved, children }: Props): 
 
 function Clock({ player, durationSec }: Pick<Props, 'player' | 'durationSec'>): ReactNode {
   return (
-    <OverlayText role="timer" variant="caption">
+    <Text role="timer" variant="caption" style={styles.clock}>
       {`${formatClock(usePlayerState(player, playheadSec))} / ${formatClock(durationSec)}`}
-    </OverlayText>
+    </Text>
   );
 }
 
@@ -72,6 +72,7 @@ const styles = StyleSheet.create({
   overlay: { flex: 1, justifyContent: 'flex-end', padding: space.sm },
   header: { paddingRight: space.sm },
   title: { flex: 1 },
+  clock: { fontVariant: ['tabular-nums'] },
   upperHalf: { flexBasis: '50%', flexShrink: 1, minHeight: TOUCH + TRANSPORT_HEIGHT / 2 },
   transport: { height: TRANSPORT_HEIGHT, marginTop: -TRANSPORT_HEIGHT / 2 },
   tools: { width: '100%', maxWidth: 960, alignSelf: 'center', padding: space.sm },

@@ -1,16 +1,17 @@
 import Play from 'lucide-react-native/icons/play';
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Button } from '@/ui/button';
 import { useFontScale } from '@/ui/font-scale';
 import { FormField } from '@/ui/forms/form';
 import { Column, Row } from '@/ui/stack';
+import { TextLimit } from '@/ui/text-limit';
 import { space } from '@/ui/tokens';
 import type { Mark } from './marking';
 import type { ClipForm } from './use-clip-form';
 
-const ONE_ROW_WIDTH = 640;
+const ONE_ROW_WIDTH = 600;
 
 interface Props {
   form: ClipForm;
@@ -21,10 +22,12 @@ interface Props {
 export function ClipToolbar({ form, onSet, onPreview }: Props): ReactNode {
   const { t } = useTranslation();
   const { width } = useWindowDimensions();
-  const fontScale = useFontScale();
+  const fontScale = Math.min(useFontScale(), use(TextLimit));
   const oneRow = width >= ONE_ROW_WIDTH * fontScale;
   const share = !oneRow && styles.share;
-  const preview = <Button icon={Play} label={t('clips.preview')} style={share} onPress={onPreview} />;
+  const preview = (
+    <Button icon={oneRow ? Play : undefined} label={t('clips.preview')} style={share} onPress={onPreview} />
+  );
   return (
     <Column gap="sm" style={oneRow && styles.row}>
       <Row wrap gap="sm">
@@ -53,6 +56,6 @@ export function ClipToolbar({ form, onSet, onPreview }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start' },
-  share: { flexGrow: 1, paddingHorizontal: space.sm },
+  share: { flexGrow: 1, paddingHorizontal: space.xs },
   name: { flex: 1 },
 });
