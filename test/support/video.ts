@@ -46,7 +46,9 @@ export async function recordFrames(page) {
     };
     const follow = (video) =>
       video.requestVideoFrameCallback((_, { mediaTime }) => {
-        if (!isCovered(video)) frames.push({ mediaTime, duration: video.duration, load: video.currentSrc });
+        // A stream's last frame may be reported after it was unloaded, when the element no longer describes it.
+        if (video.readyState > video.HAVE_NOTHING && !isCovered(video))
+          frames.push({ mediaTime, duration: video.duration, load: video.currentSrc });
         follow(video);
       });
     new MutationObserver(() => {
