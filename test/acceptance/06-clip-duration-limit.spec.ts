@@ -14,6 +14,11 @@ async function openClipMode(page, server) {
   await openAs(page, await signInWithPass(server), `/watch/${film.episodes[0].id}`);
   await expectFramesToAdvance(page);
   await pressControl(page, 'Clip');
+  // The handles touch until the strip has been measured.
+  await expect(async () => {
+    const [start, end] = [await handle(page, 'Start').boundingBox(), await handle(page, 'End').boundingBox()];
+    expect(end.x).toBeGreaterThan(start.x + start.width + 1);
+  }).toPass();
   return secondOf(page, 'Start');
 }
 

@@ -87,6 +87,8 @@ export async function chooseOption(page, control, option) {
 /** Taps the timeline at a share of its length, from 0 to 1. */
 export async function seekToShare(page, share) {
   const timeline = page.getByRole('slider', { name: 'Position' });
+  // It takes no tap until it has been measured, which is when its track appears.
+  await timeline.locator('div').first().waitFor();
   const { width, height } = await timeline.boundingBox();
   await clickControl(timeline, { position: { x: width * share, y: height / 2 } });
 }
