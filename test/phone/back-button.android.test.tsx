@@ -3,7 +3,7 @@ import { BackHandler } from 'react-native';
 import { fill, openApp, openSheets, pressBack, tap } from './support/phone';
 import { playingVideo } from './support/playing';
 
-const { server, publishFilm, signInWithPass } = backend;
+const { server, publishFilm, insertChannel, signInWithPass } = backend;
 
 const exitApp = jest.spyOn(BackHandler, 'exitApp').mockImplementation(() => {});
 beforeEach(() => exitApp.mockClear());
@@ -50,6 +50,10 @@ test('in the player it undoes one thing at a time, and nothing under the touch l
 
   await tap('Clip');
   await pressBack();
+  await tap('Clip');
+  await fill('Clip name', 'Encore');
+  await pressBack();
+  await tap('Discard');
   expect(screen.queryByLabelText('Clip name')).toBeNull();
 
   await tap('Lock screen');
@@ -61,4 +65,17 @@ test('in the player it undoes one thing at a time, and nothing under the touch l
   await screen.findByLabelText('Full screen');
   await pressBack();
   await screen.findByLabelText('Share');
+});
+
+test('on a channel that a link opened, it leaves full screen and then leads Home', async () => {
+  const { id } = await insertChannel(server);
+  await openApp(await signInWithPass(server), `/channel/${id}`);
+  await screen.findByText('Off air');
+  await tap('Full screen');
+
+  await pressBack();
+  await screen.findByLabelText('Full screen');
+  await pressBack();
+  await screen.findByText('Live now');
+  expect(exitApp).not.toHaveBeenCalled();
 });

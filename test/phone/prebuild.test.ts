@@ -76,6 +76,8 @@ test('Android asks only for what the app uses, with the manifests of its librari
 test('video turns, and plays in the background and in a small window', () => {
   expect(info.UIBackgroundModes).toEqual(['audio']);
   expect(info.UISupportedInterfaceOrientations).toContain('UIInterfaceOrientationLandscapeLeft');
+  // Without it, a screen cannot hide the status bar.
+  expect(info.UIViewControllerBasedStatusBarAppearance).toBe(true);
   const [{ activity, service }] = manifest.application;
   expect(activity[0].$).toMatchObject({
     'android:screenOrientation': 'unspecified',
@@ -87,7 +89,11 @@ test('video turns, and plays in the background and in a small window', () => {
 test('a release allows neither plain HTTP nor backups', () => {
   expect(info.NSAppTransportSecurity).toEqual({ NSAllowsLocalNetworking: false });
   expect(manifest.application[0].$).not.toHaveProperty('android:usesCleartextTraffic');
-  expect(manifest.application[0].$['android:allowBackup']).toBe('false');
+  expect(manifest.application[0].$).toMatchObject({
+    'android:allowBackup': 'false',
+    // From Android 12, only these keep the token out of a transfer to a new phone.
+    'android:dataExtractionRules': '@xml/secure_store_data_extraction_rules',
+  });
 });
 
 test('the app claims its scheme and title links, and the server vouches for it', async () => {

@@ -1,4 +1,3 @@
-import { parseScrubbed } from '@movietv/domain/scrub';
 import Constants from 'expo-constants';
 
 let started: Promise<typeof import('./sentry') | undefined> | undefined;
@@ -7,14 +6,7 @@ let started: Promise<typeof import('./sentry') | undefined> | undefined;
 export function startMonitoring(dsn: string): void {
   started ??= import('./sentry').then(
     (Sentry) => {
-      Sentry.init({
-        dsn,
-        // Breadcrumbs hold addresses and console lines, and a native crash sends them past `beforeSend`.
-        maxBreadcrumbs: 0,
-        beforeSend: (event) => parseScrubbed(JSON.stringify(event)),
-      });
-      // Unlike `initialScope`, this also reaches the native side, and so its crashes.
-      Sentry.setTag('appVersion', Constants.expoConfig?.version);
+      Sentry.start(dsn, Constants.expoConfig?.version);
       return Sentry;
     },
     // A browser that is offline cannot load it. The next call tries again.

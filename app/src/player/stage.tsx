@@ -39,7 +39,12 @@ export function Stage({ aside, leastHeight, children }: Props): ReactNode {
     paddingRight: right,
   };
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.stage, !upright && styles.sideBySide]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the home bar, so the room left for that is given back.
+      keyboardVerticalOffset={-bottom}
+      style={[styles.stage, !upright && styles.sideBySide]}
+    >
       <View style={aside && upright ? [styles.box, { height, marginTop: top }] : styles.stage}>
         {children}
       </View>

@@ -53,6 +53,7 @@ export function Sheet({ title, onClose, children, footer }: SheetProps): ReactNo
     >
       <KeyboardAvoidingView
         behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
         style={[styles.scrim, wide && styles.centred, { paddingTop: insets.top + space.xl }]}
       >
         <View
