@@ -15,12 +15,9 @@ export async function toResults(
   found: Found<SearchEntry>[],
 ): Promise<Result<typeof searchApi.search>['items']> {
   const ids = found.map(({ entry }) => entry.id);
-  const rows =
-    ids.length > 0
-      ? await selectTitleCards(db, viewer)
-          .where('titles.id', '=', sql<string>`any(${ids})`)
-          .execute()
-      : [];
+  // Behind a subquery, the list's length is hidden from PostgreSQL, which then keeps one plan for every search.
+  const isFound = sql<boolean>`titles.id = any(array(select unnest(${ids}::uuid[])))`;
+  const rows = ids.length > 0 ? await selectTitleCards(db, viewer).where(isFound).execute() : [];
   const channels = found.some(({ entry }) => entry.kind === 'live')
     ? await listChannelCards(db, clock.now())
     : [];
