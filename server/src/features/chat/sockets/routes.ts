@@ -47,6 +47,8 @@ export async function serveSockets(http: Http, services: Services): Promise<void
       closeSocket(socket);
     },
     async preClose() {
+      // An opening that is still being counted must not become a socket afterwards.
+      http.websocketServer.close();
       for (const socket of http.websocketServer.clients) closeSocket(socket);
       await stopUpkeep();
     },

@@ -1,6 +1,7 @@
+import { once } from 'node:events';
 import { PROTOCOL } from '@movietv/domain/chat/protocol';
 import { sql } from 'kysely';
-import { expect } from 'vitest';
+import { expect, vi } from 'vitest';
 import { ownServer, test } from '../../../../../test/support/api-test';
 import { insertRoom, joinRoom, openSocket } from '../../../../../test/support/chat';
 import { signInWithPass } from '../../../../../test/support/rows';
@@ -113,3 +114,15 @@ test('a shutdown closes sockets, and does not wait for one that never answers', 
   frozen.socket.resume();
   expect([await awake.closed, await frozen.closed]).toEqual([GOING_AWAY, GOING_AWAY]);
 }, 20_000);
+
+test('an opening that a shutdown overtakes is refused', async ({ server }) => {
+  const sibling = await server.startSibling();
+  const [viewer, room] = [await signInWithPass(server), await insertRoom(server)];
+  vi.spyOn(sibling.http, 'findViewer').mockImplementation(async () => {
+    void sibling.stop();
+    await once(sibling.http.websocketServer, 'close');
+    return viewer;
+  });
+  await expect(openSocket(sibling, viewer, room).closed).rejects.toThrow('503');
+  await sibling.stop();
+});
