@@ -2,19 +2,19 @@ import type { authErrors } from '@movietv/domain/auth/errors';
 import type { Phrases } from './phrases';
 
 export const auth = {
-  headline: { en: 'Films, series,\nsports and live TV', ko: '영화부터 스포츠,\n라이브 TV까지' },
+  headline: { en: 'Films, series,\nsports and live\u00a0TV', ko: '영화부터 스포츠,\n라이브 TV까지' },
   phoneHint: { en: 'Sign in or join with your mobile number.', ko: '휴대폰 번호로 로그인하거나 가입하세요.' },
   phone: { en: 'Mobile number', ko: '휴대폰 번호' },
   sendCode: { en: 'Send code', ko: '인증번호 받기' },
   codeHeadline: { en: 'Enter the code', ko: '인증번호를 입력하세요' },
-  codeHint: { en: 'We texted six digits to {{phone}}.', ko: '{{phone}} 번호로 6자리 숫자를 보냈어요.' },
+  codeHint: { en: 'We texted six digits to {{phone}}.', ko: '{{phone}} 번호로 문자를 보냈어요.' },
   code: { en: 'Six-digit code', ko: '인증번호 6자리' },
   signIn: { en: 'Sign in', ko: '로그인' },
   resend: { en: 'Resend code', ko: '인증번호 다시 받기' },
-  resendIn: { en: 'Resend code in {{wait}}', ko: '{{wait}} 후 다시 받기' },
+  resendIn: { en: 'Resend code in {{wait}}', ko: '다시 받기 ({{wait}})' },
   changeNumber: { en: 'Change number', ko: '번호 바꾸기' },
-  triesLeft_one: { en: '{{count}} try left', ko: '{{count}}번 남았어요' },
-  triesLeft_other: { en: '{{count}} tries left', ko: '{{count}}번 남았어요' },
+  triesLeft_one: { en: '{{count}} try left', ko: '{{count}}번 더 입력할 수 있어요' },
+  triesLeft_other: { en: '{{count}} tries left', ko: '{{count}}번 더 입력할 수 있어요' },
   slow: { en: 'This is taking longer than usual.', ko: '평소보다 오래 걸리고 있어요.' },
 } as const satisfies Phrases;
 
@@ -43,7 +43,7 @@ export const authRefusals: Phrases<keyof typeof authErrors> = {
   },
   sign_in_locked: {
     en: 'Too many wrong codes. Try again in {{wait}}.',
-    ko: '인증번호를 여러 번 틀렸어요. {{wait}} 후에 다시 시도해 주세요.',
+    ko: '인증번호를 여러 번 틀렸어요. 잠시 후 다시 시도해 주세요. (남은\u00a0시간\u00a0{{wait}})',
   },
   too_many_codes: {
     en: 'Too many codes were requested. Try again in {{wait}}.',

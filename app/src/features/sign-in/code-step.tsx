@@ -11,6 +11,7 @@ import { Failure } from '@/ui/notice';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { useBackButton } from '@/ui/use-back-button';
+import { Holdup } from './holdup';
 import type { SignIn } from './use-sign-in';
 
 export function CodeStep({ signIn, phone }: { signIn: SignIn; phone: string }): ReactNode {
@@ -59,6 +60,7 @@ export function CodeStep({ signIn, phone }: { signIn: SignIn; phone: string }): 
         onChangeText={edit}
       />
       {!refusal && <Failure error={error} />}
+      <Holdup signIn={signIn} />
       <Button
         look="primary"
         label={t('auth.signIn')}

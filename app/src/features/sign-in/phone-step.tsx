@@ -9,6 +9,7 @@ import { TextField } from '@/ui/forms/text-field';
 import { Failure } from '@/ui/notice';
 import { Column } from '@/ui/stack';
 import { Text } from '@/ui/text';
+import { Holdup } from './holdup';
 import type { SignIn } from './use-sign-in';
 
 export function PhoneStep({ signIn }: { signIn: SignIn }): ReactNode {
@@ -48,6 +49,7 @@ export function PhoneStep({ signIn }: { signIn: SignIn }): ReactNode {
         onSubmitEditing={send}
       />
       <Failure error={signIn.error} />
+      <Holdup signIn={signIn} />
       <Button
         look="primary"
         label={t('auth.sendCode')}

@@ -1,15 +1,10 @@
-import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { HelpLine } from '@/panels/help-line/help-line';
 import { usePageLayout } from '@/panels/titles/use-page-layout';
 import { usePageTitle } from '@/platform/use-page-title';
-import { describeCode } from '@/strings/describe-error';
-import { formatClock } from '@/strings/format';
-import { Button } from '@/ui/button';
 import { Logo } from '@/ui/logo';
-import { Notice } from '@/ui/notice';
 import { Screen, ScrollBody } from '@/ui/screen';
 import { Column } from '@/ui/stack';
 import { colors, radius, space } from '@/ui/tokens';
@@ -23,7 +18,7 @@ export function SignInScreen(): ReactNode {
   usePageTitle(t('auth.signIn'));
   const { sideways } = usePageLayout();
   const signIn = useSignIn();
-  const { sentTo, lockedSec, slow } = signIn;
+  const { sentTo } = signIn;
   return (
     <Screen>
       <ScrollBody wide contentContainerStyle={sideways ? styles.sideBySide : styles.stacked}>
@@ -33,18 +28,6 @@ export function SignInScreen(): ReactNode {
         </View>
         <Column gap="lg" style={styles.form}>
           {sentTo ? <CodeStep signIn={signIn} phone={sentTo} /> : <PhoneStep signIn={signIn} />}
-          {lockedSec > 0 && (
-            <Notice
-              icon={Lock}
-              color="danger"
-              text={describeCode('sign_in_locked', { wait: formatClock(lockedSec) })}
-            />
-          )}
-          {slow && (
-            <Notice text={t('auth.slow')}>
-              <Button label={t('common.retry')} onPress={signIn.retry} />
-            </Notice>
-          )}
           <HelpLine look="quiet" />
         </Column>
       </ScrollBody>
@@ -55,7 +38,7 @@ export function SignInScreen(): ReactNode {
 const styles = StyleSheet.create({
   stacked: { paddingHorizontal: 0, paddingTop: 0, gap: 0 },
   sideBySide: { flexDirection: 'row', paddingTop: space.xl, paddingLeft: space.xl },
-  picture: { flexGrow: 1, padding: space.lg, overflow: 'hidden' },
+  picture: { flexGrow: 1, paddingTop: space.lg, paddingLeft: space.xl, overflow: 'hidden' },
   above: { minHeight: 72, maxHeight: 400 },
   beside: { borderRadius: radius.xl, borderWidth: 1, borderColor: colors.raised },
   form: { width: '100%', maxWidth: 440, alignSelf: 'center', paddingHorizontal: space.xl },
