@@ -5,14 +5,14 @@ export const billing = {
   pass: { en: 'Pass', ko: '이용권' },
   state_none: { en: 'No pass', ko: '이용권 없음' },
   state_renewing: { en: 'Pass renews on {{date}}', ko: '이용권이 {{date}}에 갱신돼요' },
-  state_cancelled: { en: 'Pass ends on {{date}}', ko: '이용권이 {{date}}에 끝나요' },
+  state_cancelled: { en: 'Pass ends on {{date}}', ko: '이용권이 {{date}}에 만료돼요' },
   state_renewal_failed: {
     en: 'Renewal failed. Pass ends on {{date}}',
-    ko: '갱신 실패. 이용권이 {{date}}에 끝나요',
+    ko: '결제에 실패해 이용권이 {{date}}에 만료돼요',
   },
   state_lapsed: {
     en: 'Renewal failed. Pass ended on {{date}}',
-    ko: '갱신 실패. 이용권이 {{date}}에 끝났어요',
+    ko: '결제에 실패해 이용권이 {{date}}에 만료됐어요',
   },
   aMonth: { en: 'a month', ko: '/ 월' },
   benefitCatalogue: {
@@ -34,11 +34,11 @@ export const billing = {
   },
   about_cancelled: {
     en: 'You cancelled it, and will not be charged again. You can watch until {{time}} that day.',
-    ko: '해지해서 더 이상 결제되지 않아요. 그날 {{time}}까지 볼 수 있어요.',
+    ko: '해지 신청이 완료되어 더 이상 결제되지 않아요. 만료일 {{time}}까지 볼 수 있어요.',
   },
   about_renewal_failed: {
     en: 'We could not charge {{price}}. Check your card’s limit and balance: we keep trying until {{time}} on {{date}}. After that you can subscribe again with any card.',
-    ko: '{{price}}을 결제하지 못했어요. 카드 한도와 잔액을 확인해 주세요. {{date}} {{time}}까지 다시 시도하고, 그 뒤에는 다른 카드로 다시 구독할 수 있어요.',
+    ko: '{{price}}을 결제하지 못했어요. 카드 한도와 잔액을 확인해 주세요. {{date}} {{time}}까지 다시 시도하고, 그 뒤에는 다른 카드로 구독할 수 있어요.',
   },
   about_lapsed: {
     en: 'We could not charge your card. Subscribe again to keep watching.',
@@ -70,7 +70,7 @@ export const billing = {
     ko: '번호를 등록하면 이 영화를 {{percent}}% 할인받을 수 있어요',
   },
   owned: { en: 'You own this film', ko: '구매한 영화예요' },
-  ownedHint: { en: 'Find it in My, under Purchased.', ko: '마이의 구매 목록에서 볼 수 있어요.' },
+  ownedHint: { en: 'Find it in My, under Purchased.', ko: '마이 > 구매에서 볼 수 있어요.' },
   notForSale: { en: 'Nothing to buy', ko: '구매할 필요가 없어요' },
   openTitle: { en: 'Go to the title', ko: '작품 보러 가기' },
 
@@ -128,7 +128,7 @@ export const billing = {
   removeMembershipTitle: { en: 'Remove this number?', ko: '이 번호를 삭제할까요?' },
   removeMembershipBody: {
     en: 'New releases go back to their full price. Films you have bought stay yours.',
-    ko: '최신 개봉작이 정가로 돌아가요. 이미 구매한 영화는 그대로 볼 수 있어요.',
+    ko: '더 이상 할인을 받을 수 없어요. 이미 구매한 영화는 그대로 볼 수 있어요.',
   },
 
   planName: { en: 'Plan name', ko: '이용권 이름' },
@@ -158,7 +158,7 @@ export const billingRefusals: Phrases<keyof typeof billingErrors> = {
   },
   pass_ended: {
     en: 'Your pass has ended. Subscribe again to keep watching.',
-    ko: '이용권이 끝났어요. 계속 보려면 다시 구독해 주세요.',
+    ko: '이용권이 만료됐어요. 계속 보려면 다시 구독해 주세요.',
   },
   payments_unavailable: {
     en: 'The payment service is not answering. Try again in a moment.',

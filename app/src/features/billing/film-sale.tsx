@@ -14,6 +14,7 @@ import { ScrollBody } from '@/ui/screen';
 import { Column, Row, Words } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { card, colors, space } from '@/ui/tokens';
+import { useNarrow, useShort } from '@/ui/use-wide';
 
 const POSTER_WIDTH = 104;
 const DISCOUNT = { percent: String(MEMBERSHIP_DISCOUNT_PERCENT) };
@@ -30,16 +31,17 @@ export function FilmSale({
   discountEligible,
 }: Props): ReactNode {
   const { t } = useTranslation();
+  const [narrow, short] = [useNarrow(), useShort()];
   const saving = fullPrice - price;
   return (
     <>
       <ScrollBody>
-        <Row wrap gap="lg">
-          <Artwork url={posterUrl} width={POSTER_WIDTH} ratio={POSTER} />
-          <Words least={130} gap="xs">
+        <Row gap="lg">
+          {!narrow && !short && <Artwork url={posterUrl} width={POSTER_WIDTH} ratio={POSTER} />}
+          <Column fill gap="xs">
             <Text variant="heading">{name}</Text>
             <Text color="muted">{joinFacts(year, t('kind.movie'))}</Text>
-          </Words>
+          </Column>
         </Row>
         <Column gap="md" style={styles.bill}>
           {saving > 0 && (
@@ -77,7 +79,7 @@ export function FilmSale({
 function Line({ label, children }: { label: string; children: ReactNode }): ReactNode {
   return (
     <Row wrap style={styles.line}>
-      <Words>
+      <Words least={85}>
         <Text color="muted">{label}</Text>
       </Words>
       {children}

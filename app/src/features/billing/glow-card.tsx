@@ -30,5 +30,5 @@ export function GlowCard({ icon, title, children }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: space.md, padding: space.xl, borderRadius: radius.xl },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
 });

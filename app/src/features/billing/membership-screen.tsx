@@ -3,6 +3,7 @@ import { MEMBERSHIP_DISCOUNT_PERCENT } from '@movietv/domain/billing/price';
 import BadgePercent from 'lucide-react-native/icons/badge-percent';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { useAction } from '@/data/actions';
 import { useMe } from '@/data/auth';
 import { updateSessionUser } from '@/data/session';
@@ -16,6 +17,8 @@ import { ConfirmSheet } from '@/ui/sheets/confirm';
 import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
 import { GlowCard } from './glow-card';
+
+const LATIN_KEYBOARD = Platform.select({ ios: 'ascii-capable', android: 'visible-password' } as const);
 
 export function MembershipScreen(): ReactNode {
   const { t } = useTranslation();
@@ -62,6 +65,7 @@ function NumberForm(): ReactNode {
         name="membershipNo"
         label={t('billing.membershipNo')}
         hint={t('billing.membershipHint')}
+        keyboardType={LATIN_KEYBOARD}
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}

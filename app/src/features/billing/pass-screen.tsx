@@ -13,6 +13,7 @@ import { CardSkeleton } from './card-skeleton';
 import { HeldPass } from './held-pass';
 import { PassStanding } from './pass-standing';
 import { PlanCard } from './plan-card';
+import { PosterFan } from './poster-fan';
 import { useOnward } from './use-onward';
 
 export function PassScreen(): ReactNode {
@@ -39,7 +40,7 @@ function PassOffer({ pass }: { pass: Pass }): ReactNode {
   return (
     <>
       <ScrollBody>
-        {lapsed && <PassStanding pass={pass} />}
+        {lapsed ? <PassStanding pass={pass} /> : <PosterFan />}
         <PlanCard {...pass.plan} />
         <Text variant="caption" color="muted">
           {t('billing.passTerms', { price })} {t('billing.newReleasesApart')}

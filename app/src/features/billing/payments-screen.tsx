@@ -50,7 +50,7 @@ function PaymentRow({ name, kind, amount, status, createdAt }: Order): ReactNode
     <Column style={styles.place}>
       <Column accessible gap="xs" style={styles.card}>
         <Row wrap style={styles.line}>
-          <Words>
+          <Words least={85}>
             <Text variant="strong" numberOfLines={2}>
               {name}
             </Text>
@@ -60,7 +60,7 @@ function PaymentRow({ name, kind, amount, status, createdAt }: Order): ReactNode
           </Text>
         </Row>
         <Row wrap style={styles.line}>
-          <Words>
+          <Words least={85}>
             <Text variant="caption" color="muted">
               {joinFacts(formatDate(createdAt), t(`billing.kind_${kind}`))}
             </Text>

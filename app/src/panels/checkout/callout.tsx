@@ -13,22 +13,21 @@ interface Props extends Pick<IconProps, 'icon' | 'color'> {
 /** The state of a payment or a pass, and what it means. */
 export function Callout({ icon, color, title, text }: Props): ReactNode {
   return (
-    <Row gap="md" role="alert" aria-live="polite" style={styles.callout}>
-      <Icon icon={icon} size={20} color={color} />
-      <Column fill gap="xs">
-        <Text variant="strong">{title}</Text>
-        <Text variant="caption" color="muted">
-          {text}
+    <Column gap="sm" role="alert" aria-live="polite" style={styles.callout}>
+      <Row gap="sm">
+        <Icon icon={icon} size={20} color={color} />
+        <Text variant="strong" style={styles.title}>
+          {title}
         </Text>
-      </Column>
-    </Row>
+      </Row>
+      <Text variant="caption" color="muted">
+        {text}
+      </Text>
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  callout: {
-    alignItems: 'flex-start',
-    padding: space.lg,
-    ...card,
-  },
+  callout: { ...card, padding: space.lg },
+  title: { flex: 1 },
 });

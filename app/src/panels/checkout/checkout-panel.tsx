@@ -3,7 +3,8 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/ui/button';
 import { Failure } from '@/ui/notice';
-import { centredColumn, space } from '@/ui/tokens';
+import { centredColumn, colors, space } from '@/ui/tokens';
+import { useWide } from '@/ui/use-wide';
 import { OrderOutcome } from './order-outcome';
 import { useCheckout } from './use-checkout';
 
@@ -18,11 +19,12 @@ interface Props {
 export function CheckoutPanel({ titleId, price, label }: Props): ReactNode {
   const { pay, paying, error, orderId } = useCheckout(price, titleId);
   const marginBottom = useSafeAreaInsets().bottom;
+  const wide = useWide();
   const payButton = <Button look="primary" label={label} busy={paying} onPress={pay} />;
   return (
     <ScrollView
       alwaysBounceVertical={false}
-      style={[styles.foot, { marginBottom }]}
+      style={[styles.foot, !wide && styles.ruled, { marginBottom }]}
       contentContainerStyle={styles.panel}
     >
       <Failure error={error} />
@@ -33,5 +35,6 @@ export function CheckoutPanel({ titleId, price, label }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   foot: { flexGrow: 0, flexShrink: 0, maxHeight: '75%' },
-  panel: { ...centredColumn, gap: space.sm, padding: space.lg, paddingTop: space.sm },
+  ruled: { borderTopWidth: 1, borderColor: colors.raised },
+  panel: { ...centredColumn, gap: space.sm, padding: space.lg, paddingTop: space.md },
 });
