@@ -50,7 +50,7 @@ test('signing in while a deletion is pending offers only to withdraw it or to si
   await requestDeletion(page);
 
   await signInByCode(page, server, viewer.phone);
-  await expect(page.getByText(/It will be gone by \d+ \w+/)).toBeVisible();
+  await expect(page.getByText(/It will be gone by \d+\s\w+/)).toBeVisible();
   await expect(page.getByRole('button')).toHaveText(['Withdraw the request', 'Sign out']);
   await button(page, 'Withdraw the request').click();
   await expect(page.getByText('Nothing to watch yet')).toBeVisible();

@@ -50,7 +50,7 @@ test('signing out another device ends its sign-in, and signing out here leaves n
   await openAs(page, viewer, '/devices');
   const signOuts = page.getByRole('button', { name: 'Sign out' });
   await expect(signOuts).toHaveCount(2);
-  await signOuts.first().click();
+  await signOuts.last().click();
   await expect(signOuts).toHaveCount(1);
   await expect(tablet.call(authApi.me)).rejects.toThrow('sign_in_required');
 

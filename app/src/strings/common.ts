@@ -21,6 +21,7 @@ export const common = {
   missing: { en: 'This is not available', ko: '찾을 수 없어요' },
   crashed: { en: 'This screen stopped working', ko: '화면에 문제가 생겼어요' },
   crashedHint: { en: 'Try it again, or go back to Home.', ko: '다시 시도하거나 홈으로 돌아가세요.' },
+  goBack: { en: 'Go back', ko: '돌아가기' },
   goHome: { en: 'Go to Home', ko: '홈으로 가기' },
   discardTitle: { en: 'Discard your changes?', ko: '저장하지 않고 나갈까요?' },
   discardBody: { en: 'What you typed has not been saved.', ko: '입력한 내용이 아직 저장되지 않았어요.' },

@@ -29,11 +29,11 @@ export function formatClock(seconds: number): string {
   return `${hours ? `${hours}:${two(minutes)}` : minutes}:${two(whole % MINUTE_SEC)}`;
 }
 
-/** `7 February`, with the year when it is not this one. */
+/** `7 February`, with the year when it is not this one. No line breaks inside it. */
 export function formatDate(time: string | Date): string {
   const date = new Date(time);
   const year = date.getFullYear() === new Date().getFullYear() ? undefined : 'numeric';
-  return date.toLocaleDateString(locale(), { day: 'numeric', month: 'long', year });
+  return date.toLocaleDateString(locale(), { day: 'numeric', month: 'long', year }).replace(/ /g, '\u00a0');
 }
 
 /** `21:00`. */

@@ -61,7 +61,7 @@ export function MediaRowsSkeleton(): ReactNode {
       {[0, 1, 2, 3].map((row) => (
         <Row key={row} gap="md">
           <Bone width={PICTURE_WIDTH} aspectRatio={WIDESCREEN} />
-          <Column fill gap="sm">
+          <Column fill gap="sm" style={styles.bones}>
             <Bone width="60%" />
             <Bone width="40%" />
           </Column>
@@ -73,6 +73,7 @@ export function MediaRowsSkeleton(): ReactNode {
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: space.lg, paddingVertical: 6 },
+  bones: { maxWidth: 320 },
   main: {
     flex: 1,
     flexDirection: 'row',

@@ -19,9 +19,11 @@ export function Screen({ children }: { children: ReactNode }): ReactNode {
   return (
     // Android draws edge to edge and no longer resizes the window, so it needs the padding as iOS does.
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <SafeAreaView edges={['top', 'left', 'right']} style={styles.screen}>
+      <SafeAreaView edges={['top']} style={styles.screen}>
         <OfflineBanner />
-        {children}
+        <SafeAreaView edges={['left', 'right']} style={styles.screen}>
+          {children}
+        </SafeAreaView>
       </SafeAreaView>
     </KeyboardAvoidingView>
   );
@@ -86,6 +88,7 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.ground },
   header: {
     alignContent: 'center',
+    justifyContent: 'flex-end',
     minHeight: TOUCH + space.md,
     paddingVertical: space.xs,
     paddingHorizontal: space.lg,

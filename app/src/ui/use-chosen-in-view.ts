@@ -5,12 +5,16 @@ import { useReducedMotion } from './use-reduced-motion';
 type Strip = ComponentRef<typeof ScrollView>;
 
 /** Props that scroll a line of choices as far along as the chosen one stands among them. */
-export function useChosenInView(index: number, count: number): ScrollViewProps & { ref: Ref<Strip> } {
+export function useChosenInView(
+  options: readonly { value: unknown }[],
+  chosen: unknown,
+): ScrollViewProps & { ref: Ref<Strip> } {
   const ref = useRef<Strip>(null);
   const [shown, setShown] = useState(Infinity);
   const [whole, setWhole] = useState(0);
   const animated = !useReducedMotion();
-  const x = index > 0 ? (Math.max(0, whole - shown) * index) / (count - 1) : 0;
+  const index = options.findIndex(({ value }) => value === chosen);
+  const x = index > 0 ? (Math.max(0, whole - shown) * index) / (options.length - 1) : 0;
   useEffect(() => void ref.current?.scrollTo({ x, animated }), [x, animated]);
   return {
     ref,

@@ -8,7 +8,7 @@ import { PlayButton } from '@/panels/titles/play-button';
 import { TitleHeading } from '@/panels/titles/title-heading';
 import { openTitle } from '@/panels/titles/title-links';
 import { usePageLayout } from '@/panels/titles/use-page-layout';
-import { Column, Row } from '@/ui/stack';
+import { Column, Row, Words } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
@@ -31,16 +31,16 @@ export function FeaturedTitle({ title }: { title: TitleSummary }): ReactNode {
       <Column gap="lg" style={styles.front}>
         <WordsShade />
         <Column gap="sm" style={[styles.column, styles.words]}>
-          <TitleHeading title={title} durationSec={title.upNext?.durationSec} />
+          <TitleHeading title={title} durationSec={title.upNext?.durationSec} lines={2} />
           {sideways && !short && !!title.synopsis && <Text numberOfLines={3}>{title.synopsis}</Text>}
         </Column>
         <Row gap="sm" wrap style={[styles.column, sideways && styles.lifted]}>
           <View style={styles.main}>
             <PlayButton title={title} />
           </View>
-          <View style={styles.second}>
+          <Words least={112}>
             <LikeButton title={title} />
-          </View>
+          </Words>
         </Row>
       </Column>
     </View>
@@ -54,5 +54,4 @@ const styles = StyleSheet.create({
   words: { pointerEvents: 'none' },
   lifted: { marginBottom: space.xl },
   main: { flexGrow: 3, maxWidth: '100%' },
-  second: { flexGrow: 1, flexBasis: 112 },
 });

@@ -21,7 +21,7 @@ export function MyHeader(): ReactNode {
     <Row gap="md" style={[styles.header, !short && styles.roomy]}>
       <Avatar name={nickname} photoUrl={photoUrl} size={short ? 36 : 56} />
       <Column fill>
-        <Text variant="title" numberOfLines={1}>
+        <Text variant="title" numberOfLines={1} maxFontSizeMultiplier={1.3}>
           {nickname}
         </Text>
         {!short && (

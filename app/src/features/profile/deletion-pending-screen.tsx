@@ -12,7 +12,8 @@ import { formatDate } from '@/strings/format';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/loading/empty-state';
 import { Failure } from '@/ui/notice';
-import { Screen, ScrollBody } from '@/ui/screen';
+import { Screen } from '@/ui/screen';
+import { Column } from '@/ui/stack';
 
 export function DeletionPendingScreen({ requestedAt }: { requestedAt: string }): ReactNode {
   const { t } = useTranslation();
@@ -22,17 +23,18 @@ export function DeletionPendingScreen({ requestedAt }: { requestedAt: string }):
   useFreshAccount();
   return (
     <Screen>
-      <ScrollBody>
-        <EmptyState icon={UserX} title={t('account.pendingTitle')} hint={t('account.pendingHint', dates)} />
-        <Failure error={withdraw.error} />
-        <Button
-          look="primary"
-          label={t('account.withdraw')}
-          busy={withdraw.isPending}
-          onPress={() => withdraw.mutate({})}
-        />
-        <Button label={t('account.signOut')} onPress={() => void signOut()} />
-      </ScrollBody>
+      <EmptyState icon={UserX} title={t('account.pendingTitle')} hint={t('account.pendingHint', dates)}>
+        <Column gap="sm">
+          <Failure error={withdraw.error} />
+          <Button
+            look="primary"
+            label={t('account.withdraw')}
+            busy={withdraw.isPending}
+            onPress={() => withdraw.mutate({})}
+          />
+          <Button label={t('account.signOut')} onPress={() => void signOut()} />
+        </Column>
+      </EmptyState>
     </Screen>
   );
 }

@@ -24,7 +24,11 @@ export function DevicesScreen(): ReactNode {
       <Header column title={t('account.devices')} />
       <ScrollBody contentContainerStyle={{ gap: space.sm }}>
         <Loaded query={query} skeleton={<RowsSkeleton />}>
-          {(devices) => devices.map((device) => <DeviceRow key={device.id} device={device} />)}
+          {(devices) =>
+            [...devices]
+              .sort((a, b) => Number(b.current) - Number(a.current))
+              .map((device) => <DeviceRow key={device.id} device={device} />)
+          }
         </Loaded>
       </ScrollBody>
     </Screen>

@@ -21,7 +21,7 @@ export function NicknameButton(): ReactNode {
         style={styles.name}
         onPress={() => setOpen(true)}
       >
-        <Text variant="title" role="none" numberOfLines={1} style={styles.text}>
+        <Text variant="title" role="none" centered style={styles.text}>
           {nickname}
         </Text>
         <Icon icon={Pencil} size={16} color="muted" />
@@ -49,5 +49,5 @@ const styles = StyleSheet.create({
     gap: space.sm,
     marginTop: space.sm,
   },
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, minWidth: 0 },
 });

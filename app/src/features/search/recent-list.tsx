@@ -47,6 +47,6 @@ export function RecentList({ recent: { texts, remove }, onChoose, children }: Pr
 }
 
 const styles = StyleSheet.create({
-  list: { flexGrow: 1, paddingBottom: space.lg },
+  list: { flexGrow: 1, paddingTop: space.xs, paddingBottom: space.lg },
   main: { flex: 1, paddingLeft: space.lg },
 });

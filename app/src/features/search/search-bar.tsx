@@ -14,6 +14,7 @@ import { Icon } from '@/ui/icon';
 import { Column } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { colors, radius, space } from '@/ui/tokens';
+import { useNarrow } from '@/ui/use-wide';
 
 interface Props {
   text: string;
@@ -25,6 +26,9 @@ export function SearchBar({ text, onChange, onSubmit }: Props): ReactNode {
   const { t, i18n } = useTranslation();
   usePageTitle(t('tabs.search'));
   const { state, toggle } = useDictation(i18n.language === 'ko' ? 'ko-KR' : 'en-US', onChange);
+  const narrow = useNarrow();
+  // The results need the room more than a hint about a button that is not there.
+  const told = state === 'listening' || state === 'unheard' || !text;
   const buttons = (
     <>
       {!!text && <IconButton icon={X} size={18} label={t('search.clear')} onPress={() => onChange('')} />}
@@ -48,7 +52,7 @@ export function SearchBar({ text, onChange, onSubmit }: Props): ReactNode {
         label={t('tabs.search')}
         labelHidden
         role="searchbox"
-        placeholder={t('search.placeholder')}
+        placeholder={t(narrow ? 'tabs.search' : 'search.placeholder')}
         enterKeyHint="search"
         autoCapitalize="none"
         autoCorrect={false}
@@ -59,7 +63,7 @@ export function SearchBar({ text, onChange, onSubmit }: Props): ReactNode {
         onChangeText={onChange}
         onSubmitEditing={onSubmit}
       />
-      {state && state !== 'idle' && (
+      {told && state && state !== 'idle' && (
         <Text role="status" variant="caption" color={state === 'listening' ? 'accent' : 'muted'}>
           {t(`search.${state}`)}
         </Text>

@@ -5,11 +5,11 @@ import Tv from 'lucide-react-native/icons/tv';
 import User from 'lucide-react-native/icons/user';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/ui/icon';
 import { Logo } from '@/ui/logo';
-import { colors, space, typeScale } from '@/ui/tokens';
+import { colors, space, TOUCH, typeScale } from '@/ui/tokens';
 import { useWide } from '@/ui/use-wide';
 
 const BAR_HEIGHT = 58;
@@ -36,9 +36,12 @@ const TOP_BAR = {
 export function MainTabs(): ReactNode {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
+  // On a phone on its side, each label stands beside its icon.
+  const { width, height } = useWindowDimensions();
+  const barHeight = width > height ? TOUCH + 2 : BAR_HEIGHT;
   const bar = useWide()
     ? { ...TOP_BAR, tabBarStyle: [styles.topBar, { height: BAR_HEIGHT + top }] }
-    : { tabBarLabelStyle: typeScale.tag, tabBarStyle: { height: BAR_HEIGHT + bottom } };
+    : { tabBarLabelStyle: typeScale.tag, tabBarStyle: { height: barHeight + bottom } };
   return (
     <Tabs
       screenOptions={{

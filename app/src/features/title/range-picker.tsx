@@ -3,8 +3,8 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/ui/button';
+import { ChipGrid } from '@/ui/chip-grid';
 import { Icon } from '@/ui/icon';
-import { OptionList } from '@/ui/sheets/option-list';
 import { Sheet } from '@/ui/sheets/sheet';
 
 export const RANGE_LENGTH = 25;
@@ -37,12 +37,14 @@ export function RangePicker({ episodes, start, onChoose }: Props): ReactNode {
       </Button>
       {open && (
         <Sheet title={t('browse.episodes')} onClose={close}>
-          <OptionList
+          <ChipGrid
             label={t('browse.episodes')}
             options={options}
-            value={episodes[start]?.id}
-            onChoose={onChoose}
-            onDone={close}
+            value={episodes[start]?.id ?? ''}
+            onChange={(id) => {
+              onChoose(id);
+              close();
+            }}
           />
         </Sheet>
       )}

@@ -47,11 +47,13 @@ export function StillViewer({ urls, index, onTurn, onClose }: Props): ReactNode 
           style={[styles.control, { top, right }]}
           onPress={onClose}
         />
-        <Row gap="sm" style={[styles.control, { bottom }]}>
-          <IconButton icon={ChevronLeft} label={t('browse.previous')} onPress={() => turn(-1)} />
-          <Text variant="label">{t('browse.still', { number: index + 1, total: urls.length })}</Text>
-          <IconButton icon={ChevronRight} label={t('browse.next')} onPress={() => turn(1)} />
-        </Row>
+        {urls.length > 1 && (
+          <Row gap="sm" style={[styles.control, { bottom }]}>
+            <IconButton icon={ChevronLeft} label={t('browse.previous')} onPress={() => turn(-1)} />
+            <Text variant="label">{t('browse.still', { number: index + 1, total: urls.length })}</Text>
+            <IconButton icon={ChevronRight} label={t('browse.next')} onPress={() => turn(1)} />
+          </Row>
+        )}
       </View>
     </Modal>
   );

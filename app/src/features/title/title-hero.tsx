@@ -7,10 +7,10 @@ import { LikeButton } from '@/panels/titles/like-button';
 import { Poster } from '@/panels/titles/poster';
 import { TitleHeading } from '@/panels/titles/title-heading';
 import { usePageLayout } from '@/panels/titles/use-page-layout';
+import { useFontScale } from '@/ui/font-scale';
 import { Bone, Skeleton } from '@/ui/loading/skeleton';
 import { Column, Row } from '@/ui/stack';
 import { COLUMN, TOUCH } from '@/ui/tokens';
-import { useNarrow } from '@/ui/use-wide';
 import { Synopsis } from './synopsis';
 import { TitleActions } from './title-actions';
 
@@ -24,8 +24,8 @@ interface Props {
 export function TitleHero({ card, title, loading }: Props): ReactNode {
   const { gutter, barBottom, heroHeight, posterWidth, sideways } = usePageLayout();
   const nameBottom = Math.round(heroHeight * (sideways ? 0.55 : 0.8));
-  const narrow = useNarrow();
-  const showsPoster = !narrow && card.posterUrl !== null && card.posterUrl !== backdropOf(card, sideways);
+  const largeText = useFontScale() > 1.3;
+  const showsPoster = !largeText && card.posterUrl !== null && card.posterUrl !== backdropOf(card, sideways);
   return (
     <View style={{ paddingHorizontal: gutter, minHeight: sideways ? heroHeight : 0 }}>
       <Backdrop title={card} height={sideways ? heroHeight : nameBottom} />

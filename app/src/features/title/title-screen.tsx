@@ -21,7 +21,7 @@ export function TitleScreen(): ReactNode {
   usePageTitle(card?.name);
   usePreparedEpisode(query.data?.access === 'allowed' ? query.data.upNext : null);
   return (
-    <HeroPage bar={<TitleBar title={card} />} onRefresh={query.refetch}>
+    <HeroPage bar={<TitleBar title={card} />} name={card?.name} onRefresh={query.refetch}>
       {card && <TitleHero card={card} title={query.data} loading={query.isLoading} />}
       <Loaded
         query={{ ...query, error: missing ? notFound() : query.error }}

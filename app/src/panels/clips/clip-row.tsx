@@ -12,6 +12,7 @@ import { ItemMenuButton } from '@/ui/sheets/item-menu';
 import { Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
+import { space } from '@/ui/tokens';
 
 export function ClipRow({ clip, onMenu }: { clip: Clip; onMenu: () => void }): ReactNode {
   const { t } = useTranslation();
@@ -29,7 +30,11 @@ export function ClipRow({ clip, onMenu }: { clip: Clip; onMenu: () => void }): R
       title={name}
       detail={joinFacts(formatClock(endSec - startSec), episode, clip.titleName)}
       onPress={open}
-      trailing={<ItemMenuButton name={name} onPress={onMenu} />}
+      trailing={
+        <Row style={styles.menu}>
+          <ItemMenuButton name={name} onPress={onMenu} />
+        </Row>
+      }
     >
       {access !== 'allowed' && (
         <Row gap="xs">
@@ -43,4 +48,7 @@ export function ClipRow({ clip, onMenu }: { clip: Clip; onMenu: () => void }): R
   );
 }
 
-const styles = StyleSheet.create({ reason: { flexShrink: 1 } });
+const styles = StyleSheet.create({
+  reason: { flexShrink: 1 },
+  menu: { marginLeft: -space.sm, marginRight: -space.md },
+});

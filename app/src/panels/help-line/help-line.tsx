@@ -28,7 +28,7 @@ export function HelpLine({ look }: { look: 'row' | 'quiet' }): ReactNode {
       {look === 'row' ? <LinkRow {...control} /> : <Button look="quiet" {...control} />}
       {number !== 'hidden' && (
         <Sheet title={t('account.helpLine')} onClose={() => setNumber('hidden')}>
-          <Text selectable variant="display" centered>
+          <Text selectable variant="display" centered maxFontSizeMultiplier={1.2}>
             {helpLine}
           </Text>
           <Button

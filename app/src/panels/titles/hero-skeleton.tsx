@@ -1,8 +1,10 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { POSTER } from '@/ui/artwork';
 import { Bone, Skeleton } from '@/ui/loading/skeleton';
 import { Column, Row } from '@/ui/stack';
-import { COLUMN, space, TOUCH } from '@/ui/tokens';
+import { colors, COLUMN, space, TOUCH } from '@/ui/tokens';
 import { usePageLayout } from './use-page-layout';
 
 const POSTERS = 12;
@@ -12,6 +14,10 @@ export function HeroSkeleton(): ReactNode {
   const { gutter, gap, heroHeight, posterWidth } = usePageLayout();
   return (
     <Skeleton style={{ gap: space.xl, paddingLeft: gutter }}>
+      <LinearGradient
+        colors={[colors.raised, colors.ground]}
+        style={[StyleSheet.absoluteFill, { height: heroHeight }]}
+      />
       <Column
         gap="md"
         style={{ height: heroHeight, maxWidth: COLUMN, justifyContent: 'flex-end', paddingRight: gutter }}

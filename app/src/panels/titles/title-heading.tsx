@@ -11,8 +11,15 @@ import { formatRating } from './title-text';
 
 const LONG_NAME = 28;
 
+interface Props {
+  title: TitleCard;
+  durationSec?: number;
+  /** The most that the name may take. */
+  lines?: number;
+}
+
 /** A title's name in large type, with its facts under it. */
-export function TitleHeading({ title, durationSec }: { title: TitleCard; durationSec?: number }): ReactNode {
+export function TitleHeading({ title, durationSec, lines }: Props): ReactNode {
   const { t } = useTranslation();
   const { name, episodeCount } = title;
   const [usual, smaller] = useWide() ? (['banner', 'display'] as const) : (['display', 'title'] as const);
@@ -26,6 +33,7 @@ export function TitleHeading({ title, durationSec }: { title: TitleCard; duratio
       {!title.owned && title.price !== null && <Badge label={t('browse.newRelease')} />}
       <Text
         variant={name.length > LONG_NAME ? smaller : usual}
+        numberOfLines={lines}
         maxFontSizeMultiplier={1.4}
         style={styles.name}
       >

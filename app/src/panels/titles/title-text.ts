@@ -4,7 +4,7 @@ import { t } from 'i18next';
 import { formatDuration, joinFacts } from '@/strings/format';
 
 export const formatRating = (rating: number | null): string | null =>
-  rating === null ? null : `★ ${rating.toFixed(1)}`;
+  rating === null ? null : `★\u00a0${rating.toFixed(1)}`;
 
 /** A film or a single match is one video, and is not spoken of as an episode. */
 export const hasEpisodes = ({ kind, episodeCount }: Pick<TitleCard, 'kind' | 'episodeCount'>): boolean =>

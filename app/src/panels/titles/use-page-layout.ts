@@ -45,7 +45,7 @@ export function usePageLayout(): PageLayout {
     rowColumns: Math.max(1, Math.floor(width / grown(380))),
     barBottom: top + BAR_HEIGHT + (online ? 0 : BANNER_HEIGHT),
     heroHeight: Math.round(
-      width > height ? Math.max(height * 0.66, 300) : Math.min(width * 1.2, height * 0.56),
+      width > height ? Math.max(height * 0.66, 300) : top + Math.min(width * 1.2, height * 0.56),
     ),
     sideways: width >= 700 && width > height,
   };

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Icon, type IconProps } from '../icon';
 import { Text } from '../text';
-import { colors, radius, space } from '../tokens';
+import { colors, COLUMN, radius, space } from '../tokens';
 import { useShort } from '../use-wide';
 
 interface Props extends Pick<IconProps, 'icon'> {
@@ -27,7 +27,7 @@ export function EmptyState({ icon, title, hint, children }: Props): ReactNode {
           <Icon icon={icon} size={28} color="accent" />
         </View>
       )}
-      <Text variant="heading" centered>
+      <Text variant="heading" centered style={styles.title}>
         {title}
       </Text>
       <Text color="muted" centered style={[styles.hint, !short && styles.measured]}>
@@ -41,6 +41,7 @@ export function EmptyState({ icon, title, hint, children }: Props): ReactNode {
 const styles = StyleSheet.create({
   state: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.sm, padding: space.lg },
   disc: { marginBottom: space.sm, padding: 20, borderRadius: radius.round, backgroundColor: colors.raised },
-  hint: { marginBottom: space.sm },
-  measured: { maxWidth: 360, paddingHorizontal: space.lg },
+  title: { maxWidth: '100%' },
+  hint: { maxWidth: COLUMN, marginBottom: space.sm },
+  measured: { maxWidth: 320 },
 });

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useOnline } from '@/platform/network';
 import { describeError } from '@/strings/describe-error';
 import { Button } from '../button';
+import { goBack } from '../go-back';
 import { EmptyState } from './empty-state';
 
 export interface Loadable<Data> {
@@ -30,7 +31,11 @@ export function Loaded<Data>({
   const { t } = useTranslation();
   const online = useOnline();
   if (isApiError(error, 'not_found')) {
-    return <EmptyState icon={SearchX} title={t('common.missing')} hint={describeError(error)} />;
+    return (
+      <EmptyState icon={SearchX} title={t('common.missing')} hint={describeError(error)}>
+        <Button label={t('common.goBack')} onPress={() => goBack()} />
+      </EmptyState>
+    );
   }
   if (data !== undefined) return children(data);
   if (!online)

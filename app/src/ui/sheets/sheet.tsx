@@ -66,7 +66,7 @@ export function Sheet({ title, onClose, children, footer }: SheetProps): ReactNo
           style={[styles.sheet, wide && styles.dialog, { transform: [{ translateY }] }]}
         >
           <Row style={styles.header}>
-            <Text variant="heading" numberOfLines={2} style={styles.title}>
+            <Text variant="heading" numberOfLines={3} style={styles.title}>
               {title}
             </Text>
             <IconButton icon={X} color="muted" label={t('common.close')} onPress={onClose} />
@@ -99,7 +99,7 @@ const styles = StyleSheet.create({
   },
   dialog: { borderRadius: radius.xl, marginBottom: space.xl },
   header: { padding: space.sm, paddingLeft: space.lg },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0, marginVertical: space.xs },
   footer: { paddingTop: space.md },
   body: { gap: space.md, paddingHorizontal: space.lg },
 });
