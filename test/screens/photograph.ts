@@ -14,7 +14,7 @@ async function rest() {
   changes.disconnect();
 }
 
-async function fit(page, devtools, { width, height, insets = {}, text = 100 }) {
+export async function fit(page, devtools, { width, height, insets = {}, text = 100 }) {
   await devtools.send('Emulation.setSafeAreaInsetsOverride', {
     insets: { top: 0, bottom: 0, left: 0, right: 0, ...insets },
   });

@@ -47,6 +47,8 @@ async function draw({ newDevice, world }, area, screen, walk) {
         (sheets[name] ??= { layout, shots: [] }).shots.push(...(await photograph(camera, layout, at)));
       },
     });
+    // What waits in its outbox must not reach the world that the other walks share.
+    await page.context().setOffline(true);
     await page.unrouteAll({ behavior: 'ignoreErrors' });
     await page.close();
   }

@@ -51,6 +51,14 @@ export const ACCOUNT = [
     fetches: false,
     states: {
       remove: ({ open, control }) => open().then(() => control('Remove number').click()),
+      async saved({ world, open, control, shown }) {
+        const viewer = await world.server.signIn();
+        await open({ as: viewer, path: () => '/profile' });
+        await control('Membership number').click();
+        await control('Membership number', 'textbox').fill(viewer.phone.slice(-8));
+        await control('Save').click();
+        await shown('Membership saved');
+      },
       async refused({ open, control, shown, snap }) {
         await open({ as: 'newcomer' });
         await snap('empty');

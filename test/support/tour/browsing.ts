@@ -64,12 +64,12 @@ const SEARCH = {
 const SERIES = {
   name: 'Series',
   path: ({ series }) => `/title/${series.id}`,
-  sheets: ['Still 1'],
+  sheets: ['Still 1 of 1'],
   long: true,
   states: {
     'no pass': ({ open }) => open({ as: 'newcomer' }),
     missing: ({ page, open }) => refuse(page, '**/api/titles/*', 'not_found').then(() => open()),
-    async ranges({ page, open, control, snap }) {
+    async ranges({ page, open, snap }) {
       await rewrite(page, '**/api/titles/*', (title) => {
         const name = '안개가 걷히면 우리는 다시 그 항구에서 만나기로 했다';
         const nth = (_, index) => ({
@@ -81,8 +81,9 @@ const SERIES = {
         return { ...title, episodeCount: 1000, episodes: Array.from({ length: 1000 }, nth) };
       });
       await open();
-      await snap('many episodes', { at: control('E1–25') });
-      await control('E1–25').click();
+      const range = page.getByRole('button', { name: /1[–~]25/ });
+      await snap('many episodes', { at: range });
+      await range.click();
     },
   },
 };

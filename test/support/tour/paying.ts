@@ -19,6 +19,12 @@ export const PAYING = [
     as: 'newcomer',
     path: () => '/pass',
     states: {
+      async 'from Home'({ page, open, control, shown }) {
+        await open({ path: () => '/' });
+        await page.getByRole('button', { name: 'Noon Train' }).click();
+        await control('Play').click();
+        await shown('Live TV with chat');
+      },
       async pending(guide) {
         await guide.page.clock.install();
         await comeBackFromPaying(guide, 'pending');
