@@ -40,6 +40,19 @@ test('a channel that is off air is started afresh until it is back, and stays pa
   expect(player.getState()).toMatchObject({ phase: 'ready', paused: true, error: null });
 });
 
+test('a channel that fails although the server finds it on air gets three more tries', async () => {
+  const { player, video, run, fail } = await scriptedPlayer({ ranges: [{ source: source('live', null) }] });
+  await fail();
+  for (const waitSec of [2, 4, 8]) {
+    await fail();
+    expect(player.getState().phase).toBe('retrying');
+    await run(waitSec + 0.5);
+  }
+  await fail();
+  expect(video.loads).toHaveLength(5);
+  expect(player.getState()).toMatchObject({ phase: 'failed', error: { message: 'A segment failed' } });
+});
+
 test('a lapsed address is refreshed once for each failure', async () => {
   const { player, video, run, fail } = await scriptedPlayer();
   for (const startSec of [20, 40]) {

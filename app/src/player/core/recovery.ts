@@ -1,5 +1,5 @@
 import { isApiError } from '@movietv/domain/errors';
-import type { LoadProgramme, Programme } from './programme';
+import { isLive, type LoadProgramme, type Programme } from './programme';
 import type { RangeList } from './range-list';
 import type { Clock, PlayerStore } from './state';
 
@@ -66,6 +66,14 @@ export function createRecovery({ getState, setState }: PlayerStore, now: Clock, 
     setState(waitMs ? { phase: 'retrying' } : { phase: 'failed', error });
   }
 
+  /** A feed that is coming back may be whole only after a few seconds, so a channel gets the three tries too. */
+  function failAgain(error: unknown): void {
+    const { range } = getState();
+    const waitMs = range && isLive(range) ? BACKOFF_MS[tries++] : undefined;
+    retryAt = now() + (waitMs ?? Infinity);
+    setState(waitMs ? { phase: 'retrying' } : { phase: 'failed', error });
+  }
+
   function retry(): void {
     tries = 0;
     reloaded = false;
@@ -85,7 +93,7 @@ export function createRecovery({ getState, setState }: PlayerStore, now: Clock, 
       if (pending || phase === 'retrying') return;
       if (range?.isAd) return ranges.finishRange();
       setState({ phase: 'loading' });
-      attempt(reloaded ? () => setState({ phase: 'failed', error }) : ranges.load);
+      attempt(reloaded ? () => failAgain(error) : ranges.load);
       reloaded = true;
       troubleAt = now();
     },
