@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useFontScale } from './font-scale';
+import { TextLimit } from './text-limit';
 import { space } from './tokens';
 
 interface Props extends ViewProps {
@@ -20,7 +21,8 @@ export function Row({ wrap, style, ...props }: Props & { wrap?: boolean }): Reac
 
 /** Fills a `Row` that wraps. It moves to a line of its own before its words get less than `least` points, at their usual size. */
 export function Words({ least = 100, style, ...props }: Props & { least?: number }): ReactNode {
-  return <Column style={[styles.words, { flexBasis: least * useFontScale() }, style]} {...props} />;
+  const flexBasis = least * Math.min(useFontScale(), use(TextLimit));
+  return <Column style={[styles.words, { flexBasis }, style]} {...props} />;
 }
 
 const styles = StyleSheet.create({

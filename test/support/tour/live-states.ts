@@ -72,6 +72,7 @@ export const LIVE_STATES = {
     await page.getByRole('alert').waitFor();
     await server.db.deleteFrom('chatMutes').where('userId', '=', viewer.id).execute();
     await snap('timed out');
+    await control('Message', 'textbox').clear();
     await control('Blocked viewers').click();
   },
 };

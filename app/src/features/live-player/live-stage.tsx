@@ -10,6 +10,7 @@ import { ChatPanel } from '@/panels/chat/chat-panel';
 import { ChatToggle } from '@/panels/chat/chat-toggle';
 import { ChatSkeleton } from '@/panels/chat/room-messages';
 import { useLeadToPayment } from '@/panels/playback/use-lead-to-payment';
+import { useOnline } from '@/platform/network';
 import { usePageTitle } from '@/platform/use-page-title';
 import { Caption } from '@/player/caption';
 import { TopBar } from '@/player/controls/top-bar';
@@ -42,7 +43,8 @@ export function LiveStage({ id, channel }: Props): ReactNode {
   const chatShown = upright || chatWanted;
   const [viewers, setViewers] = useState<number>();
   const caption = channel.data && captionOf(channel.data, chatShown ? viewers : undefined);
-  const underVideo = (!!caption || !channel.error) && <Caption {...caption} />;
+  const awaited = useOnline() && !channel.error;
+  const underVideo = (!!caption || awaited) && <Caption {...caption} />;
   const sideEdges: Edge[] = chatShown ? ['left'] : ['left', 'right'];
 
   const topBar = (

@@ -52,7 +52,7 @@ export function WatchScreen(): ReactNode {
         <>
           <SkipIntro player={player} />
           {next && <NextEpisodePrompt player={player} next={next} />}
-          {ending && <Button label={t('browse.similar')} onPress={ending.show} />}
+          {!!ending?.title.similar.length && <Button label={t('browse.similar')} onPress={ending.show} />}
         </>
       }
     />

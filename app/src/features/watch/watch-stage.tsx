@@ -11,7 +11,6 @@ import { useFullScreen } from '@/player/use-full-screen';
 import { usePlayerState, type PlayerProps } from '@/player/use-player-state';
 import { Video } from '@/player/video';
 import { goBack } from '@/ui/go-back';
-import { Column } from '@/ui/stack';
 import { TextLimit, TIGHT_SCALE } from '@/ui/text-limit';
 import { space } from '@/ui/tokens';
 import { useBackButton } from '@/ui/use-back-button';
@@ -50,14 +49,12 @@ export function WatchStage(props: Props): ReactNode {
   const side = (
     <>
       {boxed && <Caption {...caption} />}
-      <Column fill>
-        {aside}
-        {promptsAside && (
-          <View style={styles.prompts}>
-            <TextLimit value={TIGHT_SCALE}>{prompts}</TextLimit>
-          </View>
-        )}
-      </Column>
+      {promptsAside && (
+        <View style={styles.prompts}>
+          <TextLimit value={TIGHT_SCALE}>{prompts}</TextLimit>
+        </View>
+      )}
+      {aside}
     </>
   );
   return (
@@ -82,12 +79,5 @@ export function WatchStage(props: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  prompts: {
-    position: 'absolute',
-    top: space.sm,
-    left: space.sm,
-    right: space.sm,
-    alignItems: 'flex-end',
-    pointerEvents: 'box-none',
-  },
+  prompts: { alignItems: 'flex-end', paddingHorizontal: space.sm, paddingVertical: space.xs },
 });

@@ -32,7 +32,7 @@ export function BottomBars(props: Props): ReactNode {
   // In a box, the failure needs their room.
   if (failed && shape === 'boxed') return null;
   return (
-    <View onLayout={onLayout}>
+    <View style={styles.bars} onLayout={onLayout}>
       {aboveTimeline}
       <Row style={styles.timeline}>
         <Column fill>
@@ -47,4 +47,7 @@ export function BottomBars(props: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ timeline: { paddingLeft: space.sm } });
+const styles = StyleSheet.create({
+  bars: { pointerEvents: 'box-none' },
+  timeline: { paddingLeft: space.sm },
+});

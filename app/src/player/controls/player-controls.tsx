@@ -35,6 +35,8 @@ export function PlayerControls(props: Props): ReactNode {
   const [scrubbing, setScrubbing] = useState(false);
   const [barsHeight, setBarsHeight] = useState(2 * TOUCH);
   const troubled = usePlayerState(player, isTroubled);
+  const failed = usePlayerState(player, (state) => state.phase === 'failed');
+  if (locked && failed) setLocked(false);
   const insets = useSafeAreaInsets();
   const padding = useLarge() ? space.xl : space.sm;
   const margins = [
@@ -53,7 +55,7 @@ export function PlayerControls(props: Props): ReactNode {
           <View style={safeArea}>
             <TopBar player={player} title={title} subtitle={subtitle} onBack={onBack}>
               {topButtons}
-              <IconButton icon={Lock} label={t('player.lock')} onPress={() => setLocked(true)} />
+              {!failed && <IconButton icon={Lock} label={t('player.lock')} onPress={() => setLocked(true)} />}
             </TopBar>
           </View>
           {!scrubbing && <Transport player={player} />}

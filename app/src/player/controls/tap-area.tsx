@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
-import { colors, radius, space } from '@/ui/tokens';
+import { colors, radius, TOUCH } from '@/ui/tokens';
 import { canSeek, SKIP_SEC } from '../core/state';
 import type { PlayerProps } from '../use-player-state';
 
@@ -77,6 +77,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.scrim,
     pointerEvents: 'none',
   },
-  left: { left: '6%', marginLeft: -space.md },
-  right: { right: '6%', marginRight: -space.md },
+  left: { left: '16%', marginLeft: -TOUCH },
+  right: { right: '16%', marginRight: -TOUCH },
 });

@@ -2,7 +2,9 @@ import LockOpen from 'lucide-react-native/icons/lock-open';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/ui/button';
+import { space } from '@/ui/tokens';
 import { useBackButton } from '@/ui/use-back-button';
 import { useAutoHide } from './use-auto-hide';
 
@@ -10,10 +12,11 @@ import { useAutoHide } from './use-auto-hide';
 export function TouchLock({ onUnlock }: { onUnlock: () => void }): ReactNode {
   const { t } = useTranslation();
   const { shown, show } = useAutoHide();
+  const paddingTop = useSafeAreaInsets().top + space.xl;
   useBackButton(show);
   return (
     <View
-      style={[StyleSheet.absoluteFill, styles.lock]}
+      style={[StyleSheet.absoluteFill, styles.lock, { paddingTop }]}
       onStartShouldSetResponder={() => true}
       onResponderRelease={show}
     >
@@ -28,6 +31,6 @@ export function TouchLock({ onUnlock }: { onUnlock: () => void }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  lock: { alignItems: 'center', justifyContent: 'center' },
+  lock: { alignItems: 'center' },
   faded: { opacity: 0 },
 });
