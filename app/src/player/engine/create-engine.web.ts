@@ -12,6 +12,8 @@ function reloadAndRethrow(error: unknown): never {
   throw error;
 }
 
+const NEAR_SEC = 0.5;
+
 /** A video element fed by hls.js. It is made outside React, so that it can load before any screen shows it. */
 export function createEngine(events: EngineEvents): Engine {
   // It downloads while the server is being asked what to play. If it fails, `load` tries again and says so.
@@ -23,6 +25,7 @@ export function createEngine(events: EngineEvents): Engine {
   const released = new AbortController();
   let wanted = false;
   let bufferSec = BUFFER_SEC.prepared;
+  let presentedSec = 0;
   let latest: Stream | null = null;
   let hls: HlsStream | null = null;
 
@@ -39,6 +42,7 @@ export function createEngine(events: EngineEvents): Engine {
 
   function unload(next: Stream | null): void {
     latest = next;
+    presentedSec = 0;
     hls?.destroy();
     hls = null;
     showNowPlaying(next);
@@ -54,13 +58,18 @@ export function createEngine(events: EngineEvents): Engine {
     applyPlaying();
   }
 
+  const atStart = (second: number): boolean => Math.abs(second - (latest?.startSec ?? 0)) <= NEAR_SEC;
+
   function reportFrame(): void {
     if (!hls || video.seeking || video.readyState < video.HAVE_FUTURE_DATA) return;
+    // The seek to the start can be over while the opening frame is still the one on screen.
+    if (!video.paused && atStart(video.currentTime) && !atStart(presentedSec)) return;
     events.onFrame(video.currentTime, hls.bufferedSec());
   }
 
   /** `timeupdate` comes only four times a second, which is too coarse for the end of a range. */
-  function followFrames(): void {
+  function followFrames(_?: number, frame?: VideoFrameCallbackMetadata): void {
+    presentedSec = frame?.mediaTime ?? 0;
     reportFrame();
     if (!released.signal.aborted) video.requestVideoFrameCallback(followFrames);
   }
