@@ -90,7 +90,10 @@ test('on a phone a moment is added with a completed name, changed and deleted', 
   await expect(page.getByText('No artist moments yet')).toBeVisible();
 });
 
-test('a half-marked moment is not lost without a question', async ({ page, server }) => {
+test('a half-marked moment is not lost without a question, and a new name keeps a new number', async ({
+  page,
+  server,
+}) => {
   await page.setViewportSize({ width: 1280, height: 800 });
   const { id, episodes } = await publishFilm(server, { episodes: 2 });
   const editor = await server.signIn({ role: 'editor' });
@@ -107,4 +110,10 @@ test('a half-marked moment is not lost without a question', async ({ page, serve
   await button(page, 'Discard').click();
   await expect(page.getByRole('heading', { name: 'Harbor Lights · 2 · Part 2' })).toBeVisible();
   await expect(button(page, 'Mark start')).toBeVisible();
+
+  await button(page, 'Rename or renumber').click();
+  await field(page, 'Name').fill('Fog');
+  await server.db.updateTable('episodes').set({ number: 5 }).where('id', '=', episodes[1].id).execute();
+  await button(page, 'Save').click();
+  await expect(page.getByRole('heading', { name: '5 · Fog' })).toBeVisible();
 });

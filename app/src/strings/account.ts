@@ -62,7 +62,7 @@ export const account = {
   withdraw: { en: 'Withdraw the request', ko: '삭제 요청 철회' },
   requested: { en: 'Waiting', ko: '대기 중' },
   done: { en: 'Completed', ko: '처리 완료' },
-  searchRequests: { en: 'Nickname or phone number', ko: '닉네임 또는 전화번호' },
+  searchRequests: { en: 'Name or phone', ko: '닉네임·전화번호' },
   noRequests: { en: 'No requests here', ko: '요청이 없어요' },
   noRequestsHint: {
     en: 'A request that no editor completes is completed automatically before its time is up.',

@@ -66,6 +66,10 @@ export const catalog = {
 
   lookUp: { en: 'Look up metadata', ko: '작품 정보 찾기' },
   lookUpBy: { en: 'Title or IMDb id', ko: '제목 또는 IMDb ID' },
+  lookUpHint: {
+    en: 'A match fills in the name, kind, year, rating, synopsis and poster.',
+    ko: '작품을 고르면 제목, 종류, 연도, 평점, 줄거리, 포스터를 채워 드려요.',
+  },
   noMatch: {
     en: 'No record matches. Fill in the form by hand.',
     ko: '일치하는 정보가 없어요. 직접 입력해 주세요.',

@@ -49,7 +49,7 @@ export const channels = {
   chooseGuide: { en: 'Or choose an XMLTV file', ko: '또는 XMLTV 파일 선택' },
   dropGuide: { en: 'Or drop an XMLTV file here', ko: '또는 XMLTV 파일을 여기에 끌어다 놓으세요' },
   whichChannel: { en: 'Which channel of the guide is this?', ko: '편성표의 어느 채널인가요?' },
-  searchGuide: { en: 'Search by name', ko: '채널 이름으로 검색' },
+  searchGuide: { en: 'Search by name', ko: '이름으로 검색' },
   noMatch: { en: 'The guide has no channel of that name.', ko: '편성표에 그런 이름의 채널이 없어요.' },
   moreMatches: { en: 'Search to see the other {{count}}.', ko: '나머지 {{count}}개는 검색해서 찾아 주세요.' },
   guideSaved: { en: 'Guide saved', ko: '편성표를 저장했어요' },

@@ -3,7 +3,7 @@ import type { Phrases } from './phrases';
 export const moderation = {
   reports: { en: 'Reports', ko: '신고' },
   reportAbout: { en: 'Reported message from {{nickname}}', ko: '신고된 {{nickname}} 님의 메시지' },
-  searchReports: { en: 'Message or nickname', ko: '메시지 또는 닉네임' },
+  searchReports: { en: 'Search reports', ko: '신고 검색' },
   noReports: { en: 'No reports waiting', ko: '처리할 신고가 없어요' },
   noReportsHint: {
     en: 'Messages that viewers report appear here, with what was said around them.',
@@ -29,7 +29,7 @@ export const moderation = {
   banDone: { en: '{{nickname}} is banned', ko: '{{nickname}} 님의 채팅을 정지했어요' },
 
   mutes: { en: 'Muted', ko: '이용 제한' },
-  searchMutes: { en: 'Search by nickname', ko: '닉네임 검색' },
+  searchMutes: { en: 'Search viewers', ko: '닉네임 검색' },
   noMutes: { en: 'Nobody is timed out or banned', ko: '제한된 시청자가 없어요' },
   noMutesHint: {
     en: 'Time out or ban a viewer from a report, and lift it here.',
@@ -48,7 +48,7 @@ export const moderation = {
     ko: '쉼표나 줄바꿈으로 구분해 주세요. 대소문자와 띄어쓰기는 상관없어요.',
   },
   addWords: { en: 'Add', ko: '추가' },
-  searchWords: { en: 'Search blocked words', ko: '금칙어 검색' },
+  searchWords: { en: 'Search words', ko: '금칙어 검색' },
   noWords: { en: 'No blocked words', ko: '등록된 금칙어가 없어요' },
   noWordsHint: {
     en: 'A message with a word that you add is refused before anyone sees it.',

@@ -2,6 +2,7 @@ import { billingApi, plan, type Plan } from '@movietv/domain/billing/api';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { call } from '@/data/call';
 import { useEndpoint } from '@/data/queries';
 import { Clashes } from '@/panels/editor/clashes';
@@ -12,10 +13,11 @@ import { FormField } from '@/ui/forms/form';
 import { NumberField } from '@/ui/forms/number-field';
 import { UnsavedGuard } from '@/ui/forms/unsaved-guard';
 import { Loaded } from '@/ui/loading/loaded';
+import { RowsSkeleton } from '@/ui/loading/skeleton';
 import { Failure } from '@/ui/notice';
 import { Header, Screen, ScrollBody } from '@/ui/screen';
 import { Text } from '@/ui/text';
-import { CardSkeleton } from './card-skeleton';
+import { COLUMN } from '@/ui/tokens';
 import { PlanCard } from './plan-card';
 
 export function PlanEditorScreen(): ReactNode {
@@ -24,7 +26,14 @@ export function PlanEditorScreen(): ReactNode {
   return (
     <Screen>
       <Header back={false} title={t('editor.pass')} />
-      <Loaded query={query} skeleton={<CardSkeleton />}>
+      <Loaded
+        query={query}
+        skeleton={
+          <View style={{ maxWidth: COLUMN }}>
+            <RowsSkeleton padded />
+          </View>
+        }
+      >
         {({ holders, ...saved }) => (
           <ScrollBody contentContainerStyle={{ alignSelf: 'flex-start' }}>
             <Text color="muted">{t('billing.holders', { holders: holders.toLocaleString('en') })}</Text>

@@ -9,10 +9,10 @@ import { call } from '@/data/call';
 import { Clashes } from '@/panels/editor/clashes';
 import { DeleteButton } from '@/panels/editor/delete-button';
 import { FormBody } from '@/panels/editor/form-body';
+import { SaveButton } from '@/panels/editor/header-buttons';
 import { PictureField, usePicture } from '@/panels/editor/picture-field';
 import { useEditForm } from '@/panels/editor/use-edit-form';
 import { WIDESCREEN } from '@/ui/artwork';
-import { Button } from '@/ui/button';
 import { UnsavedGuard } from '@/ui/forms/unsaved-guard';
 import { goBack } from '@/ui/go-back';
 import { Failure } from '@/ui/notice';
@@ -52,13 +52,7 @@ export function ChannelEditor({ channel }: { channel: EditedChannel }): ReactNod
   return (
     <>
       <Header parent="/editor/channels" back={!wide} title={fields.name}>
-        <Button
-          look="primary"
-          label={t('common.save')}
-          busy={editing.saving}
-          disabled={picture.busy}
-          onPress={save}
-        />
+        <SaveButton busy={editing.saving || picture.busy} onPress={save} />
       </Header>
       <FormBody error={editing.error}>
         <Column gap="xl" style={wide && styles.sideBySide}>

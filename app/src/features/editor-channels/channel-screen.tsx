@@ -3,8 +3,9 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpoint } from '@/data/queries';
+import { FormSkeleton } from '@/panels/editor/form-skeleton';
+import { WIDESCREEN } from '@/ui/artwork';
 import { Loaded } from '@/ui/loading/loaded';
-import { MediaRowsSkeleton } from '@/ui/media-row';
 import { Header, Screen } from '@/ui/screen';
 import { ChannelEditor } from './channel-editor';
 
@@ -15,7 +16,7 @@ export function ChannelScreen(): ReactNode {
   return (
     <Screen>
       {!query.data && <Header parent="/editor/channels" title={t('editor.channels')} />}
-      <Loaded query={query} skeleton={<MediaRowsSkeleton />}>
+      <Loaded query={query} skeleton={<FormSkeleton width={260} ratio={WIDESCREEN} />}>
         {(channel) => <ChannelEditor key={channel.id} channel={channel} />}
       </Loaded>
     </Screen>

@@ -8,7 +8,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpoint } from '@/data/queries';
 import { titleOf } from '@/panels/channels/programme-text';
-import { AddButton } from '@/panels/editor/add-button';
+import { AddButton } from '@/panels/editor/header-buttons';
 import { NoMatch } from '@/panels/editor/searched-list';
 import { StatusRow } from '@/panels/editor/status-row';
 import { ListSearch } from '@/ui/forms/search-field';
@@ -34,20 +34,21 @@ export function ChannelsScreen(): ReactNode {
       </Header>
       <ListSearch label={t('channels.search')} value={typed} onChangeText={setTyped} />
       <Loaded query={query} skeleton={<MediaRowsSkeleton />}>
-        {(channels) =>
-          channels.length === 0 ? (
-            <EmptyState icon={Tv} title={t('channels.empty')} hint={t('channels.emptyHint')} />
-          ) : (
+        {(channels) => {
+          if (channels.length === 0)
+            return <EmptyState icon={Tv} title={t('channels.empty')} hint={t('channels.emptyHint')} />;
+          const found = channels.filter(({ name }) => looselyHolds(name, typed));
+          if (found.length === 0) return <NoMatch q={typed} />;
+          return (
             <FlashList
-              data={channels.filter(({ name }) => looselyHolds(name, typed))}
+              data={found}
               keyboardShouldPersistTaps="handled"
               maintainVisibleContentPosition={{ disabled: true }}
-              ListEmptyComponent={<NoMatch q={typed} />}
               keyExtractor={({ id }) => id}
               renderItem={({ item }) => <ChannelRow {...item} />}
             />
-          )
-        }
+          );
+        }}
       </Loaded>
       {adding && <NewChannelSheet onCreated={open} onClose={() => setAdding(false)} />}
     </Screen>

@@ -12,7 +12,7 @@ import { Section } from '@/ui/section';
 import { Row, Words } from '@/ui/stack';
 import { Status } from '@/ui/status';
 import { Text } from '@/ui/text';
-import { radius } from '@/ui/tokens';
+import { COLUMN, radius } from '@/ui/tokens';
 import { useFeedHealth } from './use-feed-health';
 
 export function FeedSection({ channelId }: { channelId: string }): ReactNode {
@@ -46,4 +46,6 @@ function Preview({ id }: { id: string }): ReactNode {
   return <ChannelVideo {...playing} style={styles.preview} />;
 }
 
-const styles = StyleSheet.create({ preview: { aspectRatio: WIDESCREEN, borderRadius: radius.md } });
+const styles = StyleSheet.create({
+  preview: { maxWidth: COLUMN, aspectRatio: WIDESCREEN, borderRadius: radius.md },
+});

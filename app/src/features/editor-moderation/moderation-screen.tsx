@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AddButton } from '@/panels/editor/add-button';
+import { AddButton } from '@/panels/editor/header-buttons';
 import { TabStrip } from '@/ui/choices';
 import { Header, Screen } from '@/ui/screen';
 import { space } from '@/ui/tokens';
@@ -36,4 +36,4 @@ export function ModerationScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ list: { flex: 1, maxWidth: 820, paddingTop: space.sm } });
+const styles = StyleSheet.create({ list: { flex: 1, paddingTop: space.sm } });

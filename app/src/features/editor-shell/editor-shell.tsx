@@ -3,7 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { SafeAreaInsetsContext, SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { UploadsSummary } from '@/panels/uploads/uploads-summary';
 import { Button, IconButton } from '@/ui/button';
 import { useFontScale } from '@/ui/font-scale';
@@ -26,6 +26,7 @@ export function EditorShell(): ReactNode {
   const wide = useWide();
   const { width, height } = useWindowDimensions();
   const sideBarWidth = SIDE_BAR_WIDTH * Math.sqrt(useFontScale());
+  const insets = useSafeAreaInsets();
   const pathname = usePathname();
   const edge = !wide && SECTIONS.some(({ path }) => path === pathname) && (width > height ? 'rail' : 'tabs');
   const bar = edge && (
@@ -54,8 +55,10 @@ export function EditorShell(): ReactNode {
       )}
       {edge === 'rail' && bar}
       <View style={[styles.shell, wide && styles.roomy]}>
-        <Stack screenOptions={STACK_OPTIONS} />
-        {!wide && <UploadsSummary edges={edge === 'tabs' ? [] : ['left', 'right', 'bottom']} />}
+        <SafeAreaInsetsContext value={wide || edge === 'rail' ? { ...insets, left: 0 } : insets}>
+          <Stack screenOptions={STACK_OPTIONS} />
+          {!wide && <UploadsSummary edges={edge === 'tabs' ? [] : ['left', 'right', 'bottom']} />}
+        </SafeAreaInsetsContext>
       </View>
       {edge === 'tabs' && bar}
     </View>

@@ -1,23 +1,19 @@
 import { episodesApi } from '@movietv/domain/catalog/episodes-api';
-import { router, useLocalSearchParams } from 'expo-router';
-import Pencil from 'lucide-react-native/icons/pencil';
-import SkipBack from 'lucide-react-native/icons/skip-back';
-import SkipForward from 'lucide-react-native/icons/skip-forward';
-import { useRef, useState, type ComponentRef, type ReactNode } from 'react';
+import { useLocalSearchParams } from 'expo-router';
+import { useRef, type ComponentRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import { useEndpoint } from '@/data/queries';
-import { joinFacts } from '@/strings/format';
-import { IconButton } from '@/ui/button';
+import { FormSkeleton } from '@/panels/editor/form-skeleton';
+import { WIDESCREEN } from '@/ui/artwork';
 import { Loaded } from '@/ui/loading/loaded';
-import { MediaRowsSkeleton } from '@/ui/media-row';
 import { Notice } from '@/ui/notice';
 import { Header, Screen, ScrollBody } from '@/ui/screen';
 import { useWide } from '@/ui/use-wide';
 import { MarkingDesk } from '../timeline/marking-desk';
 import { pollWhileEncoding } from '../videos/poll-while-encoding';
 import { DeleteEpisode } from './delete-episode';
-import { EpisodeSheet } from './episode-sheet';
+import { EpisodeHeader } from './episode-header';
 import { SubtitlesSection } from './subtitles-section';
 import { VideoSection } from './video-section';
 
@@ -29,41 +25,16 @@ export function EpisodeScreen(): ReactNode {
     { params: { id } },
     { refetchInterval: ({ state: { data } }) => pollWhileEncoding(data ? [data] : []) },
   );
-  const [renaming, setRenaming] = useState(false);
   const body = useRef<ComponentRef<typeof ScrollView>>(null);
   const wide = useWide();
-  const { titleName, number, name, previousId, nextId } = query.data ?? {};
-  const open = (episodeId?: string | null): void =>
-    router.replace(`/editor/titles/${titleId}/episodes/${episodeId ?? id}`);
   return (
     <Screen>
-      <Header title={joinFacts(wide && titleName, number, name)} parent={`/editor/titles/${titleId}`}>
-        <IconButton
-          icon={Pencil}
-          size={18}
-          label={t('catalog.editEpisode')}
-          onPress={() => setRenaming(true)}
-        />
-        {(previousId ?? nextId) && (
-          <>
-            <IconButton
-              icon={SkipBack}
-              size={18}
-              label={t('catalog.previousEpisode')}
-              disabled={!previousId}
-              onPress={() => open(previousId)}
-            />
-            <IconButton
-              icon={SkipForward}
-              size={18}
-              label={t('catalog.nextEpisode')}
-              disabled={!nextId}
-              onPress={() => open(nextId)}
-            />
-          </>
-        )}
-      </Header>
-      <Loaded query={query} skeleton={<MediaRowsSkeleton />}>
+      {query.data ? (
+        <EpisodeHeader episode={query.data} />
+      ) : (
+        <Header title={t('catalog.episodes')} parent={`/editor/titles/${titleId}`} />
+      )}
+      <Loaded query={query} skeleton={<FormSkeleton width={wide ? '60%' : '100%'} ratio={WIDESCREEN} />}>
         {(episode) => {
           const playable = [episode.pendingVideo, episode.video].find(
             (video) => video?.previewQuality && !video.failure,
@@ -82,7 +53,6 @@ export function EpisodeScreen(): ReactNode {
               <VideoSection episode={episode} />
               <SubtitlesSection episode={episode} />
               <DeleteEpisode episode={episode} />
-              {renaming && <EpisodeSheet episode={episode} onClose={() => setRenaming(false)} />}
             </ScrollBody>
           );
         }}

@@ -5,7 +5,7 @@ import Film from 'lucide-react-native/icons/film';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePages } from '@/data/queries';
-import { AddButton } from '@/panels/editor/add-button';
+import { AddButton } from '@/panels/editor/header-buttons';
 import { SearchedList, useSearch } from '@/panels/editor/searched-list';
 import { Chips } from '@/ui/choices';
 import { EmptyState } from '@/ui/loading/empty-state';

@@ -28,8 +28,8 @@ export function Timeline({ lanes, selection, ...seeking }: Props): ReactNode {
   const { t } = useTranslation();
   const { durationSec, positionSec } = seeking;
   const [zoom, setZoom] = useState(1);
-  const ticks = useWide() ? 10 : 3;
   const length = durationSec / zoom;
+  const ticks = Math.min(useWide() ? 10 : 3, Math.floor(length));
   const from = Math.min(zoom - 1, Math.floor(positionSec / length)) * length;
   const place = ({ startSec, endSec }: Span): ViewStyle => ({
     left: `${((startSec - from) / length) * 100}%`,

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFontScale } from '@/ui/font-scale';
@@ -13,13 +13,16 @@ import type { TitleForm } from './use-title-form';
 export function DetailFields({ form, poster }: { form: TitleForm; poster: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const { control } = form;
+  const [choosingKind, setChoosingKind] = useState(false);
   const wide = useWide();
   const narrow = useNarrow();
   const minHeight = (wide ? 64 : 112) * useFontScale();
   const name = (
     <FormField control={control} name="name" label={t('catalog.name')} containerStyle={wide && styles.name} />
   );
-  const kind = <KindField form={form} style={wide && styles.kind} />;
+  const kind = (
+    <KindField form={form} open={choosingKind} setOpen={setChoosingKind} style={wide && styles.kind} />
+  );
   const numbers = (
     <>
       <NumberField

@@ -1,6 +1,6 @@
 import { titleKind, type TitleKind } from '@movietv/domain/catalog/kinds';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type ViewProps } from 'react-native';
@@ -19,10 +19,16 @@ export function setKind(form: TitleForm, kind: TitleKind): void {
   if (kind !== 'movie') setNewRelease(form, false);
 }
 
-export function KindField({ form, style }: { form: TitleForm } & Pick<ViewProps, 'style'>): ReactNode {
+interface Props extends Pick<ViewProps, 'style'> {
+  form: TitleForm;
+  /** Kept by the parent, since a new layout moves the field, which would close its sheet. */
+  open: boolean;
+  setOpen: (open: boolean) => void;
+}
+
+export function KindField({ form, style, open, setOpen }: Props): ReactNode {
   const { t } = useTranslation();
   const { value } = useController({ control: form.control, name: 'kind' }).field;
-  const [open, setOpen] = useState(false);
   const [label, chosen] = [t('catalog.kind'), t(`kind.${value}`)];
 
   return (

@@ -10,6 +10,7 @@ import { Loaded } from '@/ui/loading/loaded';
 import { Spinner } from '@/ui/loading/spinner';
 import { Notice } from '@/ui/notice';
 import { Sheet } from '@/ui/sheets/sheet';
+import { Text } from '@/ui/text';
 import { setKind } from './kind-field';
 import type { TitleForm } from './use-title-form';
 
@@ -34,6 +35,7 @@ export function LookupSheet({ form, onPoster, onClose }: Props): ReactNode {
   return (
     <Sheet title={t('catalog.lookUp')} onClose={onClose}>
       <SearchField autoFocus label={t('catalog.lookUpBy')} value={typed} onChangeText={setTyped} />
+      {!q && <Text color="muted">{t('catalog.lookUpHint')}</Text>}
       <Loaded query={matches} skeleton={<Spinner />}>
         {(found) =>
           q && found.length === 0 ? (
@@ -46,7 +48,7 @@ export function LookupSheet({ form, onPoster, onClose }: Props): ReactNode {
                   match.name,
                   match.year,
                   match.kind && t(`kind.${match.kind}`),
-                  match.rating && `★ ${match.rating}`,
+                  match.rating && `★\u00a0${match.rating}`,
                 )}
                 detail={match.synopsis ?? undefined}
                 onPress={() => choose(match)}

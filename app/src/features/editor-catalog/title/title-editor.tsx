@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Clashes } from '@/panels/editor/clashes';
 import { FormBody } from '@/panels/editor/form-body';
+import { SaveButton } from '@/panels/editor/header-buttons';
 import { PictureField, usePicture } from '@/panels/editor/picture-field';
 import { formatWon } from '@/strings/format';
 import { POSTER } from '@/ui/artwork';
@@ -51,7 +52,7 @@ export function TitleEditor({ title, children }: Props): ReactNode {
     <>
       <Header parent="/editor" back={!wide} title={title?.fields.name ?? t('catalog.newTitle')}>
         {wide && standingAndLookup}
-        <Button look="primary" label={t('common.save')} busy={saving} disabled={poster.busy} onPress={save} />
+        <SaveButton busy={saving || poster.busy} onPress={save} />
       </Header>
       <FormBody error={error}>
         <Clashes

@@ -4,8 +4,9 @@ import Info from 'lucide-react-native/icons/info';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpoint } from '@/data/queries';
+import { FormSkeleton } from '@/panels/editor/form-skeleton';
+import { POSTER } from '@/ui/artwork';
 import { Loaded } from '@/ui/loading/loaded';
-import { MediaRowsSkeleton } from '@/ui/media-row';
 import { Notice } from '@/ui/notice';
 import { Header, Screen } from '@/ui/screen';
 import { pollWhileEncoding } from '../videos/poll-while-encoding';
@@ -36,7 +37,7 @@ export function TitleScreen(): ReactNode {
   return (
     <Screen>
       {!query.data && <Header parent="/editor" title={t('editor.titles')} />}
-      <Loaded query={query} skeleton={<MediaRowsSkeleton />}>
+      <Loaded query={query} skeleton={<FormSkeleton width={104} ratio={POSTER} />}>
         {(title) => (
           <TitleEditor key={title.id} title={title}>
             <EpisodesSection title={title} />
