@@ -13,6 +13,18 @@ function playSlowly() {
   };
 }
 
+/** Now and then Chromium presents the opening frame where the one at the start is due. With this it always does. */
+function presentOpeningLate() {
+  const { requestVideoFrameCallback } = HTMLVideoElement.prototype;
+  const starts = {};
+  HTMLVideoElement.prototype.requestVideoFrameCallback = function (callback) {
+    return requestVideoFrameCallback.call(this, (now, frame) => {
+      if (frame.mediaTime > 0.5) starts[this.currentSrc] ??= frame.mediaTime;
+      callback(now, frame.mediaTime === starts[this.currentSrc] ? { ...frame, mediaTime: 0 } : frame);
+    });
+  };
+}
+
 /** Plays 윤하's moments from Title detail to their end, and gives the unbroken runs of frames that were shown. */
 async function playMoments(page, server, title, moments) {
   const rows = moments.map((moment) => ({ titleId: title.id, artistName: '윤하', ...moment }));
@@ -59,6 +71,7 @@ test('it goes across episodes with no frame between, and steps back and forth', 
     { episodeId: title.episodes[0].id, startSec: 7, endSec: 8 },
     { episodeId: title.episodes[1].id, startSec: 1, endSec: 2 },
   ];
+  await page.addInitScript(presentOpeningLate);
   expectRuns(await playMoments(page, server, title, moments), moments);
 
   await page.evaluate(() => (globalThis.pace = 1 / 16));
