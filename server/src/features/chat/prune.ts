@@ -2,6 +2,7 @@ import { HISTORY_LENGTH } from '@movietv/domain/chat/rules';
 import { subDays } from 'date-fns/subDays';
 import { sql } from 'kysely';
 import type { Job } from '../../infra/jobs';
+import { shownMessages } from './history';
 
 const KEPT_DAYS = 30;
 
@@ -15,8 +16,7 @@ export const pruneChat: Job = {
     await sql`
       with histories as materialized (
         select room, (
-          select id from chat_messages where room = rooms.room and not hidden
-          order by id desc offset ${HISTORY_LENGTH - 1} limit 1
+          select id from ${shownMessages(sql.ref('rooms.room'), 'desc')} offset ${HISTORY_LENGTH - 1} limit 1
         ) as first_id
         from (select distinct room from chat_messages where sent_at < ${cutoff}) as rooms
       )

@@ -6,7 +6,7 @@ import { z } from 'zod';
 import type { Database } from '../../../infra/database';
 import { byTime, mapPage, readPage } from '../../../infra/paging';
 import { looselyHolds } from '../../catalog/sql-fragments';
-import { messageJson } from '../history';
+import { messageJson, shownMessages } from '../history';
 import { findSubject } from '../room-access';
 
 const CONTEXT_MESSAGES = 3;
@@ -14,12 +14,13 @@ const CONTEXT_MESSAGES = 3;
 /** SQL: how many messages wait for a verdict. */
 export const queueLength = sql<number>`(select count(distinct message_id) from reports where status = 'open')`;
 
-const neighbours = (side: '<' | '>'): RawBuilder<ChatMessage[]> => sql`(
-  select coalesce(json_agg(${messageJson} order by id), '[]') from (
-    select * from chat_messages
-    where room = reported.room and id ${sql.raw(side)} reported.id and not hidden
-    order by id ${sql.raw(side === '<' ? 'desc' : 'asc')} limit ${CONTEXT_MESSAGES}
-  ) as nearest)`;
+function neighbours(side: '<' | '>'): RawBuilder<ChatMessage[]> {
+  const onThatSide = sql<boolean>`id ${sql.raw(side)} reported.id`;
+  const nearestFirst = shownMessages(sql.ref('reported.room'), side === '<' ? 'desc' : 'asc', onThatSide);
+  return sql`(
+    select coalesce(json_agg(${messageJson} order by id), '[]')
+    from (select * from ${nearestFirst} limit ${CONTEXT_MESSAGES}) as nearest)`;
+}
 
 const reasons = sql<ReportedMessage['reasons']>`(
   select json_agg(tally order by count desc, reason) from (
