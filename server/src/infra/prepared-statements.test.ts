@@ -19,3 +19,23 @@ test('statements are prepared, and go on working when a newer release adds a col
     const { rows } = await sql`select statement from pg_prepared_statements`.execute(db);
     expect(rows).toContainEqual({ statement: queries[0].compile().sql });
   }));
+
+test("a statement is prepared afresh once a newer release has changed a column's type", ({ server }) =>
+  server.db.connection().execute(async (db) => {
+    const query = db.selectFrom('plan').where('price', '>', 0).select('price');
+    await query.execute();
+    await sql`alter table plan alter column price type bigint`.execute(db);
+
+    await expect(query.execute()).rejects.toMatchObject({ code: '0A000' });
+    expect(await query.execute()).toEqual([{ price: 9900 }]);
+  }));
+
+test('long lists take no memory on a connection', ({ server }) =>
+  server.db.connection().execute(async (db) => {
+    const prepared = async () => (await sql`select name from pg_prepared_statements`.execute(db)).rows;
+    const before = await prepared();
+    for (const length of [100, 101, 1000])
+      await db.selectFrom('plan').select('name').where('price', 'in', Array(length).fill(1)).execute();
+
+    expect(await prepared()).toEqual(before);
+  }));

@@ -1,19 +1,24 @@
 import type { PostgresPool, PostgresPoolClient } from 'kysely';
-import type { Pool } from 'pg';
+import type { DatabaseError, Pool } from 'pg';
 
-/** Each takes memory on every connection, and a list of any length is a statement of its own. */
-const MAX_STATEMENTS = 500;
+/** A list of each length is a statement of its own, which would take memory on every connection. */
+const MAX_VALUES = 32;
 
-/** Prepared, such a statement would fail from the moment that a newer release adds a column. */
+/** Prepared, such a statement would fail when a newer release adds a column. */
 const ALL_COLUMNS = /(select |returning |[.,] ?)\*/;
+
+/** The classes of error that a statement gets once a newer release has changed the type of one of its columns. */
+const OUTDATED = /^(0A|42)/;
 
 /** Names each statement, so that a connection plans it once. Planning a list of cards costs more than running it. */
 export function withPreparedStatements(pool: Pool): PostgresPool {
   const names = new Map<string, string>();
+  let named = 0;
 
-  function nameOf(text: string): string | undefined {
-    if (!names.has(text) && names.size < MAX_STATEMENTS && !ALL_COLUMNS.test(text))
-      names.set(text, `movietv_${names.size}`);
+  function nameOf(text: string, { length }: unknown[]): string | undefined {
+    // Text without values may be a whole migration, and only one statement can be prepared.
+    if (length === 0 || length > MAX_VALUES) return undefined;
+    if (!names.has(text) && !ALL_COLUMNS.test(text)) names.set(text, `movietv_${named++}`);
     return names.get(text);
   }
 
@@ -21,9 +26,11 @@ export function withPreparedStatements(pool: Pool): PostgresPool {
     end: () => pool.end(),
     async connect() {
       const client = await pool.connect();
-      // Text without parameters may be a whole migration, and only one statement can be prepared.
       const query = (text: string, values: unknown[]): Promise<unknown> =>
-        client.query({ text, values, name: values.length > 0 ? nameOf(text) : undefined });
+        client.query({ text, values, name: nameOf(text, values) }).catch((error: DatabaseError) => {
+          if (OUTDATED.test(error.code ?? '')) names.delete(text);
+          throw error;
+        });
       return { query: query as PostgresPoolClient['query'], release: (destroy) => client.release(destroy) };
     },
   };
