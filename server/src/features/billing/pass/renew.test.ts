@@ -8,6 +8,8 @@ import { giveUpBillingKeys } from './billing-keys';
 import { expirePasses } from './expire';
 import { renewPasses } from './renew';
 
+const changed = { SIGNING_SECRET: 'Zb7nQ2xW9cE4vR6tY1uI3oP5aS8dF0gHjKlM' };
+
 /** A pass begun at 08:00 on 31 January in Seoul, when it was still the 30th in UTC. */
 async function subscribe() {
   const server = await ownServer();
@@ -50,7 +52,6 @@ test('a pass begun on 31 January renews on the last day of February, then on 31 
 test('the billing key is stored sealed, and renews on old and new processes while the secret changes', async () => {
   const pass = await subscribe();
   const { server } = pass;
-  const changed = { SIGNING_SECRET: 'Zb7nQ2xW9cE4vR6tY1uI3oP5aS8dF0gHjKlM' };
   await expect(server.startSibling({ env: changed })).rejects.toThrow('FORMER_SIGNING_SECRET');
   await server.startSibling({
     env: { ...changed, FORMER_SIGNING_SECRET: server.services.settings.SIGNING_SECRET },
@@ -63,6 +64,20 @@ test('the billing key is stored sealed, and renews on old and new processes whil
   expect(await pass.standing()).toBe('renewing 2027-04-30');
   const { key } = await server.db.selectFrom('billingKeys').select('key').executeTakeFirst();
   expect(key + atob(key)).not.toContain(pass.charges.mock.lastCall[1]);
+});
+
+test('with its secret lost and its keys cleared, the service starts, and a pass ends with its period', async () => {
+  const pass = await subscribe();
+  await pass.server.services.pool.query('truncate billing_keys, sealing_key');
+  const restarted = await pass.server.startSibling({ env: changed });
+  for (const hoursAfterEnd of [-1, 1]) {
+    expect(await holdsPass(pass.server, pass.viewer)).toBe(true);
+    await pass.moveTo(hoursAfterEnd);
+    for (const job of [renewPasses, expirePasses]) await restarted.runJob(job);
+  }
+
+  expect(pass.charges).not.toHaveBeenCalled();
+  expect(await pass.standing()).toBe('lapsed 2027-02-28');
 });
 
 test('two workers renewing together charge once', async () => {
