@@ -4,8 +4,8 @@ import { createServer } from 'node:net';
 import { authApi } from '@movietv/domain/auth/api';
 import { createClient } from '@movietv/domain/client';
 import { execa } from 'execa';
-import getPort from 'get-port';
 import { expect, onTestFinished, test } from 'vitest';
+import { freePort } from '../test/support/free-port';
 import { createTestDatabase } from '../test/support/test-database';
 
 const startDev = (env) =>
@@ -17,7 +17,7 @@ const startDev = (env) =>
 test('it prints the demo editor, whose code is listed under /dev, and Ctrl-C ends it cleanly', async () => {
   const database = await createTestDatabase();
   onTestFinished(database.drop);
-  const PORT = String(await getPort());
+  const PORT = String(await freePort());
   const origin = `http://127.0.0.1:${PORT}`;
   const dev = startDev({ PORT, DATABASE_URL: database.url, MEDIA_DIR: '' });
   onTestFinished(() => void dev.kill());
@@ -40,12 +40,12 @@ test('a missing ffmpeg, a taken port and an unreachable database each get one se
   const taken = createServer().listen(0, '127.0.0.1');
   await once(taken, 'listening');
   onTestFinished(() => void taken.close());
-  const free = String(await getPort());
+  const free = String(await freePort());
 
   const runs = await Promise.all([
     startDev({ PORT: free, PATH: '/nowhere' }),
     startDev({ PORT: String(taken.address().port) }),
-    startDev({ PORT: free, DATABASE_URL: `postgres://nobody@127.0.0.1:${await getPort()}/none` }),
+    startDev({ PORT: free, DATABASE_URL: `postgres://nobody@127.0.0.1:${await freePort()}/none` }),
   ]);
   expect(runs).toMatchObject(
     [

@@ -42,7 +42,7 @@ const features = [
   account,
 ];
 
-const jobs = [removeFiles, ...features.flatMap((feature) => feature.jobs ?? [])];
+export const allJobs = [removeFiles, ...features.flatMap((feature) => feature.jobs ?? [])];
 
 export interface ServerOptions extends Providers {
   settings: Settings;
@@ -57,7 +57,7 @@ export interface Server {
   /** Starts answering requests. */
   listen(): Promise<void>;
   /** Starts running jobs. */
-  work(): Promise<void>;
+  work(jobs?: typeof allJobs): Promise<void>;
   close(): Promise<void>;
 }
 
@@ -85,7 +85,7 @@ export async function createServer({ settings, clock, logTo, ...providers }: Ser
     async listen() {
       await http.listen({ host: settings.HOST, port: settings.PORT });
     },
-    async work() {
+    async work(jobs = allJobs) {
       worker = await startWorker(services, jobs);
     },
     async close() {

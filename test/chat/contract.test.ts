@@ -48,6 +48,7 @@ describe.each([
   });
 
   test('of two messages at once, one must wait 2 s', async ({ world, sora }) => {
+    world.clock.stop();
     const outcomes = await Promise.all([outcomeOf(sora.send('Goal')), outcomeOf(sora.send('Goal'))]);
     expect(outcomes.sort()).toEqual(['message_too_soon', 'ok']);
     await sendAll(world, sora, ['Again']);

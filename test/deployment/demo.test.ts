@@ -3,16 +3,16 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { chromium } from '@playwright/test';
 import { execa } from 'execa';
-import getPort from 'get-port';
 import { expect, onTestFinished, test } from 'vitest';
 import { chromiumOptions } from '../../dev/chromium';
+import { freePort } from '../support/free-port';
 import { createTestDatabase } from '../support/test-database';
 
 const BUNDLING_MS = 400_000;
 
 test("a newcomer opens the demo through Expo's development server, signs in and watches", async () => {
   const database = await createTestDatabase();
-  const PORT = String(await getPort());
+  const PORT = String(await freePort());
   const MEDIA_DIR = await mkdtemp(join(tmpdir(), 'movietv-demo-'));
   // With CI set, Expo leaves out the live reloading that a developer gets.
   const env = { PORT, MEDIA_DIR, DATABASE_URL: database.url, CI: 'false', NODE_ENV: 'development' };

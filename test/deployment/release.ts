@@ -3,10 +3,10 @@ import { cp, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { delimiter, join } from 'node:path';
 import { execa } from 'execa';
-import getPort from 'get-port';
 import { test as base } from 'vitest';
 import { createDatabase, dropDatabase } from '../../dev/databases';
 import { startRemoteStandIns } from '../../dev/stand-ins/remote-stand-ins';
+import { freePort } from '../support/free-port';
 
 export const PROJECT = join(import.meta.dirname, '../..');
 
@@ -30,7 +30,7 @@ async function buildRelease(folder) {
 
 /** Resolves once `npm start` has logged that it started, or has ended. */
 async function startProcess(folder, settings) {
-  const [port, metricsPort] = [await getPort({ host: '127.0.0.1' }), await getPort({ host: '127.0.0.1' })];
+  const [port, metricsPort] = [await freePort(), await freePort()];
   const origin = `http://127.0.0.1:${port}`;
   const env = { PORT: String(port), METRICS_PORT: String(metricsPort), PUBLIC_URL: origin, ...settings };
   const ended = execa({ cwd: folder, env, reject: false })`npm start --silent`;

@@ -4,9 +4,9 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { S3 } from '@aws-sdk/client-s3';
 import { execa } from 'execa';
-import getPort from 'get-port';
 import { vi } from 'vitest';
 import which from 'which';
+import { freePort } from '../support/free-port';
 
 const HOST = '127.0.0.1';
 
@@ -37,8 +37,8 @@ export async function startSeaweedFs() {
     's3.port.iceberg': 0,
   };
   for (const part of ['master', 'volume', 'filer', 's3']) {
-    options[`${part}.port`] = await getPort({ host: HOST });
-    options[`${part}.port.grpc`] = await getPort({ host: HOST });
+    options[`${part}.port`] = await freePort();
+    options[`${part}.port.grpc`] = await freePort();
   }
   const flags = Object.entries(options).map(([name, value]) => `-${name}=${value}`);
   const weed = execa('weed', [`-logdir=${dir}`, 'server', ...flags], {

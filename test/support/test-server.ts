@@ -1,20 +1,25 @@
+import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
+import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createClient } from '@movietv/domain/client';
 import { startSession } from '@movietv/server/features/auth/sessions';
 import { findOrCreateUser, updateUser } from '@movietv/server/features/auth/users';
+import { allJobs } from '@movietv/server/server';
 import { readSettings, serverSettings } from '@movietv/server/settings';
-import getPort from 'get-port';
 import { serverWithStandIns } from '../../dev/stand-ins/server-with-stand-ins';
 import { testClock } from './test-clock';
 import { createTestDatabase } from './test-database';
 
 let accounts = 0;
 
+/** No test may depend on the minute at which it runs, so no job starts by itself. */
+const unscheduledJobs = allJobs.map((job) => ({ ...job, cron: undefined }));
+
 /**
  * The real server on a port, database and media folder of its own, with the stand-ins and a movable clock.
- * `env` overrides settings. Jobs run only with `worker: true`, or when `runJob` is called.
+ * `env` overrides settings. Queued jobs run with `worker: true`, and any job when `runJob` is called.
  */
 export async function startTestServer({ env = {}, ...options } = {}) {
   const database = await createTestDatabase();
@@ -44,7 +49,10 @@ export async function startTestServer({ env = {}, ...options } = {}) {
 }
 
 async function startProcess({ env, worker = false, ...options }) {
-  const port = await getPort({ host: '127.0.0.1' });
+  // Held until the server is ready for it, or another test's server could be given the same.
+  const reservation = createServer((socket) => socket.destroy());
+  await once(reservation.listen(0, '127.0.0.1').unref(), 'listening');
+  const { port } = reservation.address();
   const origin = `http://127.0.0.1:${port}`;
   const settings = readSettings(serverSettings, {
     PORT: String(port),
@@ -54,8 +62,11 @@ async function startProcess({ env, worker = false, ...options }) {
     ...env,
   });
   const server = await serverWithStandIns({ settings, ...options });
+  const work = () => server.work(unscheduledJobs);
+  await server.http.ready();
+  reservation.close();
   await server.listen();
-  if (worker) await server.work();
+  if (worker) await work();
 
   const { services, http, standIns } = server;
   const { db, clock } = services;
@@ -67,7 +78,7 @@ async function startProcess({ env, worker = false, ...options }) {
     db,
     clock,
     standIns,
-    work: server.work,
+    work,
     /** Calls an endpoint as nobody. */
     call: createClient({ origin }),
     /** A signed-in account, made without the texted code. Give `phone` again for a second device. */

@@ -70,17 +70,14 @@ test('an account gets one message in 2 s, across devices, rooms and processes', 
     await insertRoom(server),
     await sibling.signIn({ phone: phone.phone }),
   );
-  const { now } = server.clock;
-  const start = +now();
-  const at = (ms) => (server.clock.now = () => new Date(start + ms));
+  server.clock.stop();
+  const start = +server.clock.now();
 
-  at(0);
   const answers = await Promise.all([phone, tablet, phone, tablet].map((device) => device.say('Goal!')));
-  at(1999);
+  server.clock.set(start + 1999);
   const early = await tablet.say('Again');
-  at(2000);
+  server.clock.set(start + 2000);
   const inTime = await tablet.say('Again');
-  server.clock.now = now;
 
   expect(answers.flatMap(({ code }) => code ?? [])).toEqual(Array(3).fill('message_too_soon'));
   expect(early).toMatchObject({ code: 'message_too_soon', details: { retryAfterSec: 1 } });

@@ -24,8 +24,7 @@ test('200 viewers cause one fetch of each playlist and segment', async () => {
   const viewers = [];
   while (viewers.length < 200) viewers.push(await signInWithPass(server));
   // A playlist is shared for a second, and these viewers all come within the same one.
-  const moment = server.clock.now();
-  server.clock.now = () => moment;
+  server.clock.stop();
 
   async function watch(viewer) {
     const [{ url }] = (await play(viewer)).sources;

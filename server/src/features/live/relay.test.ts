@@ -1,11 +1,12 @@
 import { createHash } from 'node:crypto';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, beforeEach, expect, test } from 'vitest';
 import { outcomeOf } from '../../../../test/support/api-test';
 import { insertChannel, LIVE_ENV } from '../../../../test/support/live';
 import { livePlaylist, m3u8, redirectTo, startMockFeed } from '../../../../test/support/live-mock-feed';
 import { startTestServer } from '../../../../test/support/test-server';
 
 const server = await startTestServer({ env: LIVE_ENV });
+beforeEach(server.clock.stop);
 afterAll(() => server.close());
 
 async function relayed(files) {
@@ -117,6 +118,7 @@ test('names hold across reloads and processes, though the feed signs each playli
   expect(await feed.get('master.m3u8', { from })).toBe(before);
   last = 3;
   expect(namesIn(await feed.get('master.m3u8'))).toEqual([namesIn(before)[1], '0-3.ts']);
+  server.clock.resume();
   expect(await feed.get('0-3.ts', { from })).toBe('segment 3');
 });
 

@@ -76,13 +76,16 @@ test('a reader that falls behind is dropped, and the others miss nothing', async
   slow.socket.pause();
 
   let sent = 0;
+  const caughtUp = () => quick.heard((event) => event.messages?.at(-1).id === String(sent));
   while (sibling.http.websocketServer.clients.size === 2 && sent < 10_000) {
     await publish(server.db, messageSaved, { room, message: { id: String(++sent), text: 'x'.repeat(7000) } });
+    // However this process is held up, the quick reader never has enough outstanding to be dropped.
+    if (sent % 35 === 0) await caughtUp();
   }
 
   slow.socket.resume();
   expect(await slow.closed).toBe(CUT_OFF);
-  await quick.heard((event) => event.messages?.at(-1).id === String(sent));
+  await caughtUp();
   expect(quick.events.flatMap((event) => event.messages ?? [])).toHaveLength(sent);
 });
 
