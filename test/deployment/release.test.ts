@@ -89,11 +89,14 @@ test('an editor publishes a film, and a new viewer pays for it and watches it in
   expect(problems).toEqual([]);
 });
 
-test('every script of the web app is served compressed, to be kept for good', async ({ release, site }) => {
+test('every script of the web app is compressed, and all but the service worker are kept for good', async ({
+  release,
+  site,
+}) => {
   const { origin } = await site.start();
   const files = await readdir(join(release, 'server/dist/web'), { recursive: true });
   const scripts = files.filter((file) => file.endsWith('.js'));
-  expect(scripts).not.toEqual([]);
+  expect(scripts).toContain('service-worker.js');
   for (const script of scripts) {
     const { headers } = await fetch(`${origin}/${script}`, {
       method: 'HEAD',
@@ -101,7 +104,7 @@ test('every script of the web app is served compressed, to be kept for good', as
     });
     expect(Object.fromEntries(headers), script).toMatchObject({
       'content-encoding': 'gzip',
-      'cache-control': 'public, max-age=31536000, immutable',
+      'cache-control': script === 'service-worker.js' ? 'no-cache' : 'public, max-age=31536000, immutable',
     });
   }
 });
