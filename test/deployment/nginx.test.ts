@@ -53,7 +53,7 @@ test('altered, lapsed and revoked addresses are refused, and the files have no o
   expect(await statusOf(nginx, beside(path, `..%2F${leaving.episode.videoKey}%2F360p-0.m4s`))).toBe(404);
   expect(await statusOf(nginx, path.replace(episode.videoKey, leaving.episode.videoKey))).toBe(403);
   await leaving.viewer.call(authApi.signOut);
-  await expect.poll(() => statusOf(nginx, leaving.path), { timeout: 10_000 }).toBe(403);
+  await expect.poll(() => statusOf(nginx, leaving.path)).toBe(403);
   server.clock.advance(301);
   expect(await statusOf(nginx, path)).toBe(403);
 });
@@ -87,6 +87,6 @@ test('no log holds a signature, when a file is missing or the server is down eit
   await server.stop();
   expect(await statusOf(nginx, path)).toBe(502);
 
-  await expect.poll(() => log('movietv.log'), { timeout: 10_000 }).toContain('360p-0.m4s 502');
+  await expect.poll(() => log('movietv.log')).toContain('360p-0.m4s 502');
   expect((await log('movietv.log')) + (await log('error.log'))).not.toContain(path.split('/')[2]);
 });

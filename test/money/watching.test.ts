@@ -41,5 +41,5 @@ test('a refund of the pass stops a playback before its lease is out', async ({ s
   const { orderId, segment } = await subscribeAndWatch(server);
   expect(await segment()).toBe(200);
   await server.standIns.payments.refund(orderId);
-  await expect.poll(segment, { timeout: 10_000 }).toBe(403);
+  await expect.poll(segment).toBe(403);
 });

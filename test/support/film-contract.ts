@@ -13,7 +13,6 @@ import { insertTitle, signInWithPass } from './rows';
 import { startUpload } from './tus';
 
 const SUBTITLES = '1\n00:00:01,000 --> 00:00:02,000\n안녕하세요, 항구에 오신 것을 환영합니다\n';
-const soon = (read) => expect.poll(read, { timeout: 50_000 });
 
 /** Six seconds at 12 frames each, with enough padding to be uploaded in several parts. */
 async function paddedFilm() {
@@ -49,7 +48,7 @@ export function testFilm(startService) {
       query: { fileName: 'a.ko.srt' },
       file: new Blob([SUBTITLES]),
     });
-    await soon(episode).toMatchObject({ video: { status: 'ready', fileName: '항구 1화.mp4' } });
+    await expect.poll(episode).toMatchObject({ video: { status: 'ready', fileName: '항구 1화.mp4' } });
 
     const viewer = await signInWithPass(sibling);
     const [{ url }] = (await playEpisode(viewer, params)).sources;
@@ -63,12 +62,12 @@ export function testFilm(startService) {
     });
     const frameKey = async () =>
       (await server.db.selectFrom('clips').selectAll().executeTakeFirst()).frameKey;
-    await soon(frameKey).not.toBeNull();
+    await expect.poll(frameKey).not.toBeNull();
     expect(await statusOf(server, `/${await frameKey()}/160.webp`)).toBe(200);
 
     await editor.call(titlesApi.remove, { params: title });
     server.clock.advance(2 * DAY_SEC);
     await sibling.runJob(removeRetiredVideos);
-    await soon(stored).toEqual([]);
+    await expect.poll(stored).toEqual([]);
   }, 120_000);
 }

@@ -10,7 +10,7 @@ export async function outcomeBetween({ db }, { first, request, last }) {
   await db.transaction().execute(async (transaction) => {
     await first(transaction).execute();
     outcome = outcomeOf(request());
-    await expect.poll(async () => (await waiting.execute(db)).rows, { timeout: 20_000 }).toHaveLength(1);
+    await expect.poll(async () => (await waiting.execute(db)).rows).toHaveLength(1);
     await last(transaction).execute();
   });
   return outcome;

@@ -29,7 +29,7 @@ export function testUploads(startService) {
 
     const offset = await upload.offset(sibling);
     stalled.end(Buffer.alloc(11 * MIB));
-    await expect.poll(() => stalled.destroyed, { timeout: 20_000 }).toBe(true);
+    await expect.poll(() => stalled.destroyed).toBe(true);
 
     expect(await upload.offset(sibling)).toBe(offset);
     expect(await upload.send(sibling, offset)).toBe(204);
@@ -70,6 +70,6 @@ export function testUploads(startService) {
     expect(await stored()).not.toEqual(recent);
 
     await server.startSibling({ worker: true });
-    await expect.poll(stored, { timeout: 50_000 }).toEqual(recent);
+    await expect.poll(stored).toEqual(recent);
   });
 }

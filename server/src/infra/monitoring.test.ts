@@ -21,7 +21,7 @@ test('a failed sign-in reaches Sentry and the log without its number, code or to
   });
   expect(await outcomeOf(call(authApi.sendCode, { body: { phone: '010-4821-7395' } }))).toBe('sms_failed');
 
-  await expect.poll(() => sentry.received.join(), { timeout: 20_000 }).toContain('sms_failed');
+  await expect.poll(() => sentry.received.join()).toContain('sms_failed');
   for (const told of [sentry.received.join(), lines.join()]) {
     expect(told).toContain('Provider refused');
     expect(told).not.toMatch(new RegExp(`4821-?7395|\\b${code}\\b|${token}`));

@@ -5,8 +5,6 @@ import { ownServer } from '../../../test/support/api-test';
 import { enqueue } from './jobs';
 import { startWorker } from './worker';
 
-const eventually = (read) => expect.poll(read, { timeout: 20_000 });
-
 test('a worker whose jobs end while the database is away gets back to work', async () => {
   let logged = '';
   const { services, db } = await ownServer({ logTo: { write: (line) => (logged += line) } });
@@ -22,14 +20,14 @@ test('a worker whose jobs end while the database is away gets back to work', asy
   const worker = await startWorker(services, [job]);
   onTestFinished(() => worker.stop());
   for (const name of ['succeeds', 'fails', 'goes on']) await enqueue(db, job, { name });
-  await eventually(() => begun).toHaveLength(3);
+  await expect.poll(() => begun).toHaveLength(3);
 
   await duringOutage(services.settings.DATABASE_URL, async () => {
     outage.dispatchEvent(new Event('begun'));
     // The runner, and the first that was to take its place.
-    await eventually(() => logged.match(/a job runner failed/g)?.length).toBeGreaterThanOrEqual(2);
+    await expect.poll(() => logged.match(/a job runner failed/g)?.length).toBeGreaterThanOrEqual(2);
   });
 
   await enqueue(db, job, { name: 'comes later' });
-  await eventually(() => begun).toContain('comes later');
+  await expect.poll(() => begun).toContain('comes later');
 });

@@ -89,13 +89,9 @@ test('after a deletion, nothing in the database or the media leads to the person
   for (const { orderId } of standIns.payments.ledger.list()) await notify(server, orderId);
   await server.work();
 
-  const patiently = { timeout: 30_000, interval: 250 };
-  await expect.poll(() => placesHolding(services, traces), patiently).toEqual([]);
+  await expect.poll(() => placesHolding(services, traces), { interval: 250 }).toEqual([]);
   await expect
-    .poll(
-      () => db.selectFrom('orders').select(['kind', 'status', 'userId']).orderBy('kind').execute(),
-      patiently,
-    )
+    .poll(() => db.selectFrom('orders').select(['kind', 'status', 'userId']).orderBy('kind').execute())
     .toEqual([
       { kind: 'film', status: 'refunded', userId: null },
       { kind: 'pass', status: 'paid', userId: null },

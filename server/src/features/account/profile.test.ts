@@ -18,7 +18,7 @@ test('a refused file keeps the photo, and a replaced or removed photo leaves no 
   expect(await call(accountApi.removePhoto)).toMatchObject({ photoUrl: null });
   await server.work();
   for (const { photoUrl } of [first, second]) {
-    await expect.poll(() => statusOf(server, photoUrl), { timeout: 20_000 }).toBe(404);
+    await expect.poll(() => statusOf(server, photoUrl)).toBe(404);
   }
 });
 

@@ -13,7 +13,6 @@ import { dropUnusedPosters } from './titles/posters';
 
 const picture = async () =>
   readFile(await madeByFfmpeg('-f lavfi -i testsrc2=size=200x300 -frames:v 1', 'jpg'));
-const eventually = (read) => expect.poll(read, { timeout: 50_000 });
 
 test('a bought title is withdrawn from all but its owner, and its episode cannot be deleted', async ({
   server,
@@ -65,7 +64,7 @@ test('replaced, unsaved and deleted things leave no files', { timeout: 120_000 }
   await call(titlesApi.draftPoster, { file });
   const uploadId = await uploadFile(server, editor, await sampleVideo({ seconds: 2 }));
   await call(titlesApi.setTrailer, { params, body: { uploadId } });
-  await eventually(read).toMatchObject({ trailer: { video: { status: 'ready' } }, stills: [{}, {}] });
+  await expect.poll(read).toMatchObject({ trailer: { video: { status: 'ready' } }, stills: [{}, {}] });
 
   await call(titlesApi.removeStill, { params: (await read()).stills[0] });
   await call(episodesApi.remove, { params: params.episodes[0] });
@@ -75,13 +74,15 @@ test('replaced, unsaved and deleted things leave no files', { timeout: 120_000 }
   await server.runJob(dropUnusedPosters);
   await server.runJob(removeRetiredVideos);
 
-  await eventually(async () => {
-    const entries = await readdir(server.services.settings.MEDIA_DIR, {
-      recursive: true,
-      withFileTypes: true,
-    });
-    return entries.filter((entry) => entry.isFile());
-  }).toEqual([]);
+  await expect
+    .poll(async () => {
+      const entries = await readdir(server.services.settings.MEDIA_DIR, {
+        recursive: true,
+        withFileTypes: true,
+      });
+      return entries.filter((entry) => entry.isFile());
+    })
+    .toEqual([]);
 });
 
 test('deleting a long series queues one removal of videos, not one for each', async ({ server }) => {

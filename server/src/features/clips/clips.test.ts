@@ -104,7 +104,6 @@ test("a clip's frame is from inside it, and goes with the clip, its account or i
   const film = await publishFilm(server, {
     path: await madeByFfmpeg(`-f lavfi -i ${whiteFrom3To6} -g 20`, 'mp4'),
   });
-  const soon = (read) => expect.poll(read, { timeout: 30_000 });
 
   for (const remove of [
     (viewer, params) => viewer.call(clipsApi.remove, { params }),
@@ -113,14 +112,14 @@ test("a clip's frame is from inside it, and goes with the clip, its account or i
   ]) {
     const viewer = await signInWithPass(server);
     const clip = await save(viewer, film, 3, 6);
-    await soon(() => server.db.selectFrom('clips').select('frameKey').execute()).toEqual([
-      { frameKey: expect.any(String) },
-    ]);
+    await expect
+      .poll(() => server.db.selectFrom('clips').select('frameKey').execute())
+      .toEqual([{ frameKey: expect.any(String) }]);
     const [{ frameUrl }] = (await list(viewer)).items;
     const { channels } = await sharp(await (await fetch(server.origin + frameUrl)).arrayBuffer()).stats();
     expect(channels[0].mean).toBeGreaterThan(240);
 
     await remove(viewer, clip);
-    await soon(() => statusOf(server, frameUrl)).toBe(404);
+    await expect.poll(() => statusOf(server, frameUrl)).toBe(404);
   }
 });

@@ -73,13 +73,13 @@ test("a picture's files go when it is replaced or removed, and when its channel 
     return () => existsSync(join(server.services.settings.MEDIA_DIR, imageUrl));
   }
   const [firstExists, secondExists] = [await setPicture(), await setPicture()];
-  await expect.poll(firstExists, { timeout: 20_000 }).toBe(false);
+  await expect.poll(firstExists).toBe(false);
   expect(secondExists()).toBe(true);
   await change(params, { imageKey: null });
-  await expect.poll(secondExists, { timeout: 20_000 }).toBe(false);
+  await expect.poll(secondExists).toBe(false);
   const thirdExists = await setPicture();
   await editor.call(channelEditorApi.remove, { params });
-  await expect.poll(thirdExists, { timeout: 20_000 }).toBe(false);
+  await expect.poll(thirdExists).toBe(false);
 });
 
 test('a channel past the limit is refused', async () => {

@@ -89,9 +89,7 @@ test('the encode of a worker that was killed runs again', async () => {
     update graphile_worker._private_jobs set locked_by = 'killed', locked_at = now() - interval '30 s'
   `.execute(server.db);
   await server.startSibling({ worker: true });
-  await expect
-    .poll(() => requireVideo(server.db, key), { timeout: 50_000 })
-    .toMatchObject({ status: 'ready' });
+  await expect.poll(() => requireVideo(server.db, key)).toMatchObject({ status: 'ready' });
 });
 
 test('two processes never encode the same video', async ({ server }) => {

@@ -87,7 +87,7 @@ test("signing out revokes a playback on another process, and leaves others' alon
 
   await leaving.viewer.call(authApi.signOut);
 
-  await expect.poll(() => statusOf(sibling, leaving.path), { timeout: 10_000 }).toBe(403);
+  await expect.poll(() => statusOf(sibling, leaving.path)).toBe(403);
   expect(await statusOf(sibling, staying.path)).toBe(200);
 });
 
@@ -101,7 +101,7 @@ test('a refund revokes a playback on another process, for good', async ({ server
 
   await server.standIns.payments.refund(orderId);
 
-  await expect.poll(() => statusOf(sibling, url), { timeout: 10_000 }).toBe(403);
+  await expect.poll(() => statusOf(sibling, url)).toBe(403);
   expect(await outcomeOf(renew(viewer, playback))).toBe('purchase_required');
 });
 
@@ -115,7 +115,7 @@ test('a process forgets its leases when it loses the bus', async () => {
   await sql`select pg_terminate_backend(pid) from pg_stat_activity
     where datname = current_database() and query = 'listen bus'`.execute(server.db);
 
-  await expect.poll(() => statusOf(server, path), { timeout: 10_000 }).toBe(403);
+  await expect.poll(() => statusOf(server, path)).toBe(403);
 });
 
 test('playbacks are pruned two days after their last lease', async ({ server }) => {

@@ -14,7 +14,7 @@ async function searcher(server) {
       [(title ?? channel).name, artist].filter(Boolean).join(' / '),
     );
   };
-  return { call, expectFound: (q, kind) => expect.poll(() => names({ q, kind }), { timeout: 20_000 }) };
+  return { call, expectFound: (q, kind) => expect.poll(() => names({ q, kind })) };
 }
 
 test('titles, artists and channels are found, and the kind narrows them', async ({ server }) => {

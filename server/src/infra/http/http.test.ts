@@ -28,7 +28,7 @@ test.for([
 
 test('a process is not ready while PostgreSQL refuses it, and is again afterwards', async () => {
   const server = await ownServer();
-  const ready = () => expect.poll(() => statusOf(server, '/ready'), { timeout: 20_000 });
+  const ready = () => expect.poll(() => statusOf(server, '/ready'));
   await ready().toBe(200);
 
   await duringOutage(server.services.settings.DATABASE_URL, async () => {

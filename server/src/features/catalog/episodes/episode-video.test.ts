@@ -36,7 +36,7 @@ test('the old video plays until a shorter one is ready, and then marks, moments 
   expect(await episode()).toMatchObject({ videoKey: oldKey, pendingVideoKey: newKey, durationSec: 12 });
 
   await server.startSibling({ worker: true });
-  await expect.poll(episode, { timeout: 50_000 }).toMatchObject({ videoKey: newKey, pendingVideoKey: null });
+  await expect.poll(episode).toMatchObject({ videoKey: newKey, pendingVideoKey: null });
   expect(await episode()).toMatchObject({ durationSec: 6, introEndSec: 2, creditsStartSec: null });
   expect(
     await db.selectFrom('artistMoments').select(['startSec', 'endSec']).orderBy('startSec').execute(),

@@ -155,10 +155,10 @@ test('a blocked word is refused on every process until it is removed', async ({ 
   await editor.call(moderationApi.addWords, { body: { words: 'Idiot, IDIOT,\r\n\n바보 ,' } });
   const words = await all(editor, moderationApi.words);
   expect(words.map(({ word }) => word)).toEqual(['바보', 'Idiot']);
-  await expect.poll(outcome, { timeout: 20_000 }).toBe('word_blocked');
+  await expect.poll(outcome).toBe('word_blocked');
 
   await editor.call(moderationApi.removeWord, { params: { id: words[0].id } });
-  await expect.poll(outcome, { timeout: 20_000 }).toBe('accepted');
+  await expect.poll(outcome).toBe('accepted');
 });
 
 test.for(['fine, ***', ',', 'x'.repeat(51)])('the list "%s" is refused whole', async (words, { editor }) => {

@@ -100,7 +100,7 @@ test('a process that loses the bus closes its sockets, and takes them back once 
   `.execute(server.db);
 
   expect(await client.closed).toBe(GOING_AWAY);
-  await expect.poll(() => server.services.bus.connected, { timeout: 20_000 }).toBe(true);
+  await expect.poll(() => server.services.bus.connected).toBe(true);
   const returned = await joinRoom(server, room, client);
   const { message } = await returned.say('Back');
   expect((await returned.heardText('Back')).messages).toEqual([message]);

@@ -70,8 +70,8 @@ test('one download refreshes every channel that links a guide, and a failure is 
 
   mock.files['/epg.xml'] = guideOf(server, { One: ['Extra time', 'Review'], Two: ['Encore'] });
   await server.runJob(refreshGuides);
-  await expect.poll(() => nowAndNext(channels.One), { timeout: 20_000 }).toEqual(['Extra time', 'Review']);
-  await expect.poll(() => nowAndNext(channels.Two), { timeout: 20_000 }).toEqual(['Encore', undefined]);
+  await expect.poll(() => nowAndNext(channels.One)).toEqual(['Extra time', 'Review']);
+  await expect.poll(() => nowAndNext(channels.Two)).toEqual(['Encore', undefined]);
   expect(mock.requests).toHaveLength(3);
 
   mock.files['/epg.xml'] = undefined;
