@@ -38,9 +38,6 @@ export function characters(min: number, max: number, options?: { multiline: bool
     .describe(`${min} to ${max} characters`);
 }
 
-/** What an editor types to narrow a list. */
-export const searchText = characters(0, 200).default('');
-
 const loosely = (text: string): string => text.normalize('NFKC').toLowerCase().replace(/[\s-]/g, '');
 
 /** Whether a name holds what was typed, whatever the letter case, spaces and hyphens of either. */

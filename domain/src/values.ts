@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { characters } from './characters';
 
 export const id = z.uuid().toLowerCase();
 
@@ -18,10 +19,9 @@ export const pageOf = <Item extends z.ZodType>(
 ): z.ZodObject<{ items: z.ZodArray<Item>; next: z.ZodNullable<z.ZodString> }> =>
   z.object({ items: z.array(item), next: z.string().nullable() });
 
-export interface ListQuery {
-  q: string;
-  cursor?: string;
-}
+/** `q` is what an editor types to narrow the list. */
+export const listQuery = z.object({ q: characters(0, 200).default(''), cursor });
+export type ListQuery = z.output<typeof listQuery>;
 
 export interface Page<Item> {
   items: Item[];

@@ -1,8 +1,7 @@
 import { z } from 'zod';
 import { me } from '../auth/api';
-import { searchText } from '../characters';
 import { endpoint } from '../endpoint';
-import { cursor, id, pageOf, timestamp } from '../values';
+import { id, listQuery, pageOf, timestamp } from '../values';
 
 const deletionStatus = z.enum(['requested', 'done']);
 
@@ -33,15 +32,12 @@ export const deletionApi = {
     output: me,
   }),
   list: endpoint({
-    summary: 'Deletion requests: waiting ones oldest first, completed ones newest first',
+    summary:
+      'Deletion requests, found by nickname or number: waiting ones oldest first, completed ones newest first',
     method: 'GET',
     path: '/api/editor/deletions',
     role: 'editor',
-    query: z.object({
-      status: deletionStatus.default('requested'),
-      q: searchText.describe('A nickname or a phone number'),
-      cursor,
-    }),
+    query: listQuery.extend({ status: deletionStatus.default('requested') }),
     output: pageOf(deletionRequest),
   }),
   complete: endpoint({

@@ -1,9 +1,8 @@
 import { z } from 'zod';
-import { searchText } from '../characters';
 import { was } from '../edits';
 import { endpoint } from '../endpoint';
 import { uploadId, video } from '../media/video';
-import { cursor, id, pageOf } from '../values';
+import { id, listQuery, pageOf } from '../values';
 import { adName } from './rules';
 
 const ad = z.object({ id, name: z.string(), enabled: z.boolean(), plays: z.int(), video });
@@ -17,7 +16,7 @@ export const adsApi = {
     method: 'GET',
     path: '/api/editor/ads',
     role: 'editor',
-    query: z.object({ q: searchText, cursor }),
+    query: listQuery,
     output: pageOf(ad),
   }),
   create: endpoint({

@@ -1,10 +1,9 @@
 import { z } from 'zod';
-import { searchText } from '../characters';
 import { was } from '../edits';
 import { endpoint } from '../endpoint';
 import { IMAGE_ERRORS } from '../media/errors';
 import { MAX_IMAGE_BYTES } from '../media/rules';
-import { cursor, id, pageOf } from '../values';
+import { id, listQuery, pageOf } from '../values';
 import { editedEpisode, nextVideo, videoSlot } from './episodes-api';
 import { titleKind } from './kinds';
 import { standing } from './standing';
@@ -35,7 +34,7 @@ export const titlesApi = {
     method: 'GET',
     path: '/api/editor/titles',
     role: 'editor',
-    query: z.object({ q: searchText, kind: titleKind.optional(), cursor }),
+    query: listQuery.extend({ kind: titleKind.optional() }),
     output: pageOf(listedTitle),
   }),
   create: endpoint({

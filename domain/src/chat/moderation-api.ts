@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { characters, searchText } from '../characters';
+import { characters } from '../characters';
 import { was } from '../edits';
 import { endpoint } from '../endpoint';
-import { cursor, id, pageOf, timestamp } from '../values';
+import { id, listQuery, pageOf, timestamp } from '../values';
 import { chatMessage, messageId, reportReason } from './api';
 import { TIME_OUTS_SEC } from './rules';
 
@@ -38,7 +38,7 @@ export const moderationApi = {
     method: 'GET',
     path: '/api/editor/chat/reports',
     role: 'editor',
-    query: z.object({ q: searchText, cursor }),
+    query: listQuery,
     output: pageOf(reportedMessage),
   }),
   judge: endpoint({
@@ -55,7 +55,7 @@ export const moderationApi = {
     method: 'GET',
     path: '/api/editor/chat/mutes',
     role: 'editor',
-    query: z.object({ q: searchText, cursor }),
+    query: listQuery,
     output: pageOf(mute),
   }),
   liftMute: endpoint({
@@ -72,7 +72,7 @@ export const moderationApi = {
     method: 'GET',
     path: '/api/editor/chat/words',
     role: 'editor',
-    query: z.object({ q: searchText, cursor }),
+    query: listQuery,
     output: pageOf(blockedWord),
   }),
   addWords: endpoint({

@@ -3,8 +3,8 @@ import { deletionDaysLeft } from '@movietv/domain/account/rules';
 import type { Result, ValidInput } from '@movietv/domain/endpoint';
 import { sql } from 'kysely';
 import type { Core } from '../../infra/core';
+import { looselyHolds } from '../../infra/loose-match';
 import { byTime, mapPage, readPage } from '../../infra/paging';
-import { looselyHolds } from '../catalog/sql-fragments';
 
 const phoneEnding = sql<string | null>`right(phone, 4)`;
 

@@ -2,8 +2,8 @@ import type { Ad, adsApi } from '@movietv/domain/ads/api';
 import type { ValidInput } from '@movietv/domain/endpoint';
 import type { Page } from '@movietv/domain/values';
 import type { Database } from '../../infra/database';
+import { looselyHolds } from '../../infra/loose-match';
 import { byTime, mapPage, readPage } from '../../infra/paging';
-import { looselyHolds } from '../catalog/sql-fragments';
 import { toVideo } from '../media/find-videos';
 
 export async function listAds(

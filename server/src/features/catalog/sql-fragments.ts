@@ -1,4 +1,4 @@
-import { sql, type Expression, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 
 /** SQL on `titles`: the statuses of the videos that its episodes wait for. */
 export const pendingStatuses = sql<string[]>`array(
@@ -8,10 +8,3 @@ export const pendingStatuses = sql<string[]>`array(
 /** SQL on `artist_moments`: its episode, which is the title's first if it names none. */
 export const episodeOfMoment = sql<string | null>`coalesce(artist_moments.episode_id, (
   select first.id from episodes first where first.title_id = artist_moments.title_id order by first.number limit 1))`;
-
-/** SQL: a name without its letter case, spaces and hyphens. */
-export const loosely = (name: Expression<string | null> | string): RawBuilder<string> =>
-  sql`translate(lower(coalesce(${name}::text, '')), ' -', '')`;
-
-export const looselyHolds = (name: Expression<string | null>, typed: string): RawBuilder<boolean> =>
-  sql`strpos(${loosely(name)}, ${loosely(typed)}) > 0`;

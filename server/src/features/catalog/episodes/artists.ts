@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { Database } from '../../../infra/database';
-import { loosely, looselyHolds } from '../sql-fragments';
+import { loosely, looselyHolds } from '../../../infra/loose-match';
 
 const MAX_SUGGESTIONS = 20;
 

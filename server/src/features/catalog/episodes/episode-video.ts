@@ -1,15 +1,14 @@
 import { requireUnchanged, type Was } from '@movietv/domain/edits';
 import type { Core } from '../../../infra/core';
-import { inTransaction, type Database } from '../../../infra/database';
+import { inTransaction } from '../../../infra/database';
 import type { Job } from '../../../infra/jobs';
 import { requireVideo } from '../../media/find-videos';
 import { retireVideo } from '../../media/retire-video';
 import { carrySubtitlesOver } from '../../media/subtitle-tracks';
 import { queueVideo, type VideoOrder } from '../../media/videos';
 import { lockEpisode, lockTitle, requireEpisode } from '../locks';
-import { episodeOfMoment } from '../sql-fragments';
-import type { EpisodeRow } from '../tables';
 import { nextNumber } from './episodes';
+import { fitMoments, marksWithin } from './fit-marks';
 
 type Order = Pick<VideoOrder<unknown>, 'source' | 'inline'>;
 
@@ -46,6 +45,15 @@ export function replaceEpisodeVideo(
   });
 }
 
+export function dropPendingVideo(core: Core, id: string, key: string): Promise<void> {
+  return core.db.transaction().execute(async (db) => {
+    const { pendingVideoKey } = await requireEpisode(db, id);
+    if (pendingVideoKey !== key) return;
+    await db.updateTable('episodes').set({ pendingVideoKey: null }).where('id', '=', id).execute();
+    await retireVideo({ ...core, db }, key);
+  });
+}
+
 /** Gives viewers an episode's pending video, if that is ready. */
 export const swapEpisodeVideo: Job<{ episodeId: string }> = {
   name: 'swap-episode-video',
@@ -69,27 +77,4 @@ async function succeed(core: Core, oldKey: string | null, newKey: string): Promi
   if (!oldKey) return;
   await carrySubtitlesOver(core, oldKey, newKey);
   await retireVideo(core, oldKey);
-}
-
-/** A mark that the new video does not reach would skip or end it, so it is dropped. */
-function marksWithin({ introEndSec, creditsStartSec }: EpisodeRow, durationSec: number): Partial<EpisodeRow> {
-  return {
-    ...((introEndSec ?? 0) > durationSec && { introStartSec: null, introEndSec: null }),
-    ...((creditsStartSec ?? 0) >= durationSec && { creditsStartSec: null }),
-  };
-}
-
-async function fitMoments(db: Database, { id, titleId }: EpisodeRow, durationSec: number): Promise<void> {
-  const overrunning = db
-    .selectFrom('artistMoments')
-    .select('id')
-    .where('titleId', '=', titleId)
-    .where('endSec', '>', durationSec)
-    .where(episodeOfMoment, '=', id);
-  await db
-    .deleteFrom('artistMoments')
-    .where('id', 'in', overrunning)
-    .where('startSec', '>=', durationSec)
-    .execute();
-  await db.updateTable('artistMoments').set({ endSec: durationSec }).where('id', 'in', overrunning).execute();
 }

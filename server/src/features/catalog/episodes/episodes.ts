@@ -4,10 +4,8 @@ import { mergeEdit } from '@movietv/domain/edits';
 import type { Result, ValidInput } from '@movietv/domain/endpoint';
 import { ApiError } from '@movietv/domain/errors';
 import { sql } from 'kysely';
-import type { Core } from '../../../infra/core';
 import type { Database } from '../../../infra/database';
 import { lockTitle, requireEpisode } from '../locks';
-import { releaseVideos } from '../release-videos';
 import type { EpisodeRow } from '../tables';
 
 /** The number after a title's last episode. The transaction must hold the title. */
@@ -52,13 +50,4 @@ async function renumber(db: Database, { id, titleId, number: from }: EpisodeRow,
     where title_id = ${titleId} and number between symmetric ${from} and ${to}
       and (id = ${id} or exists (select from episodes where title_id = ${titleId} and number = ${to}))
   `.execute(db);
-}
-
-export function dropPendingVideo(core: Core, id: string, key: string): Promise<void> {
-  return core.db.transaction().execute(async (db) => {
-    const { pendingVideoKey } = await requireEpisode(db, id);
-    if (pendingVideoKey !== key) return;
-    await db.updateTable('episodes').set({ pendingVideoKey: null }).where('id', '=', id).execute();
-    await releaseVideos({ ...core, db }, [pendingVideoKey]);
-  });
 }

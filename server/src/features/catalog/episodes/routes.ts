@@ -5,8 +5,8 @@ import type { Http } from '../../../infra/http/http';
 import { serve } from '../../../infra/http/serve';
 import { deleteEpisode } from '../deletion';
 import { suggestArtists } from './artists';
-import { replaceEpisodeVideo } from './episode-video';
-import { addEmptyEpisodes, dropPendingVideo, updateEpisode } from './episodes';
+import { dropPendingVideo, replaceEpisodeVideo } from './episode-video';
+import { addEmptyEpisodes, updateEpisode } from './episodes';
 import { addMoment, markEpisode, updateMoment } from './marks';
 import { readEpisode } from './read-episode';
 

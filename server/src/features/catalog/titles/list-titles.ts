@@ -5,8 +5,9 @@ import { imageUrl } from '@movietv/domain/media/image-address';
 import type { Page } from '@movietv/domain/values';
 import { sql } from 'kysely';
 import type { Database } from '../../../infra/database';
+import { looselyHolds } from '../../../infra/loose-match';
 import { byTime, mapPage, readPage } from '../../../infra/paging';
-import { looselyHolds, pendingStatuses } from '../sql-fragments';
+import { pendingStatuses } from '../sql-fragments';
 
 export async function listTitles(
   db: Database,

@@ -6,8 +6,8 @@ import { secondsUntil } from '@movietv/domain/time';
 import type { ListQuery } from '@movietv/domain/values';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database, Tables } from '../../../infra/database';
+import { looselyHolds } from '../../../infra/loose-match';
 import { byTime, readPage } from '../../../infra/paging';
-import { looselyHolds } from '../../catalog/sql-fragments';
 
 /** SQL: this row of `chat_mutes` is a ban, or a time-out that has not run out. */
 export const inForce = (now: Date): RawBuilder<boolean> => sql`(until is null or until > ${now})`;

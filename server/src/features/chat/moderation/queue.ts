@@ -4,8 +4,8 @@ import type { ListQuery, Page } from '@movietv/domain/values';
 import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
 import type { Database } from '../../../infra/database';
+import { looselyHolds } from '../../../infra/loose-match';
 import { byTime, mapPage, readPage } from '../../../infra/paging';
-import { looselyHolds } from '../../catalog/sql-fragments';
 import { messageJson, shownMessages } from '../history';
 import { findSubject } from '../room-access';
 

@@ -8,8 +8,8 @@ import { sql } from 'kysely';
 import { z } from 'zod';
 import { publish } from '../../../infra/bus';
 import { takeTurn, type Database } from '../../../infra/database';
+import { looselyHolds } from '../../../infra/loose-match';
 import { readPage, type ListOrder } from '../../../infra/paging';
-import { looselyHolds } from '../../catalog/sql-fragments';
 import { wordsChanged } from './word-filter';
 
 const LATEST_FIRST: ListOrder = {
