@@ -8,7 +8,7 @@ function project(platform) {
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src', '<rootDir>/../test/phone'],
     testMatch: ['**/*.test.tsx'],
-    testPathIgnorePatterns: platform === 'ios' ? ['.android.test'] : [],
+    testPathIgnorePatterns: [platform === 'ios' ? '.android.test' : '.ios.test'],
     testEnvironment: '<rootDir>/../test/phone/support/environment.cjs',
     setupFilesAfterEnv: ['<rootDir>/../test/phone/support/native-modules.ts'],
     transform: { ...transform, '\\.mjs$': transform['\\.[jt]sx?$'] },

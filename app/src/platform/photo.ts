@@ -1,11 +1,8 @@
 import { File } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
-import { Platform } from 'react-native';
+import { afterDismissal } from './after-dismissal';
 
 export type PhotoSource = 'camera' | 'gallery';
-
-/** iOS answers while its picker is still sliding away. A sheet that is closed under it then would never go. */
-const IOS_DISMISSAL_MS = 700;
 
 const options: ImagePicker.ImagePickerOptions = {
   mediaTypes: 'images',
@@ -21,7 +18,7 @@ export async function pickPhoto(source: PhotoSource): Promise<ArrayBuffer | 'den
   const launch = source === 'camera' ? ImagePicker.launchCameraAsync : ImagePicker.launchImageLibraryAsync;
   const photo = (await launch(options)).assets?.[0];
   if (!photo) return 'cancelled';
-  if (Platform.OS === 'ios') await new Promise((resolve) => setTimeout(resolve, IOS_DISMISSAL_MS));
+  await afterDismissal();
   // A browser gives the file itself. A phone makes a copy in the cache, which must not outlast the account.
   if (photo.file) return photo.file.arrayBuffer();
   const copy = new File(photo.uri);

@@ -1,6 +1,7 @@
 import { getDocumentAsync, type DocumentPickerAsset } from 'expo-document-picker';
 import { File, FileMode } from 'expo-file-system';
 import { launchImageLibraryAsync } from 'expo-image-picker';
+import { afterDismissal } from './after-dismissal';
 import { fromBrowser, type PickedFile } from './picked-file';
 
 export interface FileChoice {
@@ -24,6 +25,7 @@ export async function pickFromLibrary({ images, multiple }: FileChoice = {}): Pr
     mediaTypes: images ? 'images' : 'videos',
     allowsMultipleSelection: !!multiple,
   });
+  await afterDismissal();
   // Each is a new copy. Without its date, an upload of the same video still resumes.
   return (assets ?? []).map(({ uri, fileName }) =>
     fromPhone({ uri, name: fileName ?? new File(uri).name, lastModified: 0 }),

@@ -3,11 +3,11 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useBrowserBack } from '@/platform/use-browser-back';
 import { Artwork, WIDESCREEN } from '@/ui/artwork';
 import { IconButton } from '@/ui/button';
+import { Modal } from '@/ui/sheets/modal';
 import { Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { colors, radius, space } from '@/ui/tokens';
@@ -24,16 +24,9 @@ export function StillViewer({ urls, index, onTurn, onClose }: Props): ReactNode 
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
   const { top, right, bottom } = useSafeAreaInsets();
-  useBrowserBack(onClose);
   const turn = (by: number): void => onTurn((index + by + urls.length) % urls.length);
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={t('browse.stills')}
-      onRequestClose={onClose}
-    >
+    <Modal label={t('browse.stills')} onClose={onClose}>
       <View style={styles.viewer} onAccessibilityEscape={onClose}>
         <Artwork
           url={urls[index] ?? null}

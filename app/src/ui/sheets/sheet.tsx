@@ -1,9 +1,8 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useBrowserBack } from '@/platform/use-browser-back';
 import { useFocusReturn } from '@/platform/use-focus-return';
 import { IconButton } from '../button';
 import { Row } from '../stack';
@@ -12,6 +11,7 @@ import { FULL_SCALE, TextLimit } from '../text-limit';
 import { colors, COLUMN, radius, space } from '../tokens';
 import { useReducedMotion } from '../use-reduced-motion';
 import { useWide } from '../use-wide';
+import { Modal } from './modal';
 
 export interface SheetProps {
   title: string;
@@ -23,14 +23,13 @@ export interface SheetProps {
 
 /**
  * A bottom sheet, or a dialog in a wide window. It is open while it is rendered.
- * iOS cannot be relied on to open or close two modals at once: for a second step, change what the sheet holds.
+ * iOS shows one at a time: for a second step, change what the sheet holds.
  */
 export function Sheet({ title, onClose, children, footer }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const aboveHomeBar = { paddingBottom: insets.bottom + space.lg };
   useFocusReturn();
-  useBrowserBack(onClose);
   const wide = useWide();
   const still = useReducedMotion() || wide;
   const [translateY] = useState(() => new Animated.Value(still ? 0 : 2 * space.xxl));
@@ -43,14 +42,7 @@ export function Sheet({ title, onClose, children, footer }: SheetProps): ReactNo
   }, [translateY]);
 
   const modal = (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Modal transparent label={title} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
