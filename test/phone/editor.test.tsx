@@ -14,7 +14,7 @@ jest.mock('expo-image-picker', () => ({
 
 const { server, node, sampleVideo, publishFilm, insertChannel, insertTitle, signInWithPass } = backend;
 
-test("an editor uploads a video from the phone's library, and it is encoded", async () => {
+test("an editor uploads a video from the phone's library, through a request that times out", async () => {
   const file = new File(Paths.cache, 'picked.mp4');
   await file.write(
     new Uint8Array(await node.readFile(await sampleVideo({ seconds: 5, rate: 2, sound: false }))),
@@ -30,6 +30,13 @@ test("an editor uploads a video from the phone's library, and it is encoded", as
   picker
     .mockRejectedValueOnce(new Error('No space left'))
     .mockResolvedValue({ assets: [{ uri: file.uri, ...asset }] });
+  const { fetch } = node;
+  const timeouts = [{ name: 'TimeoutError', message: 'The request timed out.' }];
+  jest
+    .spyOn(node, 'fetch')
+    .mockImplementation((url, init) =>
+      init.method === 'PATCH' && timeouts.length > 0 ? Promise.reject(timeouts.pop()) : fetch(url, init),
+    );
   await openApp(await server.signIn({ role: 'editor' }), '/editor/ads');
 
   await tap('Choose videos of up to 30 s');
@@ -38,6 +45,7 @@ test("an editor uploads a video from the phone's library, and it is encoded", as
 
   await screen.findByText(/0 plays/);
   expect(screen.getByText('봄 세일')).toBeVisible();
+  expect(timeouts).toEqual([]);
 });
 
 test('the screens that no journey passes open without a warning', async () => {

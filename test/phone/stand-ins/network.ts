@@ -61,7 +61,7 @@ async function answerXhr(id, { url, data, ...init }) {
     emit('didReceiveNetworkData', [id, text]);
     emit('didCompleteNetworkResponse', [id, null]);
   } catch (error) {
-    emit('didCompleteNetworkResponse', [id, error.message]);
+    emit('didCompleteNetworkResponse', [id, error.message, error.name === 'TimeoutError']);
   }
 }
 

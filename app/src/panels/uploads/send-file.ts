@@ -1,7 +1,7 @@
 import { ApiError, errorBody } from '@movietv/domain/errors';
 import { uploadIdOf, UPLOADS_PATH } from '@movietv/domain/media/rules';
 import { Platform } from 'react-native';
-import { Upload, type DetailedError } from 'tus-js-client';
+import { Upload, type DetailedError, type HttpRequest } from 'tus-js-client';
 import { z } from 'zod';
 import { storedForAccount, useSession } from '@/data/session';
 import type { PickedFile } from '@/platform/picked-file';
@@ -9,6 +9,8 @@ import { serverUrl } from '@/platform/server-address';
 
 /** A browser streams from the disk. A phone holds each chunk in memory. */
 const CHUNK_BYTES = (Platform.OS === 'web' ? 64 : 4) * 2 ** 20;
+
+const PHONE_REQUEST_MS = 60_000;
 
 interface Sending {
   signal: AbortSignal;
@@ -38,6 +40,7 @@ export async function sendFile(file: PickedFile, { signal, onProgress, attach }:
       storeFingerprintForResuming: false,
       fileReader: readerOf(file),
       onUploadUrlAvailable: () => void address.save(upload.url),
+      onBeforeRequest: limitTime,
       onAfterResponse(request, response) {
         // tus would take a restarting server for one that has lost the upload, and start from nothing.
         if (request.getMethod() === 'HEAD' && response.getStatus() >= 500) throw new ApiError('unreachable');
@@ -55,6 +58,14 @@ export async function sendFile(file: PickedFile, { signal, onProgress, attach }:
   });
   if (url) await attach(uploadIdOf(url));
   await address.remove();
+}
+
+/** Android would wait for ever on a silent connection. iOS gives up, but by an event that tus does not hear. */
+function limitTime(request: HttpRequest): void {
+  if (Platform.OS === 'web') return;
+  const xhr = request.getUnderlyingObject() as XMLHttpRequest;
+  xhr.timeout = PHONE_REQUEST_MS;
+  xhr.ontimeout = (event) => void xhr.onerror?.(event);
 }
 
 const readerOf = (file: PickedFile): Upload['options']['fileReader'] => ({
