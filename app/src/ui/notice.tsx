@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useOnline } from '@/platform/network';
 import { describeError } from '@/strings/describe-error';
 import { Icon, type IconProps } from './icon';
+import { useAnnouncement } from './screen-reader';
 import { Row, Words } from './stack';
 import { Text } from './text';
 import { colors, radius, space } from './tokens';
@@ -17,6 +18,7 @@ interface Props extends Partial<Pick<IconProps, 'icon' | 'color'>> {
 
 /** A boxed sentence about the state of things. */
 export function Notice({ text, icon, color, children }: Props): ReactNode {
+  useAnnouncement(text);
   return (
     <Row wrap gap="sm" style={styles.notice}>
       <Words least={140}>

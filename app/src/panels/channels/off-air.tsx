@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Icon } from '@/ui/icon';
+import { useAnnouncement } from '@/ui/screen-reader';
 import { Column } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { colors, space } from '@/ui/tokens';
@@ -10,6 +11,7 @@ import { colors, space } from '@/ui/tokens';
 /** Covers the last frame of a channel whose feed has stopped. */
 export function OffAir(): ReactNode {
   const { t } = useTranslation();
+  useAnnouncement(t('live.offAir'));
   return (
     <Column role="alert" gap="xs" style={[StyleSheet.absoluteFill, styles.slate]}>
       <Icon icon={RadioTower} size={28} color="accent" />

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, type IconProps } from '@/ui/icon';
+import { useAnnouncement } from '@/ui/screen-reader';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { card, space } from '@/ui/tokens';
@@ -12,6 +13,7 @@ interface Props extends Pick<IconProps, 'icon' | 'color'> {
 
 /** The state of a payment or a pass, and what it means. */
 export function Callout({ icon, color, title, text }: Props): ReactNode {
+  useAnnouncement(title);
   return (
     <Column gap="sm" role="alert" aria-live="polite" style={styles.callout}>
       <Row gap="sm">

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { describeError } from '@/strings/describe-error';
 import { Button } from '@/ui/button';
 import { Spinner } from '@/ui/loading/spinner';
+import { useAnnouncement } from '@/ui/screen-reader';
 import { Text } from '@/ui/text';
 import { colors, radius, space } from '@/ui/tokens';
 import { usePlayerState, type PlayerProps } from '../use-player-state';
@@ -25,6 +26,8 @@ export function PlaybackStatus({ player, onLeave }: Props): ReactNode {
   const { t } = useTranslation();
   const phase = usePlayerState(player, (state) => state.phase);
   const error = usePlayerState(player, (state) => state.error);
+  useAnnouncement(phase === 'retrying' && t('player.retrying'));
+  useAnnouncement(phase === 'failed' && t('player.failed'));
   return (
     <View style={[StyleSheet.absoluteFill, styles.centre, styles.seeThrough]}>
       {phase === 'loading' && <LateSpinner />}

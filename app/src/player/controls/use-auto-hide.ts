@@ -1,5 +1,5 @@
 import { createContext, use, useCallback, useEffect, useRef, useState } from 'react';
-import { AccessibilityInfo, Platform } from 'react-native';
+import { useScreenReader } from '@/ui/screen-reader';
 
 const SHOWN_MS = 4000;
 
@@ -24,8 +24,9 @@ interface AutoHide {
   hold: Hold;
 }
 
-/** Shown at first, and for a few seconds after each `show`. */
+/** Shown at first, and for a few seconds after each `show`. A phone's screen reader cannot reach what has faded. */
 export function useAutoHide(): AutoHide {
+  const always = useScreenReader();
   const [recent, setRecent] = useState(true);
   const [dismissed, setDismissed] = useState(false);
   const [holds, setHolds] = useState(0);
@@ -34,7 +35,7 @@ export function useAutoHide(): AutoHide {
   const hide = useCallback(() => setDismissed(true), []);
   const hideLater = useCallback(() => {
     clearTimeout(timer.current);
-    timer.current = setTimeout(() => void usesScreenReader().then(setRecent), SHOWN_MS);
+    timer.current = setTimeout(() => setRecent(false), SHOWN_MS);
   }, []);
   const show = useCallback(() => {
     setRecent(true);
@@ -55,9 +56,5 @@ export function useAutoHide(): AutoHide {
     return () => clearTimeout(timer.current);
   }, [hideLater]);
 
-  return { shown: !dismissed && (recent || holds > 0), show, hide, hold };
+  return { shown: always || (!dismissed && (recent || holds > 0)), show, hide, hold };
 }
-
-/** A browser cannot tell, and there a screen reader reaches the faded controls anyway. */
-const usesScreenReader = async (): Promise<boolean> =>
-  Platform.OS !== 'web' && (await AccessibilityInfo.isScreenReaderEnabled());

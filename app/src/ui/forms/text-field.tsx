@@ -1,10 +1,28 @@
 import { use, useState, type ComponentRef, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  TextInput,
+  type StyleProp,
+  type TextInputProps,
+  type ViewStyle,
+} from 'react-native';
 import { scalable } from '../font-scale';
+import { useAnnouncement } from '../screen-reader';
 import { Column, Row } from '../stack';
 import { Text } from '../text';
 import { TextLimit } from '../text-limit';
-import { colors, radius, space, TOUCH } from '../tokens';
+import { colors, radius, space, TOUCH, translucent } from '../tokens';
+
+/** Android fills a selection with the very colour that it is given, and white text on the accent cannot be read. */
+const SELECTION = Platform.select<TextInputProps>({
+  android: {
+    selectionColor: translucent(colors.accent, 0.35),
+    cursorColor: colors.accent,
+    selectionHandleColor: colors.accent,
+  },
+  default: { selectionColor: colors.accent },
+});
 
 export interface TextFieldProps extends TextInputProps {
   label: string;
@@ -35,6 +53,7 @@ export function TextField(props: TextFieldProps): ReactNode {
   } = props;
   const [focused, setFocused] = useState(false);
   const mostScale = use(TextLimit);
+  useAnnouncement(error);
   const borderColor = error ? colors.danger : focused ? colors.accent : colors.line;
   return (
     <Column gap="xs" style={containerStyle}>
@@ -48,7 +67,7 @@ export function TextField(props: TextFieldProps): ReactNode {
         <TextInput
           aria-label={label}
           placeholderTextColor={colors.muted}
-          selectionColor={colors.accent}
+          {...SELECTION}
           keyboardAppearance="dark"
           maxFontSizeMultiplier={mostScale}
           style={scalable([styles.input, input.multiline && styles.multiline, style], mostScale)}

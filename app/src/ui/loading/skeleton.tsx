@@ -21,6 +21,7 @@ export function Skeleton({ style, children }: Pick<ViewProps, 'style' | 'childre
   }, [opacity, still]);
   return (
     <Animated.View
+      accessible
       role="progressbar"
       aria-label={t('common.loading')}
       style={[styles.skeleton, style, { opacity }]}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { describeError } from '@/strings/describe-error';
 import { formatClock } from '@/strings/format';
+import { useAnnouncement } from '@/ui/screen-reader';
 import { Text } from '@/ui/text';
 import { card, space } from '@/ui/tokens';
 
@@ -17,6 +18,7 @@ interface Props {
 export function ClipSummary({ marks, durationSec, error }: Props): ReactNode {
   const { t } = useTranslation();
   const { startSec, endSec } = marks;
+  useAnnouncement(!!error && describeError(error));
   return (
     <View style={styles.summary}>
       <Text variant="strong" centered style={styles.marks}>
