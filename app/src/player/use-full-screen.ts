@@ -1,6 +1,7 @@
 import { useIsFocused, useNavigation } from 'expo-router';
 import { lockAsync, OrientationLock, unlockAsync } from 'expo-screen-orientation';
 import { useEffect, useState } from 'react';
+import { useBackTakers } from '@/ui/use-back-button';
 
 export interface FullScreen {
   on: boolean;
@@ -14,12 +15,13 @@ export function useFullScreen(atFirst?: boolean): FullScreen {
   const [chosen, setChosen] = useState<boolean>();
   if (chosen === undefined && atFirst !== undefined) setChosen(atFirst);
   const on = chosen ?? false;
+  const gestureEnabled = useBackTakers((count) => !on && count === 0);
 
   useEffect(() => {
     // On iOS the screen, not React Native's StatusBar, decides whether the status bar shows.
     const bars = { statusBarHidden: on, navigationBarHidden: on, autoHideHomeIndicator: on };
-    navigation.setOptions({ ...bars, gestureEnabled: !on });
-  }, [navigation, on]);
+    navigation.setOptions({ ...bars, gestureEnabled });
+  }, [navigation, on, gestureEnabled]);
 
   const turned = useIsFocused() && on;
   useEffect(() => {

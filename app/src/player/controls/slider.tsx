@@ -53,6 +53,8 @@ export function Slider(props: Props): ReactNode {
         left.current = event.nativeEvent.pageX - event.nativeEvent.locationX;
         setDragging(true);
         onDrag(shareAt(event));
+        // Keeps the drag from a scroll view around it, on Android.
+        return true;
       }}
       onResponderMove={(event) => onDrag(shareAt(event))}
       onResponderRelease={(event) => drop(shareAt(event))}
