@@ -1,7 +1,7 @@
 import { getLocales } from 'expo-localization';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { z } from 'zod';
 import { create } from 'zustand';
 import { stored } from '@/platform/device-storage';
@@ -37,6 +37,12 @@ async function apply(choice: LanguageChoice): Promise<void> {
   // eslint-disable-next-line no-restricted-globals -- only in a browser
   if (Platform.OS === 'web') document.documentElement.lang = i18next.language;
 }
+
+// Android does not restart an app when its language is changed in the system's settings.
+AppState.addEventListener('change', () => {
+  const choice = useLanguageChoice.getState();
+  if (languageFor(choice) !== i18next.language) void apply(choice);
+});
 
 export async function restoreLanguage(): Promise<void> {
   await apply((await storedChoice.load()) ?? 'device');
