@@ -9,7 +9,7 @@ import { Timeline } from '@/player/controls/timeline';
 import { Video } from '@/player/video';
 import { WIDESCREEN } from '@/ui/artwork';
 import { Column, Row } from '@/ui/stack';
-import { radius } from '@/ui/tokens';
+import { centredColumn, radius } from '@/ui/tokens';
 
 /** What a sheet's heading and the controls take. */
 const BARS_HEIGHT = 190;
@@ -20,9 +20,12 @@ export function VideoPreview({ videoKey: key }: { videoKey: string }): ReactNode
   const maxWidth = (useWindowDimensions().height - BARS_HEIGHT) * WIDESCREEN;
   return (
     <>
-      <Video player={player} style={[styles.picture, { maxWidth }]}>
-        <PlaybackStatus player={player} />
-      </Video>
+      {/* Yoga would work out the picture's height before limiting its width. */}
+      <Column style={[centredColumn, { maxWidth }]}>
+        <Video player={player} style={styles.picture}>
+          <PlaybackStatus player={player} />
+        </Video>
+      </Column>
       <Row gap="sm">
         <PlayButton player={player} />
         <Column fill>
@@ -34,5 +37,5 @@ export function VideoPreview({ videoKey: key }: { videoKey: string }): ReactNode
 }
 
 const styles = StyleSheet.create({
-  picture: { width: '100%', alignSelf: 'center', aspectRatio: WIDESCREEN, borderRadius: radius.md },
+  picture: { aspectRatio: WIDESCREEN, borderRadius: radius.md },
 });
