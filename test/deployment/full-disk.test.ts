@@ -61,7 +61,7 @@ test('a full disk stops an upload and then its encode with a reason, publishes n
 test('the reason gets through nginx every time, though most of the body is still to come', async () => {
   const disk = await mountSmallDisk(4e6);
   const server = await ownServer({ env: { MEDIA_DIR: disk.path, LOG_LEVEL: 'silent' } });
-  const nginx = await startDeployedNginx(server.origin, disk.path);
+  const nginx = await startDeployedNginx([server.origin], disk.path);
   onTestFinished(() => nginx.stop());
   const upload = await startUpload(nginx, await server.signIn({ role: 'editor' }), Buffer.alloc(40e6));
 

@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
-import { readFile, writeFile } from 'node:fs/promises';
+import { mkdir, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { adsApi } from '@movietv/domain/ads/api';
@@ -11,8 +12,9 @@ import { insertRoom, joinRoom } from '../support/chat';
 import { uploadFile } from '../support/films';
 import { beside, playSegment, statusOf } from '../support/playbacks';
 
-async function nginxBefore(server) {
-  const nginx = await startDeployedNginx(server.origin, server.services.settings.MEDIA_DIR);
+async function nginxBefore(...servers) {
+  const origins = servers.map(({ origin }) => origin);
+  const nginx = await startDeployedNginx(origins, servers[0].services.settings.MEDIA_DIR);
   onTestFinished(() => nginx.stop());
   return nginx;
 }
@@ -56,6 +58,21 @@ test('altered, lapsed and revoked addresses are refused, and the files have no o
   await expect.poll(() => statusOf(nginx, leaving.path)).toBe(403);
   server.clock.advance(301);
   expect(await statusOf(nginx, path)).toBe(403);
+});
+
+test("while two releases run, each one's scripts are found every time", async () => {
+  async function release(script) {
+    const WEB_DIR = await mkdtemp(join(tmpdir(), 'movietv-web-'));
+    onTestFinished(() => rm(WEB_DIR, { recursive: true }));
+    await mkdir(join(WEB_DIR, '_expo'));
+    for (const file of ['index.html', script]) await writeFile(join(WEB_DIR, file), '');
+    return ownServer({ env: { WEB_DIR } });
+  }
+  const nginx = await nginxBefore(await release('/_expo/old.js'), await release('/_expo/new.js'));
+
+  for (const name of ['old', 'old', 'new', 'new'])
+    expect(await statusOf(nginx, `/_expo/${name}.js`)).toBe(200);
+  expect(await statusOf(nginx, '/_expo/older.js')).toBe(404);
 });
 
 test('chat sockets pass', async ({ server }) => {
