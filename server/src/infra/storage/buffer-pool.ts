@@ -1,10 +1,10 @@
 const SMALLEST_CAPACITY = 4096;
 
 /**
- * A large allocation starts 16 bytes into a page. AMD's Zen 3 copies a file to such an address several times
- * slower than to any that is 32 bytes or more into it, so a buffer starts on the next cache line.
+ * A large allocation starts 16 bytes into a page. AMD's Zen 3 copies several times slower when the source and the
+ * target lie that close within their pages, as a file's would. This starts a buffer 1 KB into its page.
  */
-const OFFSET = 48;
+const OFFSET = 1008;
 
 /** Reading into memory that was used before costs about half of reading into new memory. */
 export interface BufferPool {
