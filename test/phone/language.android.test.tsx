@@ -1,6 +1,6 @@
 import { getLocales } from 'expo-localization';
-import { t } from 'i18next';
 import { AppState } from 'react-native';
+import { formatDuration } from '@/strings/format';
 import { chooseLanguage, restoreLanguage } from '@/strings/language';
 import { sendSystemEvent } from './support/system-events';
 
@@ -8,13 +8,13 @@ jest.mock('expo-localization', () => ({ getLocales: jest.fn(() => [{ languageCod
 
 test("the app follows a change in the system's settings, unless its own language was chosen", async () => {
   await restoreLanguage();
-  expect(t('common.save')).toBe('Save');
+  expect(formatDuration(300)).toBe('5 min');
 
   getLocales.mockReturnValue([{ languageCode: 'ko' }]);
   await sendSystemEvent(AppState, 'change', 'active');
-  expect(t('common.save')).toBe('저장');
+  expect(formatDuration(300)).toBe('5분');
 
   await chooseLanguage('en');
   await sendSystemEvent(AppState, 'change', 'active');
-  expect(t('common.save')).toBe('Save');
+  expect(formatDuration(300)).toBe('5 min');
 });
