@@ -7,7 +7,7 @@ import { createClient } from '@movietv/domain/client';
 import { renewPasses } from '@movietv/server/features/billing/pass/renew';
 import { subHours } from 'date-fns/subHours';
 import { execa } from 'execa';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { createDatabase, dropDatabase } from '../../dev/databases';
 import { ownServer } from '../support/api-test';
 import { checkout } from '../support/billing';
