@@ -1,15 +1,18 @@
 import { button, expect, openAs, test } from '../support/browser-test';
 import { field } from '../support/editor-screens';
 import { publishFilm } from '../support/films';
-import { signInWithPass } from '../support/rows';
+import { insertTitle, signInWithPass } from '../support/rows';
 import { expectFramesToAdvance, pressControl } from '../support/video';
 
 /** `page.goBack` waits for a navigation, and here there may be none. */
-async function pressBack(page) {
+async function pressArrow(page, step) {
   const browser = await page.context().newCDPSession(page);
   const { entries, currentIndex } = await browser.send('Page.getNavigationHistory');
-  await browser.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
+  await browser.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex + step].id });
 }
+
+const pressBack = (page) => pressArrow(page, -1);
+const pressForward = (page) => pressArrow(page, 1);
 
 test('Back closes a sheet, asks about what was typed in one, and only then leaves', async ({
   page,
@@ -63,4 +66,19 @@ test('Back does not leave a player whose screen is locked', async ({ page, serve
   await Promise.all([expect(button(page, 'Unlock screen')).toHaveCSS('opacity', '1'), pressBack(page)]);
   await expectFramesToAdvance(page);
   await expect(page).toHaveURL(/\/watch\//);
+});
+
+test('Forward returns to a search result, where Back would clear the search', async ({ page, server }) => {
+  const { name } = await insertTitle(server);
+  await openAs(page, await server.signIn(), '/search');
+  await page.getByRole('searchbox').fill('harbor');
+  await page.getByRole('button', { name: 'In your pass' }).click();
+  await expect(page).toHaveTitle(`${name} · MovieTV`);
+  await pressBack(page);
+  await expect(page).toHaveTitle('Search · MovieTV');
+
+  await pressForward(page);
+  await expect(page).toHaveTitle(`${name} · MovieTV`);
+  await pressBack(page);
+  await expect(page.getByRole('searchbox')).toHaveValue('harbor');
 });

@@ -7,6 +7,9 @@ const handlers: (() => void)[] = [];
 window.navigation?.addEventListener('navigate', (event) => {
   const latest = handlers.at(-1);
   if (!latest || event.navigationType !== 'traverse' || !event.userInitiated) return;
+  const forward = event.destination.index > (navigation.currentEntry?.index ?? 0);
+  // An open sheet would stay over the next screen, so Forward closes it too.
+  if (forward && !document.querySelector('[aria-modal]')) return;
   event.preventDefault();
   latest();
 });
