@@ -2,7 +2,8 @@ import { button, expect, openAs, test } from '../support/browser-test';
 import { publishFilm } from '../support/films';
 import { signInWithPass } from '../support/rows';
 import { expectFramesToAdvance, videoOf, videoState } from '../support/video';
-import { openTitle } from '../support/viewing';
+import { openTitle, watch } from '../support/viewing';
+import { expectPositionSaved } from '../support/watching';
 
 async function playPast(page, seconds) {
   await expectFramesToAdvance(page);
@@ -37,4 +38,19 @@ test('the position at which a page closes is saved, at once or when the app is n
   await context.setOffline(false);
   await second.goto('/');
   await expect.poll(saved).toBeGreaterThan(first);
+});
+
+test('a film resumes where no frame is reported, as in a hidden tab or an older browser', async ({
+  page,
+  server,
+}) => {
+  const [episode] = (await publishFilm(server, { seconds: 60 })).episodes;
+  const viewer = await signInWithPass(server);
+  await watch(viewer, episode, 20);
+  await page.addInitScript(() => delete HTMLVideoElement.prototype.requestVideoFrameCallback);
+  await openAs(page, viewer, `/watch/${episode.id}`);
+
+  await expect.poll(async () => (await videoState(page)).currentTime).toBeGreaterThan(22);
+  await page.keyboard.press('Space');
+  expect(await expectPositionSaved(page, server)).toBeGreaterThan(20);
 });

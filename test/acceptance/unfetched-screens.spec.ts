@@ -1,9 +1,13 @@
 import { button, expect, openAs, test } from '../support/browser-test';
+import { field } from '../support/editor-screens';
 import { publishFilm } from '../support/films';
-import { signInWithPass } from '../support/rows';
+import { insertTitle, signInWithPass } from '../support/rows';
+import { openTab } from '../support/tabs';
 import { expectFramesToAdvance } from '../support/video';
 
 const DEVICES_CODE = /\/devices-\w+\.js/;
+const EPISODE_CODE = /\/\[episodeId\]-\w+\.js/;
+const ENGINE_CODE = /\/hls-stream-\w+\.js/;
 const heading = (page, name) => page.getByRole('heading', { name, exact: true });
 
 for (const [what, link, title] of [
@@ -30,8 +34,8 @@ for (const [what, link, title] of [
 }
 
 for (const [what, code] of [
-  ['screen', /\/\[episodeId\]-\w+\.js/],
-  ['engine', /\/hls-stream-\w+\.js/],
+  ['screen', EPISODE_CODE],
+  ['engine', ENGINE_CODE],
 ]) {
   test(`a film plays although a deploy took away the code of its ${what}`, async ({ page, server }) => {
     const { episodes } = await publishFilm(server, { seconds: 60 });
@@ -57,4 +61,34 @@ test('code that is still missing after a reload ends in Retry, not in a loop', a
   await page.unrouteAll();
   await button(page, 'Retry').click();
   await expect(heading(page, 'Signed-in devices')).toBeVisible();
+});
+
+test('missing code reloads no page that holds an unsaved form', async ({ page, server }) => {
+  const { id } = await insertTitle(server);
+  await page.route(EPISODE_CODE, (route) => route.fulfill({ status: 404 }));
+  await openAs(page, await server.signIn({ role: 'editor' }), `/editor/titles/${id}`);
+  await field(page, 'Synopsis').fill('A hard winter.');
+
+  await page.getByRole('button', { name: '1 · Part 1' }).click();
+  await expect(heading(page, 'This could not be loaded')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(field(page, 'Synopsis')).toHaveValue('A hard winter.');
+});
+
+test('a player that was left reloads nothing when its code fails to arrive', async ({ page, server }) => {
+  const { episodes } = await publishFilm(server);
+  const held = new Promise((resolve) => page.route(ENGINE_CODE, resolve));
+  await openAs(page, await signInWithPass(server));
+  const answered = page.waitForRequest(new RegExp(episodes[0].videoKey));
+  await button(page, 'Play').click();
+  await answered;
+  await button(page, 'Back').click();
+  await openTab(page, 'Search');
+  await page.getByRole('searchbox').fill('nowhere');
+
+  await (await held).abort();
+  await expect(page.locator('script[src*="hls-stream"]')).toHaveCount(0);
+  await page.getByRole('searchbox').pressSequentially(' at all');
+  await expect(page.getByText('No results for “nowhere at all”')).toBeVisible();
+  expect(await page.evaluate(() => performance.getEntriesByType('navigation')[0].type)).toBe('navigate');
 });

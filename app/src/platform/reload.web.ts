@@ -15,7 +15,10 @@ export async function reloadIfReachable(signal?: AbortSignal): Promise<boolean> 
   return true;
 }
 
-export async function reloadUnasked(signal?: AbortSignal): Promise<boolean> {
+/** An unsaved form and an upload both object to the page being left. */
+const holdsUnfinishedWork = (): boolean => !dispatchEvent(new Event('beforeunload', { cancelable: true }));
+
+export async function reloadUnasked(signal: AbortSignal): Promise<boolean> {
   const rested = Math.abs(Date.now() - Number(sessionStorage.getItem(LAST_RELOAD))) > REST_MS;
-  return rested && reloadIfReachable(signal);
+  return rested && !holdsUnfinishedWork() && reloadIfReachable(signal);
 }

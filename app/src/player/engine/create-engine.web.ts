@@ -6,12 +6,6 @@ import { preloadOpening } from './preload.web';
 /** hls.js is large, so it is downloaded only for the first video. */
 const loadHls = (): Promise<typeof import('./hls-stream')> => import('./hls-stream');
 
-/** If a deploy has taken its file away, no retry within this page can bring it. */
-function reloadAndRethrow(error: unknown): never {
-  void reloadUnasked();
-  throw error;
-}
-
 const NEAR_SEC = 0.5;
 
 /** A video element fed by hls.js. It is made outside React, so that it can load before any screen shows it. */
@@ -51,7 +45,11 @@ export function createEngine(events: EngineEvents): Engine {
   async function load(stream: Stream): Promise<void> {
     unload(stream);
     preloadOpening(stream, released.signal);
-    const { attachHls } = await loadHls().catch(reloadAndRethrow);
+    const { attachHls } = await loadHls().catch((error: unknown) => {
+      // If a deploy has taken its file away, no retry within this page can bring it.
+      void reloadUnasked(released.signal);
+      throw error;
+    });
     if (latest !== stream) return;
     hls = attachHls(video, stream, events);
     hls.bufferAhead(bufferSec);
@@ -71,7 +69,7 @@ export function createEngine(events: EngineEvents): Engine {
   function followFrames(_?: number, frame?: VideoFrameCallbackMetadata): void {
     presentedSec = frame?.mediaTime ?? 0;
     reportFrame();
-    if (!released.signal.aborted) video.requestVideoFrameCallback(followFrames);
+    if (!released.signal.aborted) video.requestVideoFrameCallback?.(followFrames);
   }
 
   function on(names: (keyof HTMLVideoElementEventMap)[], listener: () => void): void {
