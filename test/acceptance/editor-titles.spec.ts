@@ -111,3 +111,32 @@ test('a title takes a trailer and stills, and names the file that is no picture'
   await expect(button(page, 'Delete still 1')).toBeHidden();
   await expect(videoRow(page, 'Trailer')).toContainText('Ready', { timeout: 60_000 });
 });
+
+test('a form that is left during its save stays if that fails, and goes once it succeeds', async ({
+  page,
+  server,
+}) => {
+  const { id } = await insertTitle(server);
+  await openAs(page, await server.signIn({ role: 'editor' }), `/editor/titles/${id}`);
+  const saves = [];
+  await page.route(`**/api/editor/titles/${id}`, (route, request) =>
+    request.method() === 'GET' ? route.continue() : saves.push(route),
+  );
+  const question = page.getByRole('dialog', { name: 'Discard your changes?' });
+  async function saveAndLeave() {
+    await button(page, 'Save').click();
+    await expect.poll(() => saves.length).toBe(1);
+    await page.getByRole('link', { name: 'Titles' }).click();
+    await expect(question).toBeVisible();
+    return saves.pop();
+  }
+  await field(page, 'Name').fill('Night Ferry');
+
+  await (await saveAndLeave()).abort();
+  await button(question, 'Cancel').click();
+  await expect(field(page, 'Name')).toHaveValue('Night Ferry');
+
+  await (await saveAndLeave()).continue();
+  await expect(page.getByRole('button', { name: 'Night Ferry' })).toBeVisible();
+  await expect(page).toHaveURL('/editor');
+});

@@ -1,7 +1,7 @@
 import { billingApi } from '@movietv/domain/billing/api';
 import { MEMBERSHIP_DISCOUNT_PERCENT } from '@movietv/domain/billing/price';
 import BadgePercent from 'lucide-react-native/icons/badge-percent';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { useAction } from '@/data/actions';
@@ -23,6 +23,11 @@ const LATIN_KEYBOARD = Platform.select({ ios: 'ascii-capable', android: 'visible
 export function MembershipScreen(): ReactNode {
   const { t } = useTranslation();
   const { membershipNo } = useMe();
+  // The form goes first, or it would ask about its unsaved changes on the way out.
+  const [saved, setSaved] = useState(false);
+  useEffect(() => {
+    if (saved) goBack();
+  }, [saved]);
   return (
     <Screen>
       <Header column title={t('billing.membership')} />
@@ -37,7 +42,7 @@ export function MembershipScreen(): ReactNode {
             </Text>
           )}
         </GlowCard>
-        {membershipNo === null ? <NumberForm /> : <RemoveNumber />}
+        {membershipNo === null ? <NumberForm onSaved={() => setSaved(true)} /> : <RemoveNumber />}
         <Text variant="caption" color="muted">
           {t('billing.membershipTerms')}
         </Text>
@@ -46,7 +51,7 @@ export function MembershipScreen(): ReactNode {
   );
 }
 
-function NumberForm(): ReactNode {
+function NumberForm({ onSaved }: { onSaved: () => void }): ReactNode {
   const { t } = useTranslation();
   const { control, handleSubmit, setError, formState } = useSchemaForm(billingApi.saveMembership.body, {
     membershipNo: '',
@@ -54,7 +59,7 @@ function NumberForm(): ReactNode {
   const saving = useAction(billingApi.saveMembership, (me) => {
     updateSessionUser(me);
     toast(t('billing.membershipSaved'));
-    goBack();
+    onSaved();
   });
   const onError = (error: Error): void => setError('membershipNo', { message: describeError(error) });
   const save = (): void => void handleSubmit((body) => saving.mutate({ body }, { onError }))();
@@ -72,7 +77,7 @@ function NumberForm(): ReactNode {
         onSubmitEditing={save}
       />
       <Button look="primary" label={t('common.save')} busy={saving.isPending} onPress={save} />
-      <UnsavedGuard unsaved={formState.isDirty && !saving.isPending} />
+      <UnsavedGuard unsaved={formState.isDirty} />
     </>
   );
 }

@@ -69,5 +69,5 @@ export function useEditForm<Typed extends FieldValues, Valid>(
   });
 
   const save = (): void => void form.handleSubmit((fields) => mutate(fields))();
-  return { form, unsaved: isDirty && !isPending, saving: isPending, error, clashes, save };
+  return { form, unsaved: isDirty, saving: isPending, error, clashes, save };
 }

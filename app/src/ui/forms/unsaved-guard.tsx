@@ -1,11 +1,11 @@
 import { usePreventRemove } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Confirm } from '../sheets/confirm';
 import { Sheet, type SheetProps } from '../sheets/sheet';
 
 interface Props {
-  /** Make it false while a save or a deletion is under way, if that goes on to leave. */
+  /** It stays true during a save, which may yet fail. An attempt to leave meanwhile goes on once it is false. */
   unsaved: boolean;
 }
 
@@ -13,13 +13,13 @@ interface Props {
 export function UnsavedGuard({ unsaved }: Props): ReactNode {
   const [attempt, setAttempt] = useState<{ repeat: () => void }>();
   const [discarded, setDiscarded] = useState(false);
-  usePreventRemove(unsaved && !discarded, setAttempt);
-  if (!attempt || discarded) return null;
-  const discard = (): void => {
-    setDiscarded(true);
-    attempt.repeat();
-  };
-  return <DiscardQuestion onDiscard={discard} onKeep={() => setAttempt(undefined)} />;
+  const guarding = unsaved && !discarded;
+  usePreventRemove(guarding, setAttempt);
+  useEffect(() => {
+    if (!guarding) attempt?.repeat();
+  }, [attempt, guarding]);
+  if (!attempt || !guarding) return null;
+  return <DiscardQuestion onDiscard={() => setDiscarded(true)} onKeep={() => setAttempt(undefined)} />;
 }
 
 /** A `Sheet` that holds a form, and asks in the form's place before it is closed. */

@@ -28,14 +28,15 @@ const TYPED_FIELDS = ['name', 'kind', 'year', 'rating', 'synopsis', 'posterKey',
 interface Props {
   /** Left out for a new title. */
   title?: EditedTitle;
+  onCreated?: (id: string) => void;
   /** Under the form. */
   children: ReactNode;
 }
 
-export function TitleEditor({ title, children }: Props): ReactNode {
+export function TitleEditor({ title, onCreated, children }: Props): ReactNode {
   const { t } = useTranslation();
   const wide = useWide();
-  const { form, unsaved, saving, error, clashes, save } = useTitleForm(title);
+  const { form, unsaved, saving, error, clashes, save } = useTitleForm(title, onCreated);
   const poster = usePicture(useController({ control: form.control, name: 'posterKey' }).field);
   const [lookingUp, setLookingUp] = useState(false);
   const standingAndLookup = (

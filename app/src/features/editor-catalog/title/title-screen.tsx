@@ -1,5 +1,5 @@
 import { titlesApi } from '@movietv/domain/catalog/titles-api';
-import { router, useLocalSearchParams } from 'expo-router';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import Info from 'lucide-react-native/icons/info';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -53,9 +53,11 @@ export function TitleScreen(): ReactNode {
 
 export function NewTitleScreen(): ReactNode {
   const { t } = useTranslation();
+  const [createdId, setCreatedId] = useState<string>();
+  if (createdId) return <Redirect href={`/editor/titles/${createdId}`} />;
   return (
     <Screen>
-      <TitleEditor>
+      <TitleEditor onCreated={setCreatedId}>
         <Notice icon={Info} text={t('catalog.saveFirst')} />
       </TitleEditor>
     </Screen>

@@ -4,7 +4,6 @@ import {
   type TypedTitleFields,
 } from '@movietv/domain/catalog/title-fields';
 import { titlesApi, type SavedTitle } from '@movietv/domain/catalog/titles-api';
-import { router } from 'expo-router';
 import { call } from '@/data/call';
 import { useEditForm, type Editing } from '@/panels/editor/use-edit-form';
 
@@ -26,11 +25,11 @@ const BLANK: TypedTitleFields = {
 };
 
 /** The form of a title, or of a new one. */
-export function useTitleForm(title?: SavedTitle): TitleEditing {
+export function useTitleForm(title?: SavedTitle, onCreated?: (id: string) => void): TitleEditing {
   return useEditForm(validTitleFields, title?.fields ?? BLANK, async (body) => {
     if (title) return call(titlesApi.save, { params: { id: title.id }, body });
     const { id, fields } = await call(titlesApi.create, { body });
-    router.replace(`/editor/titles/${id}`);
+    onCreated?.(id);
     return fields;
   });
 }
