@@ -33,10 +33,10 @@ config.transformer.getTransformOptions = (entries, bundle, ...rest) => {
 
 const trimmed = trimLibraries();
 
-config.resolver.resolveRequest = (context, name, platform) => {
-  // A browser draws the same icons without react-native-svg.
-  const wanted = platform === 'web' ? name.replace(/^lucide-react-native\b/, 'lucide-react') : name;
-  return context.resolveRequest(context, trimmed.get(wanted) ?? wanted, platform);
-};
+/** For Home's script budget. lucide-react draws the same icons without react-native-svg. */
+const forBrowser = (name) => trimmed.get(name) ?? name.replace(/^lucide-react-native\b/, 'lucide-react');
+
+config.resolver.resolveRequest = (context, name, platform) =>
+  context.resolveRequest(context, platform === 'web' ? forBrowser(name) : name, platform);
 
 module.exports = config;
