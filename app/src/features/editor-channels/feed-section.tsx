@@ -9,7 +9,7 @@ import { useChannelPlayer } from '@/panels/channels/use-channel-player';
 import { WIDESCREEN } from '@/ui/artwork';
 import { Button } from '@/ui/button';
 import { Section } from '@/ui/section';
-import { Row, Words } from '@/ui/stack';
+import { Column, Row, Words } from '@/ui/stack';
 import { Status } from '@/ui/status';
 import { Text } from '@/ui/text';
 import { COLUMN, radius } from '@/ui/tokens';
@@ -43,9 +43,14 @@ export function FeedSection({ channelId }: { channelId: string }): ReactNode {
 
 function Preview({ id }: { id: string }): ReactNode {
   const playing = useChannelPlayer(id, playbackApi.previewChannel);
-  return <ChannelVideo {...playing} style={styles.preview} />;
+  // Yoga would work out the picture's height before limiting its width.
+  return (
+    <Column style={{ maxWidth: COLUMN }}>
+      <ChannelVideo {...playing} style={styles.preview} />
+    </Column>
+  );
 }
 
 const styles = StyleSheet.create({
-  preview: { maxWidth: COLUMN, aspectRatio: WIDESCREEN, borderRadius: radius.md },
+  preview: { aspectRatio: WIDESCREEN, borderRadius: radius.md },
 });

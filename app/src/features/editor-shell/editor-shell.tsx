@@ -3,7 +3,12 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { SafeAreaInsetsContext, SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  SafeAreaInsetsContext,
+  SafeAreaProvider,
+  SafeAreaView,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 import { UploadsSummary } from '@/panels/uploads/uploads-summary';
 import { Button, IconButton } from '@/ui/button';
 import { useFontScale } from '@/ui/font-scale';
@@ -54,12 +59,13 @@ export function EditorShell(): ReactNode {
         </SafeAreaView>
       )}
       {edge === 'rail' && bar}
-      <View style={[styles.shell, wide && styles.roomy]}>
+      {/* On a phone, a SafeAreaView asks the nearest provider and not the context. */}
+      <SafeAreaProvider style={[styles.shell, wide && styles.roomy]}>
         <SafeAreaInsetsContext value={wide || edge === 'rail' ? { ...insets, left: 0 } : insets}>
           <Stack screenOptions={STACK_OPTIONS} />
           {!wide && <UploadsSummary edges={edge === 'tabs' ? [] : ['left', 'right', 'bottom']} />}
         </SafeAreaInsetsContext>
-      </View>
+      </SafeAreaProvider>
       {edge === 'tabs' && bar}
     </View>
   );
