@@ -1,13 +1,6 @@
 import { me, type Me } from '@movietv/domain/auth/api';
-import type { z } from 'zod';
 import { create } from 'zustand';
-import {
-  removeStored,
-  stored,
-  storedFolder,
-  type Stored,
-  type StoredFolder,
-} from '@/platform/device-storage';
+import { removeStored, stored } from '@/platform/device-storage';
 import { clearImageCache } from '@/platform/image-cache/images';
 import { watchOtherTabs } from '@/platform/other-tabs';
 import { tokenStore } from '@/platform/token-store';
@@ -18,7 +11,8 @@ export interface Session {
   user: Me;
 }
 
-const ACCOUNT_KEYS = 'account/';
+/** Whatever is stored under this goes at sign-out. */
+export const ACCOUNT_KEYS = 'account/';
 const USER_KEY = `${ACCOUNT_KEYS}user`;
 const storedUser = stored(USER_KEY, me);
 
@@ -68,31 +62,6 @@ async function followOtherTab(): Promise<void> {
   queryClient.clear();
   // This tab may have saved something before it heard.
   if (userId) await removeStored(ACCOUNT_KEYS + userId);
-}
-
-/** A value that goes when its account signs out. A save that comes later than that is dropped. */
-export function storedForAccount<Schema extends z.ZodType>(
-  userId: string,
-  name: string,
-  schema: Schema,
-): Stored<z.input<Schema>> {
-  const value = stored(`${ACCOUNT_KEYS}${userId}/${name}`, schema);
-  return {
-    ...value,
-    async save(next) {
-      if (isSignedIn(userId)) await value.save(next);
-    },
-  };
-}
-
-export function folderForAccount<Schema extends z.ZodType>(
-  userId: string,
-  name: string,
-  schema: Schema,
-): StoredFolder<z.input<Schema>> {
-  return storedFolder(`${ACCOUNT_KEYS}${userId}/${name}/`, (item) =>
-    storedForAccount(userId, `${name}/${item}`, schema),
-  );
 }
 
 /** Set up, and not waiting to be deleted. */

@@ -3,20 +3,9 @@ import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'rea
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { WIDESCREEN } from '@/ui/artwork';
 import { colors, TOUCH } from '@/ui/tokens';
+import { useUpright } from '@/ui/window-shape';
 
 const WIDEST_ASIDE = 380;
-
-/** Whether an aside goes below the video. */
-export function useUpright(): boolean {
-  const { width, height } = useWindowDimensions();
-  return width < Math.max(height, 480);
-}
-
-/** A tablet or a desktop window, where a phone's controls would look lost. */
-export function useLarge(): boolean {
-  const { width, height } = useWindowDimensions();
-  return Math.min(width, height) >= 600;
-}
 
 interface Props {
   /** Below the video in portrait, and beside it in landscape. */

@@ -12,7 +12,7 @@ import { OfflineBanner } from './notice';
 import { Row } from './stack';
 import { Text } from './text';
 import { centredColumn, colors, space, TOUCH } from './tokens';
-import { useWide } from './use-wide';
+import { useWide } from './window-shape';
 
 /** The frame of a screen: clear of the notch and the keyboard, with the offline banner. */
 export function Screen({ children }: { children: ReactNode }): ReactNode {

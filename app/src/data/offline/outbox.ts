@@ -4,10 +4,11 @@ import { titleCard } from '@movietv/domain/library/title-card';
 import { id } from '@movietv/domain/values';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { z } from 'zod';
+import { folderForAccount } from '../account-storage';
 import { call } from '../call';
 import { keyOf } from '../queries';
 import { queryClient } from '../query-client';
-import { folderForAccount, onAccountChange } from '../session';
+import { onAccountChange } from '../session';
 import { cacheLike } from './cached-likes';
 import { createOfflineQueue } from './offline-queue';
 

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
+import { storedForAccount } from '../account-storage';
 import { queryClient } from '../query-client';
-import { isSignedIn, storedForAccount } from '../session';
+import { isSignedIn } from '../session';
 import { collectAnswers, isKept, keptAnswers, restoreAnswers } from './kept-answers';
 import { openOutbox, outbox } from './outbox';
 

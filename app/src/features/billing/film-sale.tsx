@@ -14,7 +14,7 @@ import { ScrollBody } from '@/ui/screen';
 import { Column, Row, Words } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { card, colors, space } from '@/ui/tokens';
-import { useNarrow, useShort } from '@/ui/use-wide';
+import { useNarrow, useShort } from '@/ui/window-shape';
 
 const POSTER_WIDTH = 104;
 const DISCOUNT = { percent: String(MEMBERSHIP_DISCOUNT_PERCENT) };

@@ -3,12 +3,13 @@ import { videosApi } from '@movietv/domain/media/videos-api';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '@/data/actions';
-import { StatusRow, useRoomy } from '@/panels/editor/status-row';
+import { StatusRow } from '@/panels/editor/status-row';
 import { describeVideo, EncodingStatus, isWorthRetrying } from '@/panels/uploads/encoding';
 import { joinFacts } from '@/strings/format';
 import { Button } from '@/ui/button';
 import { Switch } from '@/ui/list-row';
 import { ItemMenuButton } from '@/ui/sheets/item-menu';
+import { useRoomy } from '@/ui/window-shape';
 
 export function AdRow({ ad, onMenu }: { ad: Ad; onMenu: () => void }): ReactNode {
   const { t } = useTranslation();

@@ -20,7 +20,7 @@ import { Header } from '@/ui/screen';
 import { Column, Row } from '@/ui/stack';
 import { toast } from '@/ui/toast';
 import { space } from '@/ui/tokens';
-import { useWide } from '@/ui/use-wide';
+import { useWide } from '@/ui/window-shape';
 import { ChannelForm } from './channel-form';
 import { FeedSection } from './feed-section';
 import { GuideSection } from './guide/guide-section';

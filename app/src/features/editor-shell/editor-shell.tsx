@@ -17,7 +17,7 @@ import { Row } from '@/ui/stack';
 import { STACK_OPTIONS } from '@/ui/stack-options';
 import { Text } from '@/ui/text';
 import { colors, space } from '@/ui/tokens';
-import { useWide } from '@/ui/use-wide';
+import { useWide } from '@/ui/window-shape';
 import { SectionLinks } from './section-links';
 import { SECTIONS } from './sections';
 

@@ -12,7 +12,7 @@ import { Column, Row, Words } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
-import { useShort } from '@/ui/use-wide';
+import { useShort } from '@/ui/window-shape';
 
 /** A tap anywhere but on its buttons opens Title detail. */
 export function FeaturedTitle({ title }: { title: TitleSummary }): ReactNode {

@@ -7,7 +7,7 @@ import { HeroSkeleton } from '@/panels/titles/hero-skeleton';
 import { usePageTitle } from '@/platform/use-page-title';
 import { Loaded } from '@/ui/loading/loaded';
 import { Logo } from '@/ui/logo';
-import { useWide } from '@/ui/use-wide';
+import { useWide } from '@/ui/window-shape';
 import { HomeRows } from './home-rows';
 
 export function HomeScreen(): ReactNode {

@@ -14,11 +14,12 @@ import { useOnline } from '@/platform/network';
 import { usePageTitle } from '@/platform/use-page-title';
 import { Caption } from '@/player/caption';
 import { TopBar } from '@/player/controls/top-bar';
-import { Stage, useLarge, useUpright } from '@/player/stage';
+import { Stage } from '@/player/stage';
 import { useFullScreen } from '@/player/use-full-screen';
 import { goBack } from '@/ui/go-back';
 import { Loaded, type Loadable } from '@/ui/loading/loaded';
 import { useBackButton } from '@/ui/use-back-button';
+import { useLarge, useUpright } from '@/ui/window-shape';
 import { captionOf } from './channel-caption';
 
 /** The least height at which a failure fits between the controls. */

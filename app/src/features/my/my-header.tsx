@@ -10,7 +10,7 @@ import { IconButton } from '@/ui/button';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
-import { useShort } from '@/ui/use-wide';
+import { useShort } from '@/ui/window-shape';
 
 export function MyHeader(): ReactNode {
   const { t } = useTranslation();

@@ -14,7 +14,7 @@ import { Icon } from '@/ui/icon';
 import { Column } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { colors, radius, space } from '@/ui/tokens';
-import { useNarrow } from '@/ui/use-wide';
+import { useNarrow } from '@/ui/window-shape';
 
 interface Props {
   text: string;

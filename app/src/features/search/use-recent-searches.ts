@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 import { z } from 'zod';
+import { storedForAccount } from '@/data/account-storage';
 import { useMe } from '@/data/auth';
-import { storedForAccount } from '@/data/session';
 
 const KEPT = 10;
 

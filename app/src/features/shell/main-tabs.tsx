@@ -10,7 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/ui/icon';
 import { Logo } from '@/ui/logo';
 import { colors, space, TOUCH, typeScale } from '@/ui/tokens';
-import { useWide } from '@/ui/use-wide';
+import { useWide } from '@/ui/window-shape';
 
 const BAR_HEIGHT = 58;
 

@@ -10,12 +10,12 @@ import { PosterCard } from '@/panels/titles/poster-card';
 import { Shelf } from '@/panels/titles/shelf';
 import { usePageLayout } from '@/panels/titles/use-page-layout';
 import { BackButton } from '@/player/controls/buttons';
-import { useLarge } from '@/player/stage';
 import { Button } from '@/ui/button';
 import { goBack } from '@/ui/go-back';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { colors, COLUMN, shadow, space } from '@/ui/tokens';
+import { useLarge } from '@/ui/window-shape';
 import type { Ending } from './use-ending';
 
 const LEAST_HEIGHT = 480;

@@ -6,7 +6,7 @@ import { usePageTitle } from '@/platform/use-page-title';
 import { Caption } from '@/player/caption';
 import { PlaybackStatus } from '@/player/controls/playback-status';
 import { PlayerControls, type ControlSlots } from '@/player/controls/player-controls';
-import { Stage, useLarge, useUpright } from '@/player/stage';
+import { Stage } from '@/player/stage';
 import { useFullScreen } from '@/player/use-full-screen';
 import { usePlayerState, type PlayerProps } from '@/player/use-player-state';
 import { Video } from '@/player/video';
@@ -14,6 +14,7 @@ import { goBack } from '@/ui/go-back';
 import { TextLimit, TIGHT_SCALE } from '@/ui/text-limit';
 import { space } from '@/ui/tokens';
 import { useBackButton } from '@/ui/use-back-button';
+import { useLarge, useUpright } from '@/ui/window-shape';
 
 /** The least height at which the controls fit. */
 const LEAST_BOX = 240;

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/ui/button';
 import { Failure } from '@/ui/notice';
 import { centredColumn, colors, space } from '@/ui/tokens';
-import { useWide } from '@/ui/use-wide';
+import { useWide } from '@/ui/window-shape';
 import { OrderOutcome } from './order-outcome';
 import { useCheckout } from './use-checkout';
 

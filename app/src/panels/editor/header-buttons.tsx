@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, IconButton } from '@/ui/button';
 import { colors } from '@/ui/tokens';
-import { useNarrow } from '@/ui/use-wide';
+import { useNarrow } from '@/ui/window-shape';
 
 /** A header's main action gives up its words where they would crowd out the heading. */
 const WORDLESS = { color: 'onAccent', style: { backgroundColor: colors.accent } } as const;

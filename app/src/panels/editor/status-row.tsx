@@ -1,14 +1,11 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
-import { useFontScale } from '@/ui/font-scale';
+import { StyleSheet } from 'react-native';
 import { MediaRow } from '@/ui/media-row';
 import { Failure } from '@/ui/notice';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
-
-/** Room for a row's status and buttons at its end. */
-export const useRoomy = (): boolean => useWindowDimensions().width / useFontScale() >= 700;
+import { useRoomy } from '@/ui/window-shape';
 
 interface Props extends Omit<ComponentProps<typeof MediaRow>, 'title'> {
   title: string;

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
-import { onAccountChange, storedForAccount, useSession } from '@/data/session';
+import { storedForAccount } from '@/data/account-storage';
+import { onAccountChange, useSession } from '@/data/session';
 import type { Stored } from '@/platform/device-storage';
 import type { TrackChoice } from '@/player/core/track-choice';
 

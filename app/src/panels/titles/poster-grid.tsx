@@ -5,7 +5,7 @@ import { POSTER } from '@/ui/artwork';
 import { PagedList, type Pages } from '@/ui/loading/paged-list';
 import { Bone, Skeleton } from '@/ui/loading/skeleton';
 import { space } from '@/ui/tokens';
-import { useNarrow } from '@/ui/use-wide';
+import { useNarrow } from '@/ui/window-shape';
 import { PosterCard } from './poster-card';
 import { usePageLayout } from './use-page-layout';
 

@@ -6,7 +6,7 @@ import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 import { useReducedMotion } from '@/ui/use-reduced-motion';
-import { useWide } from '@/ui/use-wide';
+import { useWide } from '@/ui/window-shape';
 import { SectionHeading } from './section-heading';
 import { ShelfArrows } from './shelf-arrows';
 import { usePageLayout } from './use-page-layout';

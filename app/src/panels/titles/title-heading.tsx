@@ -6,7 +6,7 @@ import { formatDuration, joinFacts } from '@/strings/format';
 import { Badge } from '@/ui/badge';
 import { Column } from '@/ui/stack';
 import { Text } from '@/ui/text';
-import { useWide } from '@/ui/use-wide';
+import { useWide } from '@/ui/window-shape';
 import { formatRating } from './title-text';
 
 const LONG_NAME = 28;

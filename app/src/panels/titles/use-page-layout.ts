@@ -4,7 +4,7 @@ import { useOnline } from '@/platform/network';
 import { useFontScale } from '@/ui/font-scale';
 import { BANNER_HEIGHT } from '@/ui/notice';
 import { space } from '@/ui/tokens';
-import { useWide } from '@/ui/use-wide';
+import { useWide } from '@/ui/window-shape';
 
 export const BAR_HEIGHT = 60;
 

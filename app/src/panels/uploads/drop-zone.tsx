@@ -5,7 +5,7 @@ import { Icon } from '@/ui/icon';
 import { Spinner } from '@/ui/loading/spinner';
 import { Text } from '@/ui/text';
 import { colors, radius, space } from '@/ui/tokens';
-import { useAtDesk } from '@/ui/use-wide';
+import { useAtDesk } from '@/ui/window-shape';
 import { FileTarget, type FileTargetProps } from './file-target';
 
 interface Props extends FileTargetProps {

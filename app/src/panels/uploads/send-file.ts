@@ -3,7 +3,8 @@ import { uploadIdOf, UPLOADS_PATH } from '@movietv/domain/media/rules';
 import { Platform } from 'react-native';
 import { Upload, type DetailedError, type HttpRequest } from 'tus-js-client';
 import { z } from 'zod';
-import { storedForAccount, useSession } from '@/data/session';
+import { storedForAccount } from '@/data/account-storage';
+import { useSession } from '@/data/session';
 import type { PickedFile } from '@/platform/picked-file';
 import { serverUrl } from '@/platform/server-address';
 

@@ -6,7 +6,7 @@ import { joinFacts } from '@/strings/format';
 import { ProgressBar } from '@/ui/progress-bar';
 import { Text } from '@/ui/text';
 import { colors, space } from '@/ui/tokens';
-import { useWide } from '@/ui/use-wide';
+import { useWide } from '@/ui/window-shape';
 import { useUploads } from './upload-queue';
 
 /** Keeps the uploads in sight on any screen. `edges` are those of the window that it touches. */

@@ -5,7 +5,7 @@ import { Sheet } from '@/ui/sheets/sheet';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
-import { useLarge } from '../stage';
+import { useLarge } from '@/ui/window-shape';
 import { useHoldControls } from './use-auto-hide';
 
 /** An action's words stand beside its icon, under it, or nowhere. */

@@ -4,8 +4,8 @@ import { formatClock } from '@/strings/format';
 import { WIDESCREEN } from '@/ui/artwork';
 import { Text } from '@/ui/text';
 import { colors, radius, space } from '@/ui/tokens';
+import { useLarge } from '@/ui/window-shape';
 import { endOf, type Range } from '../core/programme';
-import { useLarge } from '../stage';
 import { ThumbnailTile } from '../thumbnail-tile';
 
 interface Props {

@@ -7,8 +7,8 @@ import { Icon } from '@/ui/icon';
 import { Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { Touchable } from '@/ui/touchable';
+import { useLarge } from '@/ui/window-shape';
 import { canSeek, isTroubled, SKIP_SEC } from '../core/state';
-import { useLarge } from '../stage';
 import { usePlayerState, type PlayerProps } from '../use-player-state';
 import { PlayButton } from './buttons';
 

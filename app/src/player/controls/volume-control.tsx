@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 import { IconButton } from '@/ui/button';
 import { space } from '@/ui/tokens';
-import { useWide } from '@/ui/use-wide';
+import { useWide } from '@/ui/window-shape';
 import { usePlayerState, type PlayerProps } from '../use-player-state';
 import { Slider } from './slider';
 

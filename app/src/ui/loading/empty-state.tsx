@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Icon, type IconProps } from '../icon';
 import { Text } from '../text';
 import { colors, COLUMN, radius, space } from '../tokens';
-import { useShort } from '../use-wide';
+import { useShort } from '../window-shape';
 
 interface Props extends Pick<IconProps, 'icon'> {
   title: string;

@@ -10,7 +10,7 @@ import { Text } from '../text';
 import { FULL_SCALE, TextLimit } from '../text-limit';
 import { colors, COLUMN, radius, space } from '../tokens';
 import { useReducedMotion } from '../use-reduced-motion';
-import { useWide } from '../use-wide';
+import { useWide } from '../window-shape';
 import { Modal } from './modal';
 
 export interface SheetProps {

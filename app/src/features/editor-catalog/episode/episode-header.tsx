@@ -9,7 +9,7 @@ import { joinFacts } from '@/strings/format';
 import { IconButton } from '@/ui/button';
 import { Header } from '@/ui/screen';
 import { Row } from '@/ui/stack';
-import { useWide } from '@/ui/use-wide';
+import { useWide } from '@/ui/window-shape';
 import { EpisodeSheet } from './episode-sheet';
 
 export function EpisodeHeader({ episode }: { episode: MarkedEpisode }): ReactNode {

@@ -9,7 +9,7 @@ import { WIDESCREEN } from '@/ui/artwork';
 import { Loaded } from '@/ui/loading/loaded';
 import { Notice } from '@/ui/notice';
 import { Header, Screen, ScrollBody } from '@/ui/screen';
-import { useWide } from '@/ui/use-wide';
+import { useWide } from '@/ui/window-shape';
 import { MarkingDesk } from '../timeline/marking-desk';
 import { pollWhileEncoding } from '../videos/poll-while-encoding';
 import { DeleteEpisode } from './delete-episode';

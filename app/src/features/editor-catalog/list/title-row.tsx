@@ -3,7 +3,6 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useRoomy } from '@/panels/editor/status-row';
 import { formatWon, joinFacts } from '@/strings/format';
 import { Artwork, POSTER } from '@/ui/artwork';
 import { Bone, Skeleton } from '@/ui/loading/skeleton';
@@ -11,6 +10,7 @@ import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
+import { useRoomy } from '@/ui/window-shape';
 import { StandingStatus } from '../title/standing';
 
 const POSTER_WIDTH = 52;

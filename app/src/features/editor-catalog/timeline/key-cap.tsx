@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Text } from '@/ui/text';
 import { colors, radius, space } from '@/ui/tokens';
-import { useAtDesk } from '@/ui/use-wide';
+import { useAtDesk } from '@/ui/window-shape';
 
 /** The key that does the same as the control that it is on. */
 export function KeyCap({ label }: { label: string }): ReactNode {

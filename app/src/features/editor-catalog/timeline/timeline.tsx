@@ -9,7 +9,7 @@ import { IconButton } from '@/ui/button';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { card, colors, radius, space, TOUCH } from '@/ui/tokens';
-import { useWide } from '@/ui/use-wide';
+import { useWide } from '@/ui/window-shape';
 import type { Lane } from './lanes';
 import { SeekSurface, type Seeking } from './seek-surface';
 

@@ -5,7 +5,7 @@ import { useFontScale } from '@/ui/font-scale';
 import { FormField } from '@/ui/forms/form';
 import { NumberField } from '@/ui/forms/number-field';
 import { Column, Row } from '@/ui/stack';
-import { useNarrow, useWide } from '@/ui/use-wide';
+import { useNarrow, useWide } from '@/ui/window-shape';
 import { KindField } from './kind-field';
 import type { TitleForm } from './use-title-form';
 

@@ -8,7 +8,7 @@ import { NumberField } from '@/ui/forms/number-field';
 import { SwitchRow } from '@/ui/list-row';
 import { Row } from '@/ui/stack';
 import { card, space } from '@/ui/tokens';
-import { useWide } from '@/ui/use-wide';
+import { useWide } from '@/ui/window-shape';
 import type { TitleForm } from './use-title-form';
 
 const edit = { shouldDirty: true };

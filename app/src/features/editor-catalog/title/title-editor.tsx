@@ -16,7 +16,7 @@ import { Header } from '@/ui/screen';
 import { Column, Row } from '@/ui/stack';
 import { Status } from '@/ui/status';
 import { space } from '@/ui/tokens';
-import { useWide } from '@/ui/use-wide';
+import { useWide } from '@/ui/window-shape';
 import { DetailFields } from './detail-fields';
 import { LookupSheet } from './lookup-sheet';
 import { OfferFields } from './offer-fields';

@@ -12,3 +12,18 @@ export const useShort = (): boolean => useWindowDimensions().height / useFontSca
 
 /** Room for only a word or two on a line, as on a phone with large text. */
 export const useNarrow = (): boolean => useWindowDimensions().width / useFontScale() < 280;
+
+/** Room for a row's status and buttons at its end. */
+export const useRoomy = (): boolean => useWindowDimensions().width / useFontScale() >= 700;
+
+/** Whether an aside goes below a video. */
+export function useUpright(): boolean {
+  const { width, height } = useWindowDimensions();
+  return width < Math.max(height, 480);
+}
+
+/** A tablet or a desktop window, where a phone's controls would look lost. */
+export function useLarge(): boolean {
+  const { width, height } = useWindowDimensions();
+  return Math.min(width, height) >= 600;
+}
