@@ -1,11 +1,9 @@
 import { router, type Href } from 'expo-router';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ComponentPropsWithRef, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePageTitle } from '@/platform/use-page-title';
-import { IconButton } from './button';
+import { BackButton } from './back-button';
 import { useFontScale } from './font-scale';
 import { goBack } from './go-back';
 import { OfflineBanner } from './notice';
@@ -44,19 +42,11 @@ interface HeaderProps {
 }
 
 export function Header({ title, back = true, parent, column, children }: HeaderProps): ReactNode {
-  const { t } = useTranslation();
   const minWidth = LEAST_TITLE_WIDTH * useFontScale();
   usePageTitle(title);
   return (
     <Row wrap gap="xs" style={[styles.header, back && styles.headerWithBack, column && centredColumn]}>
-      {back && (
-        <IconButton
-          icon={ChevronLeft}
-          size={26}
-          label={t('common.back')}
-          onPress={() => (parent ? router.dismissTo(parent) : goBack())}
-        />
-      )}
+      {back && <BackButton onPress={() => (parent ? router.dismissTo(parent) : goBack())} />}
       <Text variant={back ? 'heading' : 'title'} numberOfLines={2} style={[styles.title, { minWidth }]}>
         {title}
       </Text>

@@ -1,11 +1,9 @@
 import { useIsFocused } from 'expo-router';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useOnline } from '@/platform/network';
 import { useReload } from '@/platform/use-reload';
-import { IconButton } from '@/ui/button';
+import { BackButton } from '@/ui/back-button';
 import { goBack } from '@/ui/go-back';
 import { Loaded } from '@/ui/loading/loaded';
 import { Spinner } from '@/ui/loading/spinner';
@@ -17,19 +15,12 @@ import { space } from '@/ui/tokens';
  * The router keeps such a failure for as long as the page lives, so only a reload mends it.
  */
 export function UnfetchedScreen({ error }: { error: Error }): ReactNode {
-  const { t } = useTranslation();
   const online = useOnline();
   // A tab stays mounted under a film, which must play on.
   const { failing, reload } = useReload(useIsFocused() && online);
   return (
     <Screen>
-      <IconButton
-        icon={ChevronLeft}
-        size={26}
-        label={t('common.back')}
-        style={styles.back}
-        onPress={() => goBack()}
-      />
+      <BackButton style={styles.back} onPress={() => goBack()} />
       <Loaded
         query={{ data: undefined, error: failing && error, refetch: reload }}
         skeleton={

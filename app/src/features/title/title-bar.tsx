@@ -1,10 +1,10 @@
 import type { TitleCard } from '@movietv/domain/library/title-card';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { shareLink } from '@/platform/share-link';
+import { BackButton } from '@/ui/back-button';
 import { IconButton } from '@/ui/button';
 import { goBack } from '@/ui/go-back';
 import { toast } from '@/ui/toast';
@@ -18,13 +18,7 @@ export function TitleBar({ title }: { title?: TitleCard }): ReactNode {
   }
   return (
     <>
-      <IconButton
-        icon={ChevronLeft}
-        size={26}
-        label={t('common.back')}
-        style={styles.disc}
-        onPress={() => goBack()}
-      />
+      <BackButton style={styles.disc} onPress={() => goBack()} />
       {title && (
         <IconButton
           icon={Share2}

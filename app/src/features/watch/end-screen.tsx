@@ -9,7 +9,7 @@ import { LikeButton } from '@/panels/titles/like-button';
 import { PosterCard } from '@/panels/titles/poster-card';
 import { Shelf } from '@/panels/titles/shelf';
 import { usePageLayout } from '@/panels/titles/use-page-layout';
-import { BackButton } from '@/player/controls/buttons';
+import { BackButton } from '@/ui/back-button';
 import { Button } from '@/ui/button';
 import { goBack } from '@/ui/go-back';
 import { Column, Row } from '@/ui/stack';

@@ -7,12 +7,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { call } from '@/data/call';
-import { callWithFile } from '@/panels/uploads/file-action';
 import { ImageSlot } from '@/panels/uploads/image-slot';
 import type { PickedFile } from '@/platform/picked-file';
 import { Icon } from '@/ui/icon';
 import { colors, radius, space } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
+import { callWithFile } from '../uploads/call-with-file';
 
 type PictureSource = { file: PickedFile } | { externalId: string };
 

@@ -1,4 +1,3 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Maximize from 'lucide-react-native/icons/maximize';
 import Minimize from 'lucide-react-native/icons/minimize';
 import Pause from 'lucide-react-native/icons/pause';
@@ -15,11 +14,6 @@ import type { FullScreen } from '../use-full-screen';
 import { usePlayerState, type PlayerProps } from '../use-player-state';
 
 const PLAY_ICONS = { play: Play, pause: Pause, replay: RotateCcw };
-
-export function BackButton({ onPress }: { onPress: () => void }): ReactNode {
-  const { t } = useTranslation();
-  return <IconButton icon={ChevronLeft} size={26} label={t('common.back')} onPress={onPress} />;
-}
 
 export function PlayButton({ player, size }: PlayerProps & { size?: number }): ReactNode {
   const { t } = useTranslation();

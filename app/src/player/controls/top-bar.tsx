@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { BackButton } from '@/ui/back-button';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
 import { useLarge } from '@/ui/window-shape';
 import type { CaptionProps } from '../caption';
 import { usePlayerState, type PlayerProps } from '../use-player-state';
-import { BackButton, PictureInPictureButton } from './buttons';
+import { PictureInPictureButton } from './buttons';
 import { SleepBadge } from './sleep-badge';
 
 export interface TopBarProps extends PlayerProps, CaptionProps {

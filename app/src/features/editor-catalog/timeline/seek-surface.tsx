@@ -1,9 +1,10 @@
 import type { Span } from '@movietv/domain/catalog/spans';
-import { useRef, useState, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SKIP_SEC } from '@/player/core/state';
 import { timeSlider } from '@/ui/time-slider';
+import { useDragAlong } from '@/ui/use-drag-along';
 
 export interface Seeking {
   durationSec: number;
@@ -26,11 +27,10 @@ export function SeekSurface({
   children,
 }: Props): ReactNode {
   const { t } = useTranslation();
-  const [width, setWidth] = useState(0);
-  const left = useRef(0);
+  const { track } = useDragAlong({ onDrag });
 
-  function follow({ nativeEvent }: GestureResponderEvent): void {
-    const under = Math.round(startSec + ((nativeEvent.pageX - left.current) / width) * (endSec - startSec));
+  function onDrag(share: number): void {
+    const under = Math.round(startSec + share * (endSec - startSec));
     // Reaching the next stretch would turn the page under the finger, again and again.
     const last = Math.round(endSec) < durationSec ? Math.ceil(endSec) - 1 : durationSec;
     const second = Math.max(Math.ceil(startSec), Math.min(last, under));
@@ -47,16 +47,7 @@ export function SeekSurface({
       })}
       tabIndex={0}
       style={styles.surface}
-      onLayout={({ nativeEvent: { layout } }) => setWidth(layout.width)}
-      onStartShouldSetResponder={() => width > 0}
-      onResponderGrant={(event) => {
-        left.current = event.nativeEvent.pageX - event.nativeEvent.locationX;
-        follow(event);
-        // Or on Android the scroll view around it takes the drag over as soon as the finger drifts.
-        return true;
-      }}
-      onResponderTerminationRequest={() => false}
-      onResponderMove={follow}
+      {...track}
     >
       {children}
     </View>

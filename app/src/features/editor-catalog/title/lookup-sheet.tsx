@@ -2,6 +2,7 @@ import { metadataApi, type MetadataMatch } from '@movietv/domain/catalog/metadat
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpoint } from '@/data/queries';
+import { formatRating } from '@/panels/titles/title-text';
 import { joinFacts } from '@/strings/format';
 import { SearchField } from '@/ui/forms/search-field';
 import { useSettled } from '@/ui/forms/use-settled';
@@ -48,7 +49,7 @@ export function LookupSheet({ form, onPoster, onClose }: Props): ReactNode {
                   match.name,
                   match.year,
                   match.kind && t(`kind.${match.kind}`),
-                  match.rating && `★\u00a0${match.rating}`,
+                  formatRating(match.rating),
                 )}
                 detail={match.synopsis ?? undefined}
                 onPress={() => choose(match)}

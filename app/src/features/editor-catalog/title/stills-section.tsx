@@ -4,8 +4,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { call } from '@/data/call';
+import { queryClient } from '@/data/query-client';
 import { DeleteButton } from '@/panels/editor/delete-button';
-import { useFileAction } from '@/panels/uploads/file-action';
+import { callWithFile } from '@/panels/uploads/call-with-file';
 import { ImageSlot } from '@/panels/uploads/image-slot';
 import type { PickedFile } from '@/platform/picked-file';
 import { describeError } from '@/strings/describe-error';
@@ -20,14 +21,14 @@ const SIZE = { width: 172, ratio: WIDESCREEN };
 
 export function StillsSection({ title: { id, stills } }: { title: EditedTitle }): ReactNode {
   const { t } = useTranslation();
-  const addOne = useFileAction(titlesApi.addStill);
   const add = useMutation({
     async mutationFn(files: PickedFile[]) {
       const refusals: string[] = [];
       for (const file of files) {
-        await addOne
-          .mutateAsync({ params: { id }, file })
-          .catch((error) => refusals.push(joinFacts(file.name, describeError(error))));
+        await callWithFile(titlesApi.addStill, { params: { id }, file }).catch((error) =>
+          refusals.push(joinFacts(file.name, describeError(error))),
+        );
+        await queryClient.invalidateQueries();
       }
       return refusals;
     },

@@ -1,6 +1,6 @@
 import { subtitlesApi, type TrackPreview } from '@movietv/domain/catalog/subtitles-api';
 import { isApiError } from '@movietv/domain/errors';
-import { callWithFile } from '@/panels/uploads/file-action';
+import { callWithFile } from '@/panels/uploads/call-with-file';
 import type { PickedFile } from '@/platform/picked-file';
 
 /** A subtitle file that the server has read but not saved: its tracks, or why it has none. */

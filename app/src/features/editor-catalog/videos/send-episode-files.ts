@@ -1,7 +1,7 @@
 import { episodesApi, type VideoSlot } from '@movietv/domain/catalog/episodes-api';
 import { subtitlesApi } from '@movietv/domain/catalog/subtitles-api';
 import { call } from '@/data/call';
-import { callWithFile } from '@/panels/uploads/file-action';
+import { callWithFile } from '@/panels/uploads/call-with-file';
 import { findUpload, startUpload } from '@/panels/uploads/upload-queue';
 import type { PickedFile } from '@/platform/picked-file';
 import { replacing } from './replacing';

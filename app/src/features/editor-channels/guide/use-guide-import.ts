@@ -5,7 +5,7 @@ import { t } from 'i18next';
 import type { Control } from 'react-hook-form';
 import { call } from '@/data/call';
 import { queryClient } from '@/data/query-client';
-import { callWithFile } from '@/panels/uploads/file-action';
+import { callWithFile } from '@/panels/uploads/call-with-file';
 import type { PickedFile } from '@/platform/picked-file';
 import { useSchemaForm } from '@/ui/forms/form';
 import { toast } from '@/ui/toast';
