@@ -8,9 +8,6 @@ import { expectFramesToAdvance } from '../support/video';
 
 test.use({ env: LIVE_ENV });
 
-/** For tests of the chat alone: a channel that is off air. */
-const silentChannel = (server) => insertChannel(server, { streamUrl: `${server.origin}/api/no-feed.m3u8` });
-
 test('a message reaches the other viewer within 2 s, and 201 characters are refused', async ({
   page,
   newDevice,
@@ -45,7 +42,7 @@ test('Enter in the middle of a syllable sends once, empties the field and starts
   page,
   server,
 }) => {
-  const sora = await openChat(page, server, await silentChannel(server), '소라');
+  const sora = await openChat(page, server, await insertChannel(server), '소라');
   const keyboard = await page.context().newCDPSession(page);
   const compose = (text) =>
     keyboard.send('Input.imeSetComposition', { text, selectionStart: 1, selectionEnd: 1 });
@@ -80,7 +77,7 @@ for (const where of ['the same server process', 'another server process']) {
     newDevice,
     server,
   }) => {
-    const channel = await silentChannel(server);
+    const channel = await insertChannel(server);
     const { origin } = where.startsWith('another') ? await server.startSibling() : server;
     const { page, field, expectLines } = await openChat(
       await newDevice({ baseURL: origin }),
@@ -109,7 +106,7 @@ for (const where of ['the same server process', 'another server process']) {
 }
 
 test('the list holds still while the viewer is scrolled back', async ({ page, server }) => {
-  const channel = await silentChannel(server);
+  const channel = await insertChannel(server);
   const jun = await joinRoom(server, channel.chatRoom);
   await insertMessages(server, jun, channel.chatRoom, numbered(120));
   const sora = await openChat(page, server, channel, '소라');

@@ -1,15 +1,12 @@
 import { storeImage } from '@movietv/server/features/media/images';
 import sharp from 'sharp';
 import { button, expect, openAs, signInByCode, test } from '../support/browser-test';
+import { disconnect, goOffline } from '../support/outage';
 import { appIsKept } from '../support/service-worker';
-import { goOffline } from '../support/outage';
 import { insertTitle } from '../support/rows';
 import { card, openTab } from '../support/tabs';
 
 const likesOn = (server) => server.db.selectFrom('likes').select(['userId', 'titleId']).execute();
-
-/** The page's own files stay reachable, as a phone's do. */
-const cutServer = (page) => page.route(/\/(api\/|health)/, (route) => route.abort());
 
 test.describe(() => {
   test.use({ serviceWorkers: 'allow' });
@@ -61,7 +58,7 @@ test('like, unlike, like, restart and reconnect gives one like, behind one for a
   await openAs(page, viewer);
   await expect(page.getByRole('heading', { name: 'Red Ridge' })).toBeVisible();
 
-  await cutServer(page);
+  await disconnect(page);
   await button(page, 'Like').click();
   await card(page, 'Harbor Lights').click();
   for (const name of ['Like', 'Liked', 'Like']) await button(page, name).click();

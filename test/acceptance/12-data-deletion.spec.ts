@@ -1,5 +1,6 @@
 import { button, expect, openAs, signInByCode, test } from '../support/browser-test';
 import { insertTitle, signInWithPass } from '../support/rows';
+import { openTab } from '../support/tabs';
 
 async function requestDeletion(page) {
   await button(page, 'Request data deletion').click();
@@ -37,7 +38,7 @@ test('after an editor completes a deletion, the same number starts an empty prof
   await expect(page.getByLabel('Nickname')).toHaveValue('');
   await page.getByLabel('Nickname').fill('새 출발');
   await button(page, 'Save').click();
-  await page.getByRole('tab', { name: 'My', exact: true }).click();
+  await openTab(page, 'My');
   await expect(page.getByText('Nothing liked yet')).toBeVisible();
 });
 

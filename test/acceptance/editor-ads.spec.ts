@@ -1,15 +1,10 @@
-import { readFile } from 'node:fs/promises';
 import { button, expect, openAs, test } from '../support/browser-test';
+import { chooseFiles, named } from '../support/editor-screens';
 import { sampleVideo } from '../support/films';
 import { expectFramesToAdvance } from '../support/video';
 
-async function videoFile(name, seconds) {
-  return {
-    name,
-    mimeType: 'video/mp4',
-    buffer: await readFile(await sampleVideo({ seconds, rate: 2, sound: false })),
-  };
-}
+const videoFile = async (name, seconds) =>
+  named(name, { path: await sampleVideo({ seconds, rate: 2, sound: false }) });
 
 test('an editor uploads ads, is told of one over 30 s, and switches, previews, renames and deletes them', async ({
   page,
@@ -19,9 +14,10 @@ test('an editor uploads ads, is told of one over 30 s, and switches, previews, r
   await openAs(page, await server.signIn({ role: 'editor' }), '/editor/ads');
   await expect(page.getByText('No ads yet')).toBeVisible();
 
-  const choosing = page.waitForEvent('filechooser');
-  await button(page, 'Choose videos of up to 30 s').click();
-  await (await choosing).setFiles([await videoFile('봄 세일.mp4', 20), await videoFile('Long cut.mp4', 31)]);
+  await chooseFiles(button(page, 'Choose videos of up to 30 s'), [
+    await videoFile('봄 세일.mp4', 20),
+    await videoFile('Long cut.mp4', 31),
+  ]);
   await expect(ad('봄 세일')).toContainText('0 plays', { timeout: 60_000 });
   await expect(ad('Long cut')).toContainText('lasts 31 seconds, and the limit is 30');
 

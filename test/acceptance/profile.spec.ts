@@ -1,7 +1,10 @@
 import { authApi } from '@movietv/domain/auth/api';
 import { button, expect, openAs, test } from '../support/browser-test';
+import { chooseFiles } from '../support/editor-screens';
+import { disconnect } from '../support/outage';
 import { samplePhoto } from '../support/photos';
 import { insertTitle } from '../support/rows';
+import { openTab } from '../support/tabs';
 
 test.use({ env: { HELP_LINE: '02-0000-0000' } });
 
@@ -20,15 +23,13 @@ test('a viewer changes their nickname, photo and language, and finds the help li
 
   const buffer = await samplePhoto();
   await button(page, 'Change photo').click();
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Choose from gallery').click();
-  await (await chooser).setFiles({ name: 'me.jpg', mimeType: 'image/jpeg', buffer });
+  await chooseFiles(button(page, 'Choose from gallery'), { name: 'me.jpg', mimeType: 'image/jpeg', buffer });
   const photo = button(page, 'Change photo').locator('img[src*="/images/"]');
   await expect.poll(() => photo.evaluate((image) => image.naturalWidth)).toBeGreaterThan(0);
 
   await page.route('**/api/me', () => {});
   await button(page, 'Back').click();
-  await page.getByRole('tab', { name: 'My', exact: true }).click();
+  await openTab(page, 'My');
   await button(page, 'Profile').click();
   await expect(photo).toBeVisible();
 
@@ -56,7 +57,7 @@ test('signing out another device ends its sign-in, and signing out here leaves n
 
   await page.goto('/');
   await button(page, 'Like').click();
-  await page.getByRole('tab', { name: 'My', exact: true }).click();
+  await openTab(page, 'My');
   await button(page, 'Profile').click();
   await button(page, 'Sign out').click();
   await expect(page.getByLabel('Mobile number')).toBeVisible();
@@ -73,10 +74,10 @@ test('signing out offline asks before losing a like, keeps no token, and reaches
   const tablet = await server.signIn({ phone: viewer.phone });
   await openAs(page, viewer);
   await expect(button(page, 'Like')).toBeVisible();
-  await page.route(/\/(api\/|auth\/|health)/, (route) => route.abort());
+  await disconnect(page);
   await button(page, 'Like').click();
   await expect(page.getByRole('alert')).toHaveText('You are offline');
-  await page.getByRole('tab', { name: 'My', exact: true }).click();
+  await openTab(page, 'My');
   await button(page, 'Profile').click();
   await button(page, 'Sign out').click();
   await button(page, 'Sign out anyway').click();

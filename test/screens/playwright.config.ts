@@ -7,5 +7,5 @@ export default defineConfig({
   globalSetup: '../../dev/web-build.ts',
   workers: 1,
   timeout: 600_000,
-  use: { ...acceptance.use, screenshot: 'off', serviceWorkers: 'block' },
+  use: { ...acceptance.use, screenshot: 'off' },
 });

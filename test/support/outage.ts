@@ -11,3 +11,9 @@ export async function goOffline(context, { http }) {
     return context.setOffline(false);
   };
 }
+
+/** Cuts the page off from the API. The app's own files stay reachable, as a phone's do. */
+export const disconnect = (page) =>
+  page.route(/\/(api\/|auth\/|health)/, (route) =>
+    route.request().isNavigationRequest() ? route.fallback() : route.abort(),
+  );

@@ -1,5 +1,6 @@
+import { disconnect } from '../outage';
 import { PAYING } from './paying';
-import { disconnect, empty } from './states';
+import { empty } from './states';
 
 const PROFILE = {
   name: 'Profile',

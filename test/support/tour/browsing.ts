@@ -1,4 +1,5 @@
-import { disconnect, empty, FETCH_STATES, refuse, rewrite, tabs } from './states';
+import { disconnect } from '../outage';
+import { empty, FETCH_STATES, refuse, rewrite, tabs } from './states';
 
 const emptyHome = ({ page }) =>
   rewrite(page, '**/api/home', () => ({ featured: null, continueWatching: [], channels: [], rows: [] }));

@@ -1,4 +1,5 @@
-import { disconnect, hold, refuse } from './states';
+import { disconnect } from '../outage';
+import { hold, refuse } from './states';
 
 async function sendCode({ control }, phone = '010-2345-6789') {
   await control('Mobile number', 'textbox').fill(phone);

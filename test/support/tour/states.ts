@@ -1,3 +1,4 @@
+import { disconnect } from '../outage';
 const API = '**/api/**';
 
 export const tabs = (...names) =>
@@ -15,11 +16,6 @@ export const rewrite = (page, url, change) =>
     const text = await response.text();
     await route.fulfill({ response, body: text && JSON.stringify(change(JSON.parse(text))) });
   });
-
-export const disconnect = (page) =>
-  page.route(/\/(api\/|auth\/|health)/, (route) =>
-    route.request().isNavigationRequest() ? route.fallback() : route.abort(),
-  );
 
 /** Every list in every answer is empty. */
 export async function empty({ page, open }) {
