@@ -1,6 +1,7 @@
 import { browseApi } from '@movietv/domain/browse/api';
 import { expect, test } from 'vitest';
 import { ownServer } from '../../../../test/support/api-test';
+import { insertChannel } from '../../../../test/support/live';
 import { insertTitle } from '../../../../test/support/rows';
 import { namesOf } from '../../../../test/support/viewing';
 
@@ -35,4 +36,14 @@ test('Home lists what viewers may see: new releases first, at their own price, a
   expect(rows[0].titles.map(({ price }) => price)).toEqual([10_000, null, null]);
   expect((await member.call(browseApi.home)).rows[0].titles[0].price).toBe(6000);
   expect(featured).toMatchObject({ name: 'Cup final', access: 'pass_required', upNext: { number: 1 } });
+});
+
+test('Live now puts a channel that is off air last', async () => {
+  const server = await ownServer();
+  for (const fields of [{ name: 'Dark', offAir: true }, { name: 'One' }, { name: 'Two' }]) {
+    await insertChannel(server, fields);
+    server.clock.advance(1);
+  }
+  const { channels } = await (await server.signIn()).call(browseApi.home);
+  expect(namesOf(channels)).toEqual(['One', 'Two', 'Dark']);
 });

@@ -25,7 +25,7 @@ export async function readHome(
   return {
     featured: featured ? await findTitleSummary(db, viewer, featured.id, now) : null,
     continueWatching,
-    channels: channels.slice(0, ROW_LENGTH),
+    channels: channels.sort((a, b) => Number(a.offAir) - Number(b.offAir)).slice(0, ROW_LENGTH),
     rows: titleKind.options
       .map((kind) => ({ kind, titles: newest.filter((title) => title.kind === kind) }))
       .filter(({ titles }) => titles.length > 0),
