@@ -24,7 +24,8 @@ export async function publishTitle(editor: Caller, title: DemoTitle, signal: Abo
   for (const shot of [0, 1, 2])
     await call(titlesApi.addStill, { params, file: await drawStill(shotOf(art, shot)) });
 
-  for (const { id, number } of await call(episodesApi.add, { params, body: { names } })) {
+  const episodes = names.map((name) => ({ name }));
+  for (const { id, number } of await call(episodesApi.add, { params, body: { episodes } })) {
     const length = minutes ? ({ seconds: minutes * 60, height: 360 } as const) : { seconds: USUAL_SEC };
     await fillEpisode(editor, id, { art: shotOf(art, number - 1), ...length, signal }, artists);
   }

@@ -16,7 +16,7 @@ async function openSeries(page, server) {
   await openAs(page, await server.signIn({ role: 'editor' }), `/editor/titles/${id}`);
 }
 
-test('dropped files become episodes in natural order, each with the subtitles of its name', async ({
+test('dropped files become episodes, each with the number and the subtitles of its name', async ({
   page,
   server,
 }) => {
@@ -46,10 +46,10 @@ test('dropped files become episodes in natural order, each with the subtitles of
   );
   await button(review, 'Upload 3 videos').click();
 
-  await expect(videoRow(page, '3 · Fog')).toContainText('This file is not a video', ENCODED);
-  await chooseFiles(button(videoRow(page, '3 · Fog'), 'Replace'), film.path);
+  await expect(videoRow(page, '10 · Fog')).toContainText('This file is not a video', ENCODED);
+  await chooseFiles(button(videoRow(page, '10 · Fog'), 'Replace'), film.path);
   await expect(videoRow(page, '1 · Departure')).toContainText(/한국어 subtitles.*Ready/, ENCODED);
-  await expect(videoRow(page, '3 · Fog')).toContainText('Ready', ENCODED);
+  await expect(videoRow(page, '10 · Fog')).toContainText('Ready', ENCODED);
 
   await dropFiles(
     zone(page),

@@ -33,7 +33,10 @@ async function uploadFilm({ admin, standIns }, { origin }) {
   const title = await call(titlesApi.create, {
     body: { kind: 'movie', name: 'Harbor Lights', year: 2021, published: true },
   });
-  const [params] = await call(episodesApi.add, { params: title, body: { names: ['Harbor Lights'] } });
+  const [params] = await call(episodesApi.add, {
+    params: title,
+    body: { episodes: [{ name: 'Harbor Lights' }] },
+  });
   const uploadId = await uploadFile({ origin }, { token }, await sampleVideo({ seconds: 30 }));
   await call(episodesApi.setVideo, { params, body: { uploadId } });
   const episode = () => call(episodesApi.get, { params });

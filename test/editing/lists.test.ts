@@ -63,6 +63,6 @@ test('episodes past the limit of a title are refused', async ({ server, editor }
     name: 'A',
   }));
   await server.db.insertInto('episodes').values(rows).execute();
-  const add = (...names) => outcomeOf(editor.call(episodesApi.add, { params, body: { names } }));
-  expect([await add('B', 'C'), await add('B')]).toEqual(['title_full', 'ok']);
+  const add = (...episodes) => outcomeOf(editor.call(episodesApi.add, { params, body: { episodes } }));
+  expect([await add({ name: 'B' }, { name: 'C' }), await add({ name: 'B' })]).toEqual(['title_full', 'ok']);
 });

@@ -29,7 +29,10 @@ export function testFilm(startService) {
     await server.startSibling({ worker: true });
     const editor = await server.signIn({ role: 'editor' });
     const title = await insertTitle(server, { episodes: 0 });
-    const [params] = await editor.call(episodesApi.add, { params: title, body: { names: ['1화'] } });
+    const [params] = await editor.call(episodesApi.add, {
+      params: title,
+      body: { episodes: [{ name: '1화' }] },
+    });
     const episode = () => editor.call(episodesApi.get, { params });
 
     const upload = await startUpload(server, editor, await paddedFilm(), '항구 1화.mp4'.normalize('NFD'));

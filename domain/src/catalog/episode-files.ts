@@ -1,4 +1,4 @@
-import { episodeName } from './episode-name';
+import { episodeFromFile } from './episode-name';
 
 const VIDEO =
   /\.(mp4|m4v|mov|qt|mkv|webm|avi|divx|wmv|asf|flv|f4v|ts|tp|trp|mts|m2ts|m2t|mpg|mpeg|vob|mxf|3gp|3g2|ogv|dv)$/i;
@@ -16,6 +16,8 @@ export interface Named {
 
 interface EpisodeFiles<File> {
   name: string;
+  /** If the file's name has one. */
+  number?: number;
   video: File;
   subtitles: File[];
 }
@@ -43,11 +45,10 @@ export function sortIntoEpisodes<File extends Named>(files: readonly File[]): So
 
   const episodes = ordered
     .filter(({ name }) => VIDEO.test(name))
-    .map((video): EpisodeFiles<File> => ({
-      name: episodeName(stemOf(video)) || video.name,
-      video,
-      subtitles: [],
-    }));
+    .map((video): EpisodeFiles<File> => {
+      const { name, number } = episodeFromFile(stemOf(video));
+      return { name: name || video.name, number, video, subtitles: [] };
+    });
   const byStem = new Map(episodes.map((episode) => [comparableStem(episode.video), episode]));
   // Subfolders may hold videos of the same name, and then nobody can tell whose the subtitles are.
   for (const [index, { video }] of episodes.entries()) {

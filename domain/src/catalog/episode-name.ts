@@ -1,6 +1,6 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 import { cleanText } from '../characters';
-import { NAME_LENGTH } from './limits';
+import { MAX_EPISODE_NUMBER, NAME_LENGTH } from './limits';
 
 /** `S01E02`, `Ep 2`, `제2화`, `2회`, or a number that the name starts with. */
 const NUMBERINGS = [
@@ -19,8 +19,8 @@ const trimDashes = (text: string): string => text.replace(/^[\s–:-]+|[\s–:-]
 export const nameFromFile = (stem: string): string =>
   [...splitGraphemes(cleanText(stem))].slice(0, NAME_LENGTH).join('');
 
-/** `Harbor.Lights.S01E02.Slack.Water.1080p` is `Slack Water`, and `항구의 불빛 E03` is `3화`. */
-export function episodeName(stem: string): string {
+/** `Harbor.Lights.S01E02.Slack.Water.1080p` is number 2, `Slack Water`, and `항구의 불빛 E03` is number 3, `3화`. */
+export function episodeFromFile(stem: string): { name: string; number?: number } {
   const whole = nameFromFile(stem);
   const words = whole
     .replace(/\[[^\]]*\]/g, ' ')
@@ -30,7 +30,10 @@ export function episodeName(stem: string): string {
   const numbering = NUMBERINGS.map((pattern) => pattern.exec(words)).find(Boolean);
   const afterNumber = numbering ? words.slice(numbering.index + numbering[0].length) : words;
   const name = trimDashes(afterNumber.replace(TECHNICAL_TAIL, ''));
-  if (name || !numbering) return name || whole;
+  if (!numbering) return { name: name || whole };
   const number = Number(numbering[1]);
-  return /[가-힣]/.test(words) ? `${number}화` : `Episode ${number}`;
+  return {
+    name: name || (/[가-힣]/.test(words) ? `${number}화` : `Episode ${number}`),
+    number: number >= 1 && number <= MAX_EPISODE_NUMBER ? number : undefined,
+  };
 }

@@ -10,6 +10,7 @@ import { second, span } from './spans';
 
 const params = z.object({ id });
 const name = characters(1, NAME_LENGTH);
+const number = z.int().min(1).max(MAX_EPISODE_NUMBER);
 
 /** The place of an episode's or a trailer's video. */
 export const videoSlot = z.object({
@@ -42,17 +43,22 @@ export type MarkedEpisode = z.output<typeof markedEpisode>;
 
 export const episodeFields = z.object({
   name,
-  number: z.int().min(1).max(MAX_EPISODE_NUMBER).describe('If it is taken, the episodes between move over'),
+  number: number.describe('If it is taken, the episodes between move over'),
 });
 
 export const episodesApi = {
   add: endpoint({
-    summary: "Add episodes after a title's last, in the order given",
+    summary: "Add episodes. Those without a number follow the title's last, as all do if a number is taken",
     method: 'POST',
     path: '/api/editor/titles/:id/episodes',
     role: 'editor',
     params,
-    body: z.object({ names: z.array(name).min(1).max(MAX_EPISODES_AT_ONCE) }),
+    body: z.object({
+      episodes: z
+        .array(z.object({ name, number: number.optional() }))
+        .min(1)
+        .max(MAX_EPISODES_AT_ONCE),
+    }),
     output: z.array(z.object({ id, number: z.int() })),
     errors: ['not_found', 'title_full'],
   }),

@@ -18,8 +18,8 @@ test('a folder dropped again adds only what is missing', () => {
   expect(drop('series', episodes, ...names)).toEqual({
     additions: [
       { episodeId: 'b', name: '2화', subtitles: [{ name: '2화.smi' }] },
-      { episodeId: 'c', name: '3화', video: { name: names[4] }, subtitles: [{ name: '3화.smi' }] },
-      { name: '4화', video: { name: names[6] }, subtitles: [{ name: '4화.smi' }] },
+      { episodeId: 'c', name: '3화', number: 3, video: { name: names[4] }, subtitles: [{ name: '3화.smi' }] },
+      { name: '4화', number: 4, video: { name: names[6] }, subtitles: [{ name: '4화.smi' }] },
     ],
     repeats: ['1화.mp4', '2화.mp4'],
     leftovers: [],
@@ -27,9 +27,9 @@ test('a folder dropped again adds only what is missing', () => {
 });
 
 test('subtitles of another name go with the only video of a film, and with none of a series', () => {
-  const names = ['master_v3.mov', 'korean.srt', 'poster.jpg'];
+  const names = ['300.mov', 'korean.srt', 'poster.jpg'];
   expect(drop('movie', [], ...names)).toMatchObject({
-    additions: [{ name: 'Night Ferry', subtitles: [{ name: 'korean.srt' }] }],
+    additions: [{ name: 'Night Ferry', number: undefined, subtitles: [{ name: 'korean.srt' }] }],
     leftovers: ['poster.jpg'],
   });
   expect(drop('series', [], ...names).leftovers).toEqual(['korean.srt', 'poster.jpg']);

@@ -11,8 +11,8 @@ export interface HeldEpisode {
 }
 
 export interface Drop<File, Subtitles = File> {
-  /** What each episode gets. One without an `episodeId` is new. */
-  additions: { name: string; episodeId?: string; video?: File; subtitles: Subtitles[] }[];
+  /** What each episode gets. One without an `episodeId` is new, and asks for the `number` of its file. */
+  additions: { name: string; number?: number; episodeId?: string; video?: File; subtitles: Subtitles[] }[];
   /** The names of the videos that the title has already. */
   repeats: string[];
   leftovers: string[];
@@ -60,8 +60,8 @@ export function matchDrop<File extends Named>(
         ? []
         : [{ name: video.held.name, episodeId: video.held.id, subtitles }];
     }
-    const name = isWholeFilm ? title.name : sorted.name;
-    return [{ name, episodeId: claimVacant(name)?.id, video: video.dropped, subtitles }];
+    const { name, number } = isWholeFilm ? { name: title.name, number: undefined } : sorted;
+    return [{ name, number, episodeId: claimVacant(name)?.id, video: video.dropped, subtitles }];
   });
   const unused = leftovers.filter((file) => file.dropped && !strays.includes(file));
   return { additions, repeats: [...repeats], leftovers: unused.map(({ name }) => name) };

@@ -43,7 +43,10 @@ test.concurrent(
       .selectAll()
       .where('titleId', '=', titleId)
       .orderBy('number');
-    expect(await episodes.execute()).toMatchObject([{ id: episodeId, name: '2화' }, { name: '10화' }]);
+    expect(await episodes.execute()).toMatchObject([
+      { id: episodeId, number: 2, name: '2화' },
+      { number: 10, name: '10화' },
+    ]);
     expect(await readFile(join(MEDIA_DIR, master), 'utf8')).toContain('NAME="English"');
   },
 );

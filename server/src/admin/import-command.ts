@@ -50,8 +50,8 @@ async function importTitle(
     .executeTakeFirstOrThrow();
 
   const episodes: Imported[] = [];
-  for (const [index, episode] of title.episodes.entries()) {
-    const imported = await importEpisode(core, titleId, index + 1, episode);
+  for (const episode of title.episodes) {
+    const imported = await importEpisode(core, titleId, episode);
     if (imported) episodes.push(imported);
   }
   if (episodes.length === 0) await core.db.deleteFrom('titles').where('id', '=', titleId).execute();
@@ -61,8 +61,7 @@ async function importTitle(
 async function importEpisode(
   core: Core,
   titleId: string,
-  number: number,
-  { name, path, subtitles }: FoundEpisode,
+  { name, number, path, subtitles }: FoundEpisode,
 ): Promise<Imported | undefined> {
   const fileName = basename(path);
   const { episodeId, videoKey } = await addEpisode(core, {

@@ -3,6 +3,7 @@ import { readdir, readFile, stat } from 'node:fs/promises';
 import { basename, dirname, join, parse, resolve } from 'node:path';
 import { isSubtitleFile, sortIntoEpisodes } from '@movietv/domain/catalog/episode-files';
 import { nameFromFile } from '@movietv/domain/catalog/episode-name';
+import { numberEpisodes } from '@movietv/domain/catalog/episode-numbers';
 import type { TitleKind } from '@movietv/domain/catalog/kinds';
 import { ApiError } from '@movietv/domain/errors';
 import type { CueTrack } from '../features/media/subtitles/cue';
@@ -17,6 +18,7 @@ export interface FoundTrack extends CueTrack {
 
 export interface FoundEpisode {
   name: string;
+  number: number;
   path: string;
   subtitles: FoundTrack[];
 }
@@ -41,8 +43,8 @@ async function findSeries(folder: string): Promise<FoundTitle> {
   const sorted = sortIntoEpisodes(await filesIn(folder));
   if (sorted.episodes.length === 0) throw new Error(`There are no videos in ${folder}.`);
   const episodes: FoundEpisode[] = [];
-  for (const { name, video, subtitles } of sorted.episodes) {
-    episodes.push({ name, path: video.path, subtitles: await readTracks(subtitles) });
+  for (const { name, number, video, subtitles } of numberEpisodes(sorted.episodes, [])) {
+    episodes.push({ name, number, path: video.path, subtitles: await readTracks(subtitles) });
   }
   const leftovers = sorted.leftovers.map(({ name }) => name);
   return { kind: 'series', name: nameFromFile(basename(folder)), episodes, leftovers };
@@ -53,7 +55,7 @@ async function findFilm(path: string): Promise<FoundTitle> {
   const [paired] = sortIntoEpisodes([{ name: basename(path), path }, ...beside]).episodes;
   const name = nameFromFile(parse(path).name);
   const subtitles = await readTracks(paired?.subtitles ?? []);
-  return { kind: 'movie', name, episodes: [{ name, path, subtitles }], leftovers: [] };
+  return { kind: 'movie', name, episodes: [{ name, number: 1, path, subtitles }], leftovers: [] };
 }
 
 interface LocalFile {

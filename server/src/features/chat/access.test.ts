@@ -112,7 +112,7 @@ test('nothing is accepted once the pass has run out', async ({ server }) => {
 
 test('an episode has no room until its video is ready', async ({ server }) => {
   const { id: titleId } = await insertTitle(server, { kind: 'entertainment' });
-  const [episode] = await addEmptyEpisodes(server.db, titleId, ['Part 2']);
+  const [episode] = await addEmptyEpisodes(server.db, titleId, [{ name: 'Part 2' }]);
   const { call } = await signInWithPass(server);
 
   expect(await outcomeOf(call(chatApi.history, { query: { room: episodeRoom(episode.id) } }))).toBe(

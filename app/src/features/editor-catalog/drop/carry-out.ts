@@ -10,9 +10,9 @@ export async function carryOut(titleId: string, { additions }: DropPlan): Promis
   for (const { episodeId, video, subtitles } of additions) {
     if (episodeId && !video) await sendSubtitles(episodeId, usableFiles(subtitles));
   }
-  const names = additions.filter(({ episodeId }) => !episodeId).map(({ name }) => name);
+  const episodes = additions.flatMap(({ episodeId, name, number }) => (episodeId ? [] : { name, number }));
   const created =
-    names.length > 0 ? await call(episodesApi.add, { params: { id: titleId }, body: { names } }) : [];
+    episodes.length > 0 ? await call(episodesApi.add, { params: { id: titleId }, body: { episodes } }) : [];
   for (const { episodeId, slot, video, subtitles } of additions) {
     const id = episodeId ?? created.shift()?.id;
     if (id && video) sendVideo(id, slot, video, usableFiles(subtitles));

@@ -1,3 +1,4 @@
+import { numberEpisodes } from '@movietv/domain/catalog/episode-numbers';
 import type { EditedEpisode, VideoSlot } from '@movietv/domain/catalog/episodes-api';
 import type { TitleKind } from '@movietv/domain/catalog/kinds';
 import { MAX_EPISODES_AT_ONCE } from '@movietv/domain/catalog/limits';
@@ -14,7 +15,7 @@ type Matched = Drop<PickedFile, ReadSubtitles>;
 export interface DropPlan extends Matched {
   kind?: TitleKind;
   /** `slot` is that of an episode that the title has already. */
-  additions: (Matched['additions'][number] & { number: number; slot?: VideoSlot })[];
+  additions: (Matched['additions'][number] & { slot?: VideoSlot })[];
 }
 
 /** What the files would become, with their subtitles read by the server. Nothing is saved yet. */
@@ -23,11 +24,14 @@ export async function planDrop({ fields, episodes }: EditedTitle, files: PickedF
   if (drop.additions.length > MAX_EPISODES_AT_ONCE)
     throw new ApiError('too_many_episodes', { limit: MAX_EPISODES_AT_ONCE });
   const additions: DropPlan['additions'] = [];
-  let last = episodes.at(-1)?.number ?? 0;
+  const created = numberEpisodes(
+    drop.additions.filter(({ episodeId }) => !episodeId),
+    episodes.map(({ number }) => number),
+  );
   for (const addition of drop.additions) {
     const slot = episodes.find(({ id }) => id === addition.episodeId);
     const subtitles = await readSubtitles(addition.subtitles);
-    additions.push({ ...addition, number: slot?.number ?? ++last, slot, subtitles });
+    additions.push({ ...addition, number: (slot ?? created.shift())?.number, slot, subtitles });
   }
   return { ...drop, kind: fields.kind, additions };
 }

@@ -6,8 +6,9 @@ import { requireVideo } from '../../media/find-videos';
 import { retireVideo } from '../../media/retire-video';
 import { carrySubtitlesOver } from '../../media/subtitle-tracks';
 import { queueVideo, type VideoOrder } from '../../media/videos';
-import { lockEpisode, lockTitle, requireEpisode } from '../locks';
-import { nextNumber } from './episodes';
+import { lockEpisode, requireEpisode } from '../locks';
+import type { EpisodeRow } from '../tables';
+import { addEmptyEpisodes } from './episodes';
 import { fitMoments, marksWithin } from './fit-marks';
 
 type Order = Pick<VideoOrder<unknown>, 'source' | 'inline'>;
@@ -18,12 +19,7 @@ export function addEpisode(
   { titleId, name, number, ...order }: Order & { titleId: string; name: string; number?: number },
 ): Promise<{ episodeId: string; videoKey: string }> {
   return inTransaction(core.db, async (db) => {
-    await lockTitle(db, titleId);
-    const { id: episodeId } = await db
-      .insertInto('episodes')
-      .values({ titleId, name, number: number ?? (await nextNumber(db, titleId)) })
-      .returning('id')
-      .executeTakeFirstOrThrow();
+    const [{ id: episodeId }] = (await addEmptyEpisodes(db, titleId, [{ name, number }])) as [EpisodeRow];
     return { episodeId, videoKey: await replaceEpisodeVideo({ ...core, db }, episodeId, order) };
   });
 }

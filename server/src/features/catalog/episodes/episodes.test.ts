@@ -11,7 +11,10 @@ async function emptySeries(server) {
   const params = await insertTitle(server, { kind: 'series', episodes: 0 });
   return {
     call,
-    add: (letters) => call(episodesApi.add, { params, body: { names: [...letters] } }),
+    add(letters, numbers = []) {
+      const episodes = [...letters].map((name, index) => ({ name, number: numbers[index] }));
+      return call(episodesApi.add, { params, body: { episodes } });
+    },
     order: async () =>
       (await call(titlesApi.get, { params })).episodes.map(({ number, name }) => number + name).join(' '),
   };
@@ -21,6 +24,14 @@ test('two drops at once each keep their order', async ({ server }) => {
   const { add, order } = await emptySeries(server);
   await Promise.all([add('ab'), add('xy')]);
   expect(['1a 2b 3x 4y', '1x 2y 3a 4b']).toContain(await order());
+});
+
+test('episodes take the numbers that they ask for, unless one is taken', async ({ server }) => {
+  const { add, order } = await emptySeries(server);
+  await add('ac', [4, 6]);
+  await add('b', [5]);
+  await add('xy', [3, 4]);
+  expect(await order()).toBe('4a 5b 6c 7x 8y');
 });
 
 test('an episode given a taken number moves the others over, and a free number moves none', async ({

@@ -1,30 +1,33 @@
+import { numberEpisodes } from '@movietv/domain/catalog/episode-numbers';
 import type { episodesApi } from '@movietv/domain/catalog/episodes-api';
 import { MAX_EPISODES } from '@movietv/domain/catalog/limits';
 import { mergeEdit } from '@movietv/domain/edits';
 import type { Result, ValidInput } from '@movietv/domain/endpoint';
 import { ApiError } from '@movietv/domain/errors';
 import { sql } from 'kysely';
-import type { Database } from '../../../infra/database';
+import { inTransaction, type Database } from '../../../infra/database';
 import { lockTitle, requireEpisode } from '../locks';
 import type { EpisodeRow } from '../tables';
 
-/** The number after a title's last episode. The transaction must hold the title. */
-export async function nextNumber(transaction: Database, titleId: string, adding = 1): Promise<number> {
-  const { last, count } = await transaction
-    .selectFrom('episodes')
-    .select((eb) => [eb.fn.max<number | null>('number').as('last'), eb.fn.countAll<number>().as('count')])
-    .where('titleId', '=', titleId)
-    .executeTakeFirstOrThrow();
-  if (count + adding > MAX_EPISODES) throw new ApiError('title_full', { limit: MAX_EPISODES });
-  return (last ?? 0) + 1;
-}
+type NewEpisode = ValidInput<typeof episodesApi.add>['body']['episodes'][number];
 
 /** They take their numbers now, so the order holds however their uploads fare. */
-export function addEmptyEpisodes(db: Database, titleId: string, names: string[]): Promise<EpisodeRow[]> {
-  return db.transaction().execute(async (transaction) => {
+export function addEmptyEpisodes(
+  db: Database,
+  titleId: string,
+  episodes: NewEpisode[],
+): Promise<EpisodeRow[]> {
+  return inTransaction(db, async (transaction) => {
     await lockTitle(transaction, titleId);
-    const first = await nextNumber(transaction, titleId, names.length);
-    const rows = names.map((name, index) => ({ titleId, name, number: first + index }));
+    const held = await transaction
+      .selectFrom('episodes')
+      .select('number')
+      .where('titleId', '=', titleId)
+      .execute();
+    if (held.length + episodes.length > MAX_EPISODES)
+      throw new ApiError('title_full', { limit: MAX_EPISODES });
+    const taken = held.map(({ number }) => number);
+    const rows = numberEpisodes(episodes, taken).map((episode) => ({ ...episode, titleId }));
     return transaction.insertInto('episodes').values(rows).returningAll().execute();
   });
 }

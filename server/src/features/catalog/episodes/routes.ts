@@ -12,7 +12,7 @@ import { readEpisode } from './read-episode';
 
 export function serveEpisodes(http: Http, core: Core): void {
   const { db } = core;
-  serve(http, episodesApi.add, ({ params, body }) => addEmptyEpisodes(db, params.id, body.names));
+  serve(http, episodesApi.add, ({ params, body }) => addEmptyEpisodes(db, params.id, body.episodes));
   serve(http, episodesApi.get, ({ params }) => readEpisode(db, params.id));
   serve(http, episodesApi.update, ({ params, body }) => updateEpisode(db, params.id, body));
   serve(http, episodesApi.remove, ({ params }) => deleteEpisode(core, params.id));

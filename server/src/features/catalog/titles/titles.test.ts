@@ -63,7 +63,10 @@ test('a published title says why it is not visible, until its video is ready', a
   const editor = await editorOf(server);
   const { call } = editor;
   const { id } = await call(titlesApi.create, { body: { ...film, published: true } });
-  const [episode] = await call(episodesApi.add, { params: { id }, body: { names: ['Night Ferry'] } });
+  const [episode] = await call(episodesApi.add, {
+    params: { id },
+    body: { episodes: [{ name: 'Night Ferry' }] },
+  });
   const read = () => call(titlesApi.get, { params: { id } });
   async function upload(path) {
     const uploadId = await uploadFile(server, editor, path, 'film.mp4');
