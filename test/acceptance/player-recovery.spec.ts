@@ -102,3 +102,17 @@ test('a refusal leads to the Pass or Purchase screen, which is told the way back
     await expect(page).toHaveURL((url) => url.pathname === screen && url.searchParams.get('next') === path);
   }
 });
+
+test('an address that is refused halfway leads there too, without waiting for the buffer to run out', async ({
+  page,
+  server,
+}) => {
+  let refuse;
+  const accessEnded = new Promise((resolve) => (refuse = resolve));
+  await page.route('**/*-5.m4s', (route) => accessEnded.then(() => route.fulfill({ status: 403 })));
+  await startWatching(page, server, { seconds: 120 });
+  await page.keyboard.press('Space');
+  await server.db.deleteFrom('entitlements').execute();
+  refuse();
+  await expect(page).toHaveURL(/\/pass\?/);
+});

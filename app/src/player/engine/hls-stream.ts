@@ -46,10 +46,11 @@ export function attachHls(
     if (tookMs) hls.bandwidthEstimate = (stats.loaded * 8000) / tookMs;
   });
 
-  hls.on(Hls.Events.ERROR, (_, { fatal, type, error }) => {
+  hls.on(Hls.Events.ERROR, (_, { fatal, type, error, response }) => {
     if (!fatal) return;
     // What is buffered plays on, and a short loss of the network goes unnoticed.
-    const canWait = type === Hls.ErrorTypes.NETWORK_ERROR && video.readyState >= video.HAVE_FUTURE_DATA;
+    const mayPass = type === Hls.ErrorTypes.NETWORK_ERROR && response?.code !== 403;
+    const canWait = mayPass && video.readyState >= video.HAVE_FUTURE_DATA;
     clearTimeout(reload);
     if (canWait) reload = setTimeout(() => hls.startLoad(video.currentTime, true), RELOAD_MS);
     else queueMicrotask(() => hls.media && events.onFailure(error));
