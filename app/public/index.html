@@ -35,9 +35,21 @@
         translate: 0 -4%;
         transition: translate 160ms;
       }
-      @media (orientation: landscape) {
-        :has(> #shown-controls) video::-webkit-media-text-track-container {
+      /* Subtitles lie between the controls and their shade, clear of the bars. A small box has room for only one. */
+      #shown-controls {
+        z-index: auto;
+        & > :last-child,
+        & ~ * {
+          z-index: 1;
+        }
+      }
+      :has(> #shown-controls) video::-webkit-media-text-track-container {
+        z-index: 1;
+        @container (orientation: landscape) {
           translate: 0 calc(-88px - max(8px, env(safe-area-inset-bottom)));
+        }
+        @container (height < 300px) {
+          opacity: 0;
         }
       }
       #faded-controls {

@@ -1,4 +1,5 @@
 import { addSubtitleTracks } from '@movietv/server/features/media/subtitle-tracks';
+import sharp from 'sharp';
 import { button, expect, openAs, test } from '../support/browser-test';
 import { madeByFfmpeg, publishFilm } from '../support/films';
 import { expectGlimpse } from '../support/glimpse';
@@ -69,6 +70,11 @@ test('quality, speed, keys, double tap and the lock keep the place, and tracks a
 
   await Promise.all([page.waitForRequest(/audio1-\d+\.m4s/), watch(page, viewer, episode)]);
   await expect.poll(subtitle).toBe('안녕하세요');
+
+  await pressControl(page, 'Pause');
+  // The foot of the picture, where only the subtitle escapes the controls' shade.
+  const foot = await page.screenshot({ clip: { x: 0, y: 490, width: 390, height: 40 } });
+  expect((await sharp(foot).stats()).channels[0].max).toBeGreaterThan(220);
 });
 
 test('a series skips its intro, counts down to the next episode, and stops at "End of episode"', async ({

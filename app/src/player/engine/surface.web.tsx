@@ -5,7 +5,7 @@ export function Surface({ engine, playing }: SurfaceProps): ReactNode {
   const video = engine.output as HTMLVideoElement;
   const hold = useCallback((frame: HTMLDivElement | null) => frame?.replaceChildren(video), [video]);
   useEffect(() => (playing ? keepAwake() : undefined), [playing]);
-  return <div ref={hold} style={{ position: 'absolute', inset: 0 }} />;
+  return <div ref={hold} style={{ position: 'absolute', inset: 0, containerType: 'size' }} />;
 }
 
 function keepAwake(): () => void {
