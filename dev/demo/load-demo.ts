@@ -44,9 +44,9 @@ export async function loadDemo(services: Services, signal: AbortSignal): Promise
   }
 
   for (const viewer of DEMO_VIEWERS) await once(viewer.nickname, () => addSubscriber(services, viewer));
+  await once('ad', () => actAs(services, DEMO_EDITOR, (editor) => addAd(editor, signal)));
   await addTitles(0, 1);
   await startDemoChannels(services, signal);
-  await once('ad', () => actAs(services, DEMO_EDITOR, (editor) => addAd(editor, signal)));
   await addTitles(1, FIRST_TITLES);
   await once('history', () => actAs(services, DEMO_VIEWERS[0], addHistory));
   await addTitles(FIRST_TITLES, DEMO_TITLES.length);

@@ -7,7 +7,8 @@ import { drawPoster, type Art } from '../demo/artwork';
 import { withFootage } from '../demo/footage';
 import { demoSubtitles } from '../demo/subtitles';
 
-const SAMPLE_SEC = 36;
+/** Short enough to be an ad too. */
+const SAMPLE_SEC = 24;
 const art: Art = { scene: 'mountains', palette: 'winter', seed: 'sample' };
 
 /** The page at /dev: the texts, the demo's accounts, the payment controls, and files to try uploading. */

@@ -75,6 +75,10 @@
         <a href="/dev/sample.smi" download>Its subtitles</a>
         <a href="/dev/sample.jpg" download>A poster</a>
       </p>
+      <p>
+        The video does for an episode, a trailer or an ad. For a new channel, copy a demo channel's feed
+        address.
+      </p>
     </section>
   </body>
 </html>
