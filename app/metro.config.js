@@ -1,3 +1,4 @@
+const { join } = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const { trimLibraries } = require('./bundler/trim-libraries');
 
@@ -24,6 +25,9 @@ function requireServerUrl({ dev }) {
 
 const config = getDefaultConfig(__dirname);
 const { getTransformOptions } = config.transformer;
+
+// On Node 20 Expo finds no workspaces, and an edit to the domain would never reach the running app.
+config.watchFolders = [...new Set([...config.watchFolders, join(__dirname, '../domain')])];
 
 // Metro calls this at the start of each bundle, which is when the platform is known.
 config.transformer.getTransformOptions = (entries, bundle, ...rest) => {
