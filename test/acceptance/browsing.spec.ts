@@ -1,19 +1,19 @@
 import { libraryApi } from '@movietv/domain/library/api';
 import { PAGE_SIZE } from '@movietv/domain/values';
 import { button, expect, openAs, signInByCode, test } from '../support/browser-test';
+import { dragFinger } from '../support/drag-finger';
 import { expectGlimpse } from '../support/glimpse';
 import { insertPurchase, insertTitle, signInWithPass } from '../support/rows';
 import { card, openTab } from '../support/tabs';
 import { watch } from '../support/viewing';
 
 async function pullDown(page) {
-  const browser = await page.context().newCDPSession(page);
-  const touch = (type, ...ys) =>
-    browser.send('Input.dispatchTouchEvent', { type, touchPoints: ys.map((y) => ({ x: 200, y })) });
-  await touch('touchStart', 120);
-  for (const y of [160, 220, 300]) await touch('touchMove', y);
+  const lift = await dragFinger(
+    page,
+    [120, 160, 220, 300].map((y) => ({ x: 200, y })),
+  );
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
-  await touch('touchEnd');
+  await lift();
 }
 
 test('Home refreshes on a pull and lets a card be removed, which My still lists', async ({
@@ -54,7 +54,7 @@ test('See all sorts, filters, and loads more as it is scrolled', async ({ page, 
   await page.getByRole('radio', { name: 'A to Z' }).click();
   await expect(card(page, 'A new release')).toContainText('₩10,000');
 
-  await page.getByRole('switch', { name: 'In your pass' }).click();
+  await page.getByRole('switch', { name: 'In the pass' }).click();
   await expect(card(page, 'Film 10')).toBeInViewport();
   await expect(card(page, 'A new release')).toBeHidden();
   await card(page, 'Film 10').hover();

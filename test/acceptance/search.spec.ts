@@ -7,7 +7,7 @@ test('search narrows by kind, remembers, and never shows a slow earlier answer',
   await insertTitle(server, { name: 'Noon Train' });
   await openAs(page, await server.signIn(), '/search');
   const field = page.getByRole('searchbox');
-  const results = page.getByRole('button', { name: 'In your pass' });
+  const results = page.getByRole('button', { name: 'In the pass' });
   await expect(button(page, 'Search by voice')).toBeVisible();
 
   const held = new Promise((resolve) => page.route('**/api/search?q=noon', resolve));

@@ -37,7 +37,7 @@ const SEARCH = {
     async results({ page, control }) {
       await page.getByRole('searchbox').fill('겨울');
       await page.getByRole('searchbox').press('Enter');
-      await control('In your pass').waitFor();
+      await control('In the pass').waitFor();
     },
     async 'no result'({ page, control }) {
       await page.getByRole('searchbox').fill('어디에도 없는 작품');

@@ -23,7 +23,7 @@ export function StillShelf({ urls }: { urls: string[] }): ReactNode {
         )}
       </Shelf>
       {opened !== undefined && (
-        <StillViewer urls={urls} index={opened} onTurn={setOpened} onClose={() => setOpened(undefined)} />
+        <StillViewer urls={urls} firstIndex={opened} onClose={() => setOpened(undefined)} />
       )}
     </>
   );

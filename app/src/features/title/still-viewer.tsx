@@ -1,9 +1,9 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Artwork, WIDESCREEN } from '@/ui/artwork';
 import { IconButton } from '@/ui/button';
@@ -14,25 +14,48 @@ import { colors, radius, space } from '@/ui/tokens';
 
 interface Props {
   urls: string[];
-  index: number;
-  onTurn: (index: number) => void;
+  firstIndex: number;
   onClose: () => void;
 }
 
-/** One still, as large as the window allows. */
-export function StillViewer({ urls, index, onTurn, onClose }: Props): ReactNode {
+/** One still at a time, as large as the window allows. */
+export function StillViewer({ urls, firstIndex, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
   const { top, right, bottom } = useSafeAreaInsets();
-  const turn = (by: number): void => onTurn((index + by + urls.length) % urls.length);
+  const [index, setIndex] = useState(firstIndex);
+  const pages = useRef<FlatList<string>>(null);
+  const turn = (by: number): void =>
+    pages.current?.scrollToIndex({ index: (index + by + urls.length) % urls.length, animated: false });
   return (
     <Modal label={t('browse.stills')} onClose={onClose}>
       <View style={styles.viewer} onAccessibilityEscape={onClose}>
-        <Artwork
-          url={urls[index] ?? null}
-          width={Math.min(width, height * WIDESCREEN)}
-          ratio={WIDESCREEN}
-          style={styles.still}
+        <FlatList
+          // A turned phone starts a new list at the same still.
+          key={width}
+          ref={pages}
+          horizontal
+          pagingEnabled
+          bounces={false}
+          tabIndex={0}
+          showsHorizontalScrollIndicator={false}
+          style={StyleSheet.absoluteFill}
+          data={urls}
+          initialScrollIndex={index}
+          initialNumToRender={1}
+          windowSize={3}
+          getItemLayout={(_, page) => ({ index: page, length: width, offset: page * width })}
+          onScroll={({ nativeEvent }) => setIndex(Math.round(nativeEvent.contentOffset.x / width))}
+          renderItem={({ item }) => (
+            <View style={[styles.centre, { width, height }]}>
+              <Artwork
+                url={item}
+                width={Math.min(width, height * WIDESCREEN)}
+                ratio={WIDESCREEN}
+                style={styles.still}
+              />
+            </View>
+          )}
         />
         <IconButton
           icon={X}
@@ -53,7 +76,8 @@ export function StillViewer({ urls, index, onTurn, onClose }: Props): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  viewer: { flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.black },
+  viewer: { flex: 1, alignItems: 'center', backgroundColor: colors.black },
+  centre: { alignItems: 'center', justifyContent: 'center' },
   still: { borderRadius: 0 },
   control: {
     position: 'absolute',
