@@ -69,16 +69,20 @@ test('Back does not leave a player whose screen is locked', async ({ page, serve
 });
 
 test('Forward returns to a search result, where Back would clear the search', async ({ page, server }) => {
-  const { name } = await insertTitle(server);
+  const { id, name } = await insertTitle(server);
+  async function expectScreen(path, title) {
+    await expect(page).toHaveURL(path);
+    await expect(page).toHaveTitle(`${title} · MovieTV`);
+  }
   await openAs(page, await server.signIn(), '/search');
   await page.getByRole('searchbox').fill('harbor');
   await page.getByRole('button', { name: 'In your pass' }).click();
-  await expect(page).toHaveTitle(`${name} · MovieTV`);
+  await expectScreen(`/title/${id}`, name);
   await pressBack(page);
-  await expect(page).toHaveTitle('Search · MovieTV');
+  await expectScreen('/search', 'Search');
 
   await pressForward(page);
-  await expect(page).toHaveTitle(`${name} · MovieTV`);
+  await expectScreen(`/title/${id}`, name);
   await pressBack(page);
   await expect(page.getByRole('searchbox')).toHaveValue('harbor');
 });

@@ -43,3 +43,16 @@ test('signing out in one tab ends the other, which then follows the next account
   await signInByCode(other, server, (await server.signIn()).phone);
   await expect(page.getByText('Nothing to watch yet')).toBeVisible();
 });
+
+test('a search that is forgotten in one tab is gone from the other', async ({ page, context, server }) => {
+  await openAs(page, await server.signIn(), '/search');
+  await page.getByRole('searchbox').fill('ferry');
+  await page.getByRole('searchbox').press('Enter');
+  await page.getByRole('searchbox').clear();
+  await expect(button(page, 'ferry')).toBeVisible();
+
+  const other = await context.newPage();
+  await other.goto('/search');
+  await button(other, 'Clear all').click();
+  await expect(button(page, 'ferry')).toBeHidden();
+});

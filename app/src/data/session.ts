@@ -2,7 +2,6 @@ import { me, type Me } from '@movietv/domain/auth/api';
 import { create } from 'zustand';
 import { removeStored, stored } from '@/platform/device-storage';
 import { clearImageCache } from '@/platform/image-cache/images';
-import { watchOtherTabs } from '@/platform/other-tabs';
 import { tokenStore } from '@/platform/token-store';
 import { queryClient } from './query-client';
 
@@ -13,8 +12,7 @@ export interface Session {
 
 /** Whatever is stored under this goes at sign-out. */
 export const ACCOUNT_KEYS = 'account/';
-const USER_KEY = `${ACCOUNT_KEYS}user`;
-const storedUser = stored(USER_KEY, me);
+const storedUser = stored(`${ACCOUNT_KEYS}user`, me);
 
 export const useSession = create<Session | null>(() => null);
 
@@ -53,7 +51,7 @@ export async function forgetSession(): Promise<void> {
 }
 
 // The tabs of a browser share one sign-in, whose user is saved and removed after its token.
-watchOtherTabs((key) => key === USER_KEY && void followOtherTab());
+storedUser.watch(() => void followOtherTab());
 
 async function followOtherTab(): Promise<void> {
   const userId = useSession.getState()?.user.id;

@@ -8,6 +8,8 @@ export interface Stored<Value> {
   /** Never fails: on a full disk, the app goes on with what it holds in memory. */
   save(value: Value): Promise<void>;
   remove(): Promise<void>;
+  /** Tells when another tab saves or removes it. Gives the function that stops watching. */
+  watch(onStored: () => void): () => void;
 }
 
 export function stored<Schema extends z.ZodType>(key: string, schema: Schema): Stored<z.input<Schema>> {
@@ -23,6 +25,7 @@ export function stored<Schema extends z.ZodType>(key: string, schema: Schema): S
     },
     save: (value) => AsyncStorage.setItem(key, JSON.stringify(value)).catch(() => undefined),
     remove: () => AsyncStorage.removeItem(key),
+    watch: (onStored) => watchOtherTabs((changed) => changed === key && onStored()),
   };
 }
 
@@ -30,7 +33,6 @@ export function stored<Schema extends z.ZodType>(key: string, schema: Schema): S
 export interface StoredFolder<Value> {
   at(name: string): Stored<Value>;
   loadAll(): Promise<Value[]>;
-  /** Tells of each one that another tab saves or removes. Gives the function that stops watching. */
   watch(onStored: (name: string) => void): () => void;
 }
 

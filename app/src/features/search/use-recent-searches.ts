@@ -16,7 +16,11 @@ export function useRecentSearches(): RecentSearches {
   const { id } = useMe();
   const stored = useMemo(() => storedForAccount(id, 'searches', z.array(z.string())), [id]);
   const [texts, setTexts] = useState<string[]>([]);
-  useEffect(() => void stored.load().then((kept) => kept && setTexts(kept)), [stored]);
+  useEffect(() => {
+    const load = (): void => void stored.load().then((kept) => kept && setTexts(kept));
+    load();
+    return stored.watch(load);
+  }, [stored]);
 
   function keep(next: string[]): void {
     setTexts(next);
