@@ -29,3 +29,21 @@ test('a film at ₩10,000 costs ₩6,000 once a membership number is saved', asy
   await button(page, 'Remove').click();
   await expect(page.getByLabel('Membership number')).toBeEmpty();
 });
+
+test('Back during a slow check of the number waits for it, and goes back only one screen', async ({
+  page,
+  server,
+}) => {
+  await openAs(page, await server.signIn(), '/my');
+  await button(page, 'Profile').click();
+  await page.getByRole('button', { name: 'Membership number' }).click();
+  const held = new Promise((resolve) => page.route('**/api/**/membership', resolve));
+  await page.getByRole('textbox').fill('1234-5678');
+  await button(page, 'Save').click();
+  const check = await held;
+
+  await button(page, 'Back').click();
+  await expect(page.getByRole('dialog', { name: 'Discard your changes?' })).toBeVisible();
+  await check.continue();
+  await expect(page.getByRole('button', { name: 'Membership number' })).toContainText('12345678');
+});
