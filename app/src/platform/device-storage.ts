@@ -31,7 +31,7 @@ export function stored<Schema extends z.ZodType>(key: string, schema: Schema): S
 
 /** Values with a key each, so that two tabs of a browser never write over each other's. */
 export interface StoredFolder<Value> {
-  at(name: string): Stored<Value>;
+  at(name: string): Omit<Stored<Value>, 'watch'>;
   loadAll(): Promise<Value[]>;
   watch(onStored: (name: string) => void): () => void;
 }

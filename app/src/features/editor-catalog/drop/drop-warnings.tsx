@@ -15,7 +15,9 @@ export function DropWarnings({
     (addition) => (addition.subtitles.length === 0 && addition.video?.name) || [],
   );
   const warnings = [
-    kind === 'movie' && additions.some(({ number = 1, slot }) => number > 1 && !slot) && t('catalog.manyInMovie'),
+    kind === 'movie' &&
+      additions.some(({ number = 1, slot }) => number > 1 && !slot) &&
+      t('catalog.manyInMovie'),
     leftovers.length > 0 && t('catalog.leftovers', { names: leftovers.join(', ') }),
     subtitles.length > 0 && bare.length > 0 && t('catalog.withoutSubtitles', { names: bare.join(', ') }),
   ];
