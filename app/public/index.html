@@ -52,6 +52,10 @@
           opacity: 0;
         }
       }
+      /* Without a layer of its own, Chromium paints the shade twice behind controls that have faded back in. */
+      :is(#shown-controls, #faded-controls) > :first-child {
+        will-change: opacity;
+      }
       #faded-controls {
         cursor: none;
       }
