@@ -19,8 +19,10 @@ test('an editor creates a channel, gives it a picture and a guide, previews it a
   await button(page, 'Save').click();
   await expect(page.getByText('That address leads to a private network.')).toBeVisible();
   await page.getByLabel('Feed address').fill(streamUrl);
-  await button(page, 'Save').click();
+  // Both taps come before the next render, as on a slow phone.
+  await button(page, 'Save').evaluate((save) => [save.click(), save.click()]);
   await expect(page.getByRole('status').filter({ hasText: 'Healthy' })).toContainText('90p · 180p');
+  expect(await server.db.selectFrom('channels').select('name').execute()).toEqual([{ name: 'Stage 24' }]);
 
   const picture = await drawArt({ scene: 'stage', palette: 'neon', seed: 'test' }, 320, 180);
   await chooseFiles(button(page, 'Choose a picture'), await named('stage.jpg', picture));

@@ -1,9 +1,10 @@
 import type { Request } from '@movietv/domain/client';
 import type { Answer, Endpoint } from '@movietv/domain/endpoint';
 import { isApiError } from '@movietv/domain/errors';
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import type { UseMutationResult } from '@tanstack/react-query';
 import { call } from './call';
 import { queryClient } from './query-client';
+import { useSingleMutation } from './use-single-mutation';
 
 export type Action<E extends Endpoint> = UseMutationResult<Answer<E>, Error, Request<E>>;
 
@@ -12,7 +13,7 @@ export function useAction<E extends Endpoint>(
   endpoint: E,
   onDone?: (answer: Answer<E>) => unknown,
 ): Action<E> {
-  return useMutation({
+  return useSingleMutation({
     mutationFn: (request: Request<E>) => call<Endpoint>(endpoint, request) as Promise<Answer<E>>,
     async onSuccess(answer) {
       await onDone?.(answer);

@@ -1,8 +1,8 @@
-import { useMutation } from '@tanstack/react-query';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { queryClient } from '@/data/query-client';
+import { useSingleMutation } from '@/data/use-single-mutation';
 import { Button, IconButton } from '@/ui/button';
 import { ConfirmSheet } from '@/ui/sheets/confirm';
 import type { TouchableProps } from '@/ui/touchable';
@@ -21,7 +21,7 @@ export function DeleteButton({ label, iconOnly, warning, confirmLabel, style, on
   const { t } = useTranslation();
   const [asking, setAsking] = useState(false);
   const close = (): void => setAsking(false);
-  const deletion = useMutation({
+  const deletion = useSingleMutation({
     mutationFn: onDelete,
     onSuccess() {
       close();

@@ -1,10 +1,10 @@
 import { theirsOf, type Was } from '@movietv/domain/edits';
-import { useMutation } from '@tanstack/react-query';
 import { t } from 'i18next';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { DefaultValues, FieldValues, UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 import { queryClient } from '@/data/query-client';
+import { useSingleMutation } from '@/data/use-single-mutation';
 import { useSchemaForm } from '@/ui/forms/form';
 import { toast } from '@/ui/toast';
 
@@ -46,7 +46,7 @@ export function useEditForm<Typed extends FieldValues, Valid>(
   const content = JSON.stringify(saved);
   useEffect(() => follow(content), [content]);
 
-  const { mutate, isPending, error } = useMutation({
+  const { mutate, isPending, error } = useSingleMutation({
     async mutationFn(fields: Valid) {
       setClashes({});
       const [was, sent] = [base.current, form.getValues()];

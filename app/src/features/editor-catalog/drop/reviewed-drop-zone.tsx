@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import { useSingleMutation } from '@/data/use-single-mutation';
 import { DropZone } from '@/panels/uploads/drop-zone';
 import type { PickedFile } from '@/platform/picked-file';
 import { Failure } from '@/ui/notice';
@@ -24,7 +25,7 @@ export function ReviewedDropZone({ titleId, plan, ...labels }: Props): ReactNode
       await carryOut(titleId, planned);
     },
   });
-  const sending = useMutation({
+  const sending = useSingleMutation({
     mutationFn: (planned: DropPlan) => carryOut(titleId, planned),
     onSuccess: planning.reset,
   });
