@@ -37,6 +37,8 @@ export function StillViewer({ urls, firstIndex, onClose }: Props): ReactNode {
           horizontal
           pagingEnabled
           bounces={false}
+          role="group"
+          aria-label={t('browse.stills')}
           tabIndex={0}
           showsHorizontalScrollIndicator={false}
           style={StyleSheet.absoluteFill}
