@@ -76,7 +76,7 @@ test('Forward returns to a search result, where Back would clear the search', as
   }
   await openAs(page, await server.signIn(), '/search');
   await page.getByRole('searchbox').fill('harbor');
-  await page.getByRole('button', { name: 'In your pass' }).click();
+  await page.getByRole('button', { name: 'In the pass' }).click();
   await expectScreen(`/title/${id}`, name);
   await pressBack(page);
   await expectScreen('/search', 'Search');
