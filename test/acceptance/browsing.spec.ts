@@ -54,7 +54,7 @@ test('See all sorts, filters, and loads more as it is scrolled', async ({ page, 
   await page.getByRole('radio', { name: 'A to Z' }).click();
   await expect(card(page, 'A new release')).toContainText('₩10,000');
 
-  await page.getByRole('switch', { name: 'In the pass' }).click();
+  await page.getByRole('switch', { name: 'In your pass' }).click();
   await expect(card(page, 'Film 10')).toBeInViewport();
   await expect(card(page, 'A new release')).toBeHidden();
   await card(page, 'Film 10').hover();

@@ -26,6 +26,7 @@ export const browse = {
   order_rating: { en: 'Top rated', ko: '평점순' },
   order_name: { en: 'A to Z', ko: '이름순' },
   inPass: { en: 'In the pass', ko: '이용권 포함' },
+  onlyInPass: { en: 'In your pass', ko: '이용권 포함' },
   noTitles: { en: 'Nothing here yet', ko: '아직 작품이 없어요' },
   noTitlesHint: { en: 'Home has everything else to watch.', ko: '홈에서 다른 작품을 둘러보세요.' },
   noneInPassHint: {

@@ -14,7 +14,7 @@ export function PassFilter({ on, onToggle }: { on: boolean; onToggle: (on: boole
     <Touchable role="switch" aria-checked={on} style={styles.filter} onPress={() => onToggle(!on)}>
       <Icon icon={on ? CircleCheck : Circle} size={18} color={color} />
       <Text variant="label" color={color}>
-        {t('browse.inPass')}
+        {t('browse.onlyInPass')}
       </Text>
     </Touchable>
   );
