@@ -19,6 +19,7 @@ export function ProgressBar({ value, label, onArtwork }: Props): ReactNode {
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
+      aria-valuetext={`${percent}%`}
       style={[styles.track, onArtwork && styles.onArtwork]}
     >
       <View style={[styles.done, { width: `${percent}%` }]} />
