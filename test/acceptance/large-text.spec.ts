@@ -1,6 +1,6 @@
 import { billingApi } from '@movietv/domain/billing/api';
+import { fit } from '../screens/fit-window';
 import { inspectPage } from '../screens/layout-faults';
-import { fit } from '../screens/photograph';
 import { insertNewRelease } from '../support/billing';
 import { expect, openAs, test } from '../support/browser-test';
 import { openTab } from '../support/tabs';

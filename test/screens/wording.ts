@@ -1,9 +1,17 @@
-import { createRequire } from 'node:module';
+import { join } from 'node:path';
+import { build } from 'esbuild';
 
-// To Node the app is CommonJS.
-const load = (name) => createRequire(import.meta.url)(`../../app/src/strings/${name}`);
+/** To Node the app is CommonJS, which cannot load the domain's modules. */
+async function load(name) {
+  const entryPoints = [join(import.meta.dirname, `../../app/src/strings/${name}.ts`)];
+  const { outputFiles } = await build({ entryPoints, bundle: true, format: 'esm', write: false });
+  return import(`data:text/javascript,${encodeURIComponent(outputFiles[0].text)}`);
+}
 
-const DICTIONARIES = [load('dictionary').dictionary, load('editor-dictionary').editorDictionary];
+const DICTIONARIES = [
+  (await load('dictionary')).dictionary,
+  (await load('editor-dictionary')).editorDictionary,
+];
 const SUBJECTS = DICTIONARIES.flatMap(Object.keys);
 const PHRASES = DICTIONARIES.flatMap(Object.values).flatMap(Object.values);
 
