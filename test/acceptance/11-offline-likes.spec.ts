@@ -8,6 +8,12 @@ import { card, openTab } from '../support/tabs';
 
 const likesOn = (server) => server.db.selectFrom('likes').select(['userId', 'titleId']).execute();
 
+/** Home has a Like button too, and a click that has found it would go on waiting for it once it is covered. */
+async function openCard(page, name) {
+  await card(page, name).click();
+  await expect(button(page, 'Share')).toBeVisible();
+}
+
 test.describe(() => {
   test.use({ serviceWorkers: 'allow' });
 
@@ -28,7 +34,7 @@ test.describe(() => {
 
     const reconnect = await goOffline(context, server);
     await expect(page.getByRole('alert')).toHaveText('You are offline');
-    await card(page, 'Harbor Lights').click();
+    await openCard(page, 'Harbor Lights');
     await button(page, 'Like').click();
     await button(page, 'Back').click();
     await openTab(page, 'My');
@@ -60,7 +66,7 @@ test('like, unlike, like, restart and reconnect gives one like, behind one for a
 
   await disconnect(page);
   await button(page, 'Like').click();
-  await card(page, 'Harbor Lights').click();
+  await openCard(page, 'Harbor Lights');
   for (const name of ['Like', 'Liked', 'Like']) await button(page, name).click();
   await server.db.deleteFrom('titles').where('id', '=', deleted.id).execute();
 

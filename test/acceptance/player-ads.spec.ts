@@ -57,6 +57,8 @@ test('a trailer leads to its film, and follows an ad unless that is broken or th
   await expect(button(page, 'Play again')).toBeVisible();
   await button(page, 'Play').click();
   await expect(page).toHaveURL(`/watch/${title.episodes[0].id}`);
+  await expect(button(page, 'Play again')).toBeHidden();
+  await expectFramesToAdvance(page);
   await pressControl(page, 'Back');
   await expect(page).toHaveURL(`/title/${title.id}`);
 });
