@@ -1,7 +1,6 @@
-import { use, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { useFontScale } from './font-scale';
-import { TextLimit } from './text-limit';
+import { useTextScale } from './text-limit';
 import { space } from './tokens';
 
 interface Props extends ViewProps {
@@ -21,7 +20,7 @@ export function Row({ wrap, style, ...props }: Props & { wrap?: boolean }): Reac
 
 /** Fills a `Row` that wraps. It moves to a line of its own before its words get less than `least` points, at their usual size. */
 export function Words({ least = 100, style, ...props }: Props & { least?: number }): ReactNode {
-  const flexBasis = least * Math.min(useFontScale(), use(TextLimit));
+  const flexBasis = least * useTextScale();
   return <Column style={[styles.words, { flexBasis }, style]} {...props} />;
 }
 

@@ -6,6 +6,7 @@ import { Shelf } from '@/panels/titles/shelf';
 import { playTitle } from '@/panels/titles/title-links';
 import { Avatar } from '@/ui/avatar';
 import { useFontScale } from '@/ui/font-scale';
+import { FULL_SCALE } from '@/ui/text-limit';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
@@ -14,7 +15,7 @@ const CARD_WIDTH = 72;
 
 export function ArtistShelf({ title }: { title: TitleDetail }): ReactNode {
   const { t } = useTranslation();
-  const width = CARD_WIDTH * Math.max(1, 0.8 * Math.min(2, useFontScale()));
+  const width = CARD_WIDTH * Math.max(1, 0.8 * Math.min(FULL_SCALE, useFontScale()));
   return (
     <Shelf
       name={t('browse.artistPlay')}

@@ -2,6 +2,7 @@ import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOnline } from '@/platform/network';
 import { useFontScale } from '@/ui/font-scale';
+import { FULL_SCALE } from '@/ui/text-limit';
 import { BANNER_HEIGHT } from '@/ui/notice';
 import { space } from '@/ui/tokens';
 import { useWide } from '@/ui/window-shape';
@@ -33,7 +34,8 @@ export function usePageLayout(): PageLayout {
   const { top, left, right } = useSafeAreaInsets();
   const online = useOnline();
   const fontScale = useFontScale();
-  const grown = (size: number): number => Math.round(size * (1 + (Math.min(2, fontScale) - 1) * CARD_GROWTH));
+  const grown = (size: number): number =>
+    Math.round(size * (1 + (Math.min(FULL_SCALE, fontScale) - 1) * CARD_GROWTH));
   const sizes = useWide()
     ? { gutter: 2 * space.xl, gap: space.lg, posterWidth: 168, stillWidth: 280 }
     : { gutter: space.lg, gap: space.sm, posterWidth: 108, stillWidth: 200 };

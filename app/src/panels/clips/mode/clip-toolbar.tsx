@@ -1,12 +1,11 @@
 import Play from 'lucide-react-native/icons/play';
-import { use, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Button } from '@/ui/button';
-import { useFontScale } from '@/ui/font-scale';
 import { FormField } from '@/ui/forms/form';
 import { Column, Row } from '@/ui/stack';
-import { TextLimit } from '@/ui/text-limit';
+import { useTextScale } from '@/ui/text-limit';
 import { space } from '@/ui/tokens';
 import type { Mark } from './marking';
 import type { ClipForm } from './use-clip-form';
@@ -22,7 +21,7 @@ interface Props {
 export function ClipToolbar({ form, onSet, onPreview }: Props): ReactNode {
   const { t } = useTranslation();
   const { width } = useWindowDimensions();
-  const fontScale = Math.min(useFontScale(), use(TextLimit));
+  const fontScale = useTextScale();
   const oneRow = width >= ONE_ROW_WIDTH * fontScale;
   const share = !oneRow && styles.share;
   const preview = (
